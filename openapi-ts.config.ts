@@ -1,0 +1,13 @@
+import { defineConfig } from '@hey-api/openapi-ts';
+
+export default defineConfig({
+  input: './server/openapi.json',
+  output: { path: process.env.CLIENT_OUTPUT_DIRECTORY ?? 'src/shared/api/generated' },
+  logs: { level: 'silent' },
+  plugins: [
+    { name: '@hey-api/client-axios', throwOnError: true },
+    '@hey-api/typescript',
+    { name: '@hey-api/sdk', auth: false },
+    { name: 'zod', responses: false, requests: false },
+  ],
+});

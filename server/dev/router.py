@@ -1,0 +1,38 @@
+"""Routes with which browser tests control the dev server. The production entry point has none of them."""
+
+import secrets
+from datetime import timedelta
+
+from fastapi import APIRouter
+
+from dev.sample import load_sample_organization
+from dev.stand_ins import AdjustableClock, ConsoleMailer
+from sadu.core.dependencies import CurrentRuntime
+from sadu.core.mail import Mail
+from sadu.domains import JOBS
+
+
+def create_dev_router(clock: AdjustableClock, mailer: ConsoleMailer) -> APIRouter:
+    router = APIRouter(prefix="/dev")
+
+    @router.post("/organizations")
+    async def create_sample_organization(runtime: CurrentRuntime) -> dict[str, str]:
+        """Load a private copy of the sample organization, whose usernames end in `suffix`."""
+        suffix = f".{secrets.token_hex(2)}"
+        await load_sample_organization(runtime.settings, clock.now(), suffix)
+        return {"suffix": suffix}
+
+    @router.put("/clock")
+    async def set_clock_offset(offset_seconds: float) -> None:
+        clock.offset = timedelta(seconds=offset_seconds)
+
+    @router.post("/jobs")
+    async def run_jobs(runtime: CurrentRuntime) -> None:
+        for job in JOBS:
+            await job.run(runtime)
+
+    @router.get("/mail")
+    async def list_mails(recipient: str) -> list[Mail]:
+        return [mail for mail in mailer.read_mails() if mail.recipient == recipient]
+
+    return router

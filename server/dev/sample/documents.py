@@ -1,0 +1,5 @@
+from dev.sample.context import Sample
+
+
+async def load_documents(sample: Sample) -> None:
+    pass

@@ -1,0 +1,5 @@
+from dev.sample.context import Sample
+
+
+async def load_meetings(sample: Sample) -> None:
+    pass

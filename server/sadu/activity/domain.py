@@ -1,0 +1,4 @@
+import sadu.activity.models  # noqa: F401
+from sadu.realtime.domain import Domain
+
+DOMAIN = Domain()

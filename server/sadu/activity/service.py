@@ -1,0 +1,43 @@
+"""What other domains call to add Activity items and to close them."""
+
+import uuid
+from collections.abc import Collection
+
+from sqlalchemy import update
+
+from sadu.activity.content import ActivityContent
+from sadu.activity.models import ActivityItem
+from sadu.core.runtime import Transaction
+
+
+async def add_activity_items(
+    transaction: Transaction, user_ids: Collection[uuid.UUID], content: ActivityContent, ref_id: uuid.UUID
+) -> None:
+    transaction.session.add_all(
+        ActivityItem(
+            user_id=user_id,
+            type=content.type,
+            kind=content.kind,
+            parameters=content.model_dump(mode="json"),
+            ref_type=content.ref_type,
+            ref_id=ref_id,
+            action_state="open" if content.type == "action" else None,
+            created_at=transaction.now,
+        )
+        for user_id in user_ids
+    )
+    await transaction.session.flush()
+    transaction.publish_change(user_ids, "activity")
+
+
+async def close_actions(
+    transaction: Transaction, ref_id: uuid.UUID, user_ids: Collection[uuid.UUID] | None = None
+) -> None:
+    """Close the open actions about `ref_id`, for `user_ids` or for everyone."""
+    statement = update(ActivityItem).where(ActivityItem.ref_id == ref_id, ActivityItem.action_state == "open")
+    if user_ids is not None:
+        statement = statement.where(ActivityItem.user_id.in_(user_ids))
+    closed_user_ids = await transaction.session.scalars(
+        statement.values(action_state="done").returning(ActivityItem.user_id)
+    )
+    transaction.publish_change(set(closed_user_ids), "activity")

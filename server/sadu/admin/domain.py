@@ -1,0 +1,3 @@
+from sadu.realtime.domain import Domain
+
+DOMAIN = Domain()

@@ -1,0 +1,117 @@
+"""The life cycle of a login: start, authenticate, refresh and revoke."""
+
+import uuid
+from dataclasses import dataclass
+from datetime import timedelta
+
+from sqlalchemy import ColumnElement, select, update
+
+from sadu.audit.service import record_audit_entry
+from sadu.auth.errors import AccountDisabledError, InvalidTokenError, LoginRevokedError, SessionExpiredError
+from sadu.auth.models import Login, RefreshToken
+from sadu.auth.schemas import LoginEndedEvent, Session
+from sadu.auth.tokens import decode_login_id, hash_refresh_token, issue_session
+from sadu.core.runtime import Runtime, Transaction
+from sadu.users.models import User
+
+LOGIN_IDLE_LIFETIME = timedelta(days=30)
+ROTATION_GRACE_PERIOD = timedelta(minutes=2)
+
+
+@dataclass(frozen=True)
+class Identity:
+    user: User
+    login: Login
+
+
+async def start_login(transaction: Transaction, user: User, device_name: str) -> Session:
+    now = transaction.now
+    login = Login(user_id=user.id, device_name=device_name, created_at=now, refreshed_at=now)
+    transaction.session.add(login)
+    await transaction.session.flush()
+    record_audit_entry(transaction, user, "login.start", device_name)
+    return issue_session(transaction, login)
+
+
+def check_user_enabled(user: User) -> None:
+    if user.is_disabled:
+        raise AccountDisabledError(f"User {user.id} is disabled")
+
+
+def check_login_active(login: Login, user: User) -> None:
+    check_user_enabled(user)
+    if login.revoked_at is not None:
+        raise LoginRevokedError(f"Login {login.id} is revoked")
+
+
+async def authenticate_token(transaction: Transaction, access_token: str) -> Identity:
+    login_id = decode_login_id(transaction, access_token)
+    result = await transaction.session.execute(select(Login, User).join(User).where(Login.id == login_id))
+    row = result.one_or_none()
+    if row is None:
+        raise InvalidTokenError(f"Login {login_id} not found")
+    login, user = row
+    check_login_active(login, user)
+    return Identity(user, login)
+
+
+async def refresh_login(runtime: Runtime, refresh_token: str) -> Session:
+    """Owns its transaction, because the revocation after a reuse must commit although the call fails."""
+    async with runtime.begin() as transaction:
+        token, login, user = await lock_refresh_token(transaction, refresh_token)
+        check_login_active(login, user)
+        if transaction.now - login.refreshed_at > LOGIN_IDLE_LIFETIME:
+            raise SessionExpiredError(f"Login {login.id} was idle for more than {LOGIN_IDLE_LIFETIME}")
+        if token.rotated_at is None or transaction.now - token.rotated_at <= ROTATION_GRACE_PERIOD:
+            return await rotate_tokens(transaction, login)
+        await revoke_login(transaction, user, login.id)
+        record_audit_entry(transaction, user, "login.token_reuse", login.device_name)
+    raise LoginRevokedError(f"Login {login.id} is revoked: a rotated refresh token was reused")
+
+
+async def lock_refresh_token(
+    transaction: Transaction, refresh_token: str
+) -> tuple[RefreshToken, Login, User]:
+    result = await transaction.session.execute(
+        select(RefreshToken, Login, User)
+        .join(Login, Login.id == RefreshToken.login_id)
+        .join(User)
+        .where(RefreshToken.token_hash == hash_refresh_token(refresh_token))
+        .with_for_update(of=Login)
+    )
+    row = result.one_or_none()
+    if row is None:
+        raise SessionExpiredError("Refresh token not found")
+    token, login, user = row
+    return token, login, user
+
+
+async def rotate_tokens(transaction: Transaction, login: Login) -> Session:
+    await transaction.session.execute(
+        update(RefreshToken)
+        .where(RefreshToken.login_id == login.id, RefreshToken.rotated_at.is_(None))
+        .values(rotated_at=transaction.now)
+    )
+    login.refreshed_at = transaction.now
+    return issue_session(transaction, login)
+
+
+async def revoke_login(transaction: Transaction, user: User, login_id: uuid.UUID) -> None:
+    await revoke_logins(transaction, user, Login.id == login_id)
+
+
+async def revoke_logins(transaction: Transaction, user: User, *conditions: ColumnElement[bool]) -> None:
+    """Revoke the logins of `user` that match `conditions`, or all of them, and close their sockets."""
+    login_ids = await transaction.session.scalars(
+        update(Login)
+        .where(Login.user_id == user.id, Login.revoked_at.is_(None), *conditions)
+        .values(revoked_at=transaction.now)
+        .returning(Login.id)
+    )
+    event = LoginEndedEvent(code="account_disabled" if user.is_disabled else "login_revoked")
+    transaction.publish_event(login_ids, event)
+
+
+async def disable_user(transaction: Transaction, user: User) -> None:
+    user.is_disabled = True
+    await revoke_logins(transaction, user)

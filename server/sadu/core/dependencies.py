@@ -1,0 +1,31 @@
+from collections.abc import AsyncIterator
+from typing import Annotated
+
+from fastapi import Depends, Request
+from starlette.requests import HTTPConnection
+
+from sadu.core.runtime import Runtime, Transaction
+
+
+async def get_runtime(connection: HTTPConnection) -> Runtime:
+    runtime: Runtime = connection.app.state.runtime
+    return runtime
+
+
+CurrentRuntime = Annotated[Runtime, Depends(get_runtime)]
+
+
+async def begin_transaction(runtime: CurrentRuntime) -> AsyncIterator[Transaction]:
+    async with runtime.begin() as transaction:
+        yield transaction
+
+
+# The function scope commits before the response is sent.
+CurrentTransaction = Annotated[Transaction, Depends(begin_transaction, scope="function")]
+
+
+async def get_client_address(request: Request) -> str:
+    return request.client.host if request.client else "unknown"
+
+
+ClientAddress = Annotated[str, Depends(get_client_address)]

@@ -1,0 +1,43 @@
+import base64
+from collections.abc import Callable, Sequence
+from typing import Annotated, Any, Generic, TypeVar
+
+from fastapi import Query
+from pydantic import TypeAdapter
+from pydantic_core import to_json
+
+from sadu.core.errors import InvalidRequestError
+from sadu.core.schemas import Schema
+
+PAGE_SIZE = 50
+
+Item = TypeVar("Item")
+Row = TypeVar("Row")
+Key = TypeVar("Key")
+
+Cursor = Annotated[str | None, Query(max_length=2000)]
+
+
+class Page(Schema, Generic[Item]):
+    items: list[Item]
+    next_cursor: str | None = None
+
+
+def encode_cursor(sort_key: tuple[Any, ...]) -> str:
+    return base64.urlsafe_b64encode(to_json(sort_key)).decode()
+
+
+def decode_cursor(cursor: str, key_adapter: TypeAdapter[Key]) -> Key:
+    try:
+        return key_adapter.validate_json(base64.urlsafe_b64decode(cursor))
+    except ValueError as error:
+        raise InvalidRequestError("cursor: not a value of nextCursor") from error
+
+
+def split_page(
+    rows: Sequence[Row], get_sort_key: Callable[[Row], tuple[Any, ...]]
+) -> tuple[Sequence[Row], str | None]:
+    """Split the result of a keyset query with `LIMIT PAGE_SIZE + 1` into a page and its next cursor."""
+    if len(rows) <= PAGE_SIZE:
+        return rows, None
+    return rows[:PAGE_SIZE], encode_cursor(get_sort_key(rows[PAGE_SIZE - 1]))

@@ -1,0 +1,10 @@
+"""Text search in Arabic and English, shared by messages, people, documents and the assistant.
+
+Store `normalize_text(text)` in a column with `build_search_index`, and filter it with
+`build_search_condition`.
+"""
+
+from sadu.core.search.conditions import build_search_condition, build_search_index
+from sadu.core.search.normalization import normalize_text
+
+__all__ = ["build_search_condition", "build_search_index", "normalize_text"]

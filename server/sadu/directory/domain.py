@@ -1,0 +1,4 @@
+from sadu.directory.router import router
+from sadu.realtime.domain import Domain
+
+DOMAIN = Domain(routers=[router])

@@ -1,0 +1,101 @@
+import asyncio
+from collections.abc import Sequence
+from contextlib import suppress
+from typing import Annotated, Any, Union
+
+from fastapi import WebSocket, WebSocketDisconnect
+from pydantic import Field, TypeAdapter, ValidationError
+
+from sadu.auth.logins import authenticate_token
+from sadu.core.error_handlers import convert_exception
+from sadu.core.runtime import Runtime
+from sadu.realtime.connection import Connection
+from sadu.realtime.frames import (
+    AcknowledgementEvent,
+    AnyFrameRoute,
+    AuthFrame,
+    ClientFrameBase,
+    ErrorEvent,
+    PingFrame,
+    PongEvent,
+    ReadyEvent,
+)
+from sadu.realtime.hub import Hub
+
+AUTHENTICATION_TIMEOUT_SECONDS = 10
+MAX_FRAME_BYTES = 128 * 1024
+
+
+def build_error_event(exception: Exception, frame_id: str | None) -> ErrorEvent:
+    error = convert_exception(exception)
+    return ErrorEvent(id=frame_id, code=error.code, message=str(error))
+
+
+def read_frame_id(text: str) -> str | None:
+    try:
+        return ClientFrameBase.model_validate_json(text).id
+    except ValidationError:
+        return None
+
+
+async def handle_ping(_runtime: Runtime, connection: Connection, _frame: PingFrame) -> None:
+    connection.send_event(PongEvent())
+
+
+class SocketServer:
+    def __init__(self, runtime: Runtime, hub: Hub, routes: Sequence[AnyFrameRoute]) -> None:
+        self.runtime = runtime
+        self.hub = hub
+        self.handlers = {route.schema: route.handle for route in routes}
+        frame_union: Any = Union[tuple(self.handlers)]  # noqa: UP007
+        self.frame_adapter: TypeAdapter[ClientFrameBase] = TypeAdapter(
+            Annotated[frame_union, Field(discriminator="type")]
+        )
+
+    async def serve_socket(self, websocket: WebSocket) -> None:
+        await websocket.accept()
+        # Starlette raises RuntimeError for a send or close after the client has disconnected.
+        with suppress(WebSocketDisconnect, TimeoutError, RuntimeError):
+            connection = await self.authenticate_socket(websocket)
+            if connection is not None:
+                await self.serve_connection(websocket, connection)
+            await websocket.close()
+
+    async def authenticate_socket(self, websocket: WebSocket) -> Connection | None:
+        async with asyncio.timeout(AUTHENTICATION_TIMEOUT_SECONDS):
+            message = await websocket.receive()
+            await self.hub.subscribed.wait()
+        try:
+            frame = AuthFrame.model_validate_json(message.get("text") or "")
+            async with self.runtime.begin() as transaction:
+                return Connection(await authenticate_token(transaction, frame.access_token))
+        except Exception as exception:
+            await websocket.send_text(build_error_event(exception, None).model_dump_json())
+            return None
+
+    async def serve_connection(self, websocket: WebSocket, connection: Connection) -> None:
+        self.hub.add_connection(connection)
+        connection.send_event(ReadyEvent())
+        tasks = [
+            asyncio.create_task(self.read_frames(websocket, connection)),
+            asyncio.create_task(connection.write_frames(websocket)),
+            asyncio.create_task(connection.overflowed.wait()),
+        ]
+        try:
+            await asyncio.wait(tasks, return_when=asyncio.FIRST_COMPLETED)
+        finally:
+            self.hub.remove_connection(connection)
+            for task in tasks:
+                task.cancel()
+            await asyncio.gather(*tasks, return_exceptions=True)
+
+    async def read_frames(self, websocket: WebSocket, connection: Connection) -> None:
+        async for text in websocket.iter_text():
+            try:
+                frame = self.frame_adapter.validate_json(text)
+                await self.handlers[type(frame)](self.runtime, connection, frame)
+            except Exception as exception:
+                connection.send_event(build_error_event(exception, read_frame_id(text)))
+            else:
+                if frame.id is not None:
+                    connection.send_event(AcknowledgementEvent(id=frame.id))

@@ -1,0 +1,30 @@
+import pytest
+
+from sadu.core.mail import Mail
+from sadu.core.mail_queue import deliver_queued_mail, queue_mail
+
+MAIL = Mail("sara@example.com", "Subject", "Body")
+
+
+@pytest.fixture(autouse=True)
+async def queued_mail(runtime):
+    async with runtime.begin() as transaction:
+        queue_mail(transaction, MAIL)
+
+
+async def test_queued_mail_is_delivered_once(runtime, mailer):
+    await deliver_queued_mail(runtime)
+    await deliver_queued_mail(runtime)
+
+    assert mailer.mails == [MAIL]
+
+
+async def test_mail_is_retried_after_the_server_returns(runtime, mailer, clock):
+    mailer.is_available = False
+    await deliver_queued_mail(runtime)
+    mailer.is_available = True
+    clock.advance(minutes=1)
+
+    await deliver_queued_mail(runtime)
+
+    assert mailer.mails == [MAIL]
