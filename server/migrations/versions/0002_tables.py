@@ -103,6 +103,32 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "attachments",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("uploader_id", sa.Uuid(), nullable=False),
+        sa.Column("kind", sa.Text(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("mime", sa.Text(), nullable=False),
+        sa.Column("size_bytes", sa.Integer(), nullable=False),
+        sa.Column("storage_key", sa.Text(), nullable=False),
+        sa.Column("thumbnail_key", sa.Text(), nullable=True),
+        sa.Column("width", sa.Integer(), nullable=True),
+        sa.Column("height", sa.Integer(), nullable=True),
+        sa.Column("duration_sec", sa.Integer(), nullable=True),
+        sa.Column("waveform", postgresql.ARRAY(sa.SmallInteger()), nullable=True),
+        sa.Column("is_claimed", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["uploader_id"], ["users.id"], name=op.f("fk_attachments_uploader_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_attachments")),
+    )
+    op.create_index(
+        "ix_attachments_unclaimed",
+        "attachments",
+        ["created_at"],
+        unique=False,
+        postgresql_where=sa.text("NOT is_claimed"),
+    )
+    op.create_table(
         "audit_entries",
         sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
         sa.Column("organization_id", sa.Uuid(), nullable=False),
@@ -165,6 +191,10 @@ def downgrade() -> None:
     op.drop_table("code_challenges")
     op.drop_index(op.f("ix_audit_entries_organization_id_id"), table_name="audit_entries")
     op.drop_table("audit_entries")
+    op.drop_index(
+        "ix_attachments_unclaimed", table_name="attachments", postgresql_where=sa.text("NOT is_claimed")
+    )
+    op.drop_table("attachments")
     op.drop_index(op.f("ix_activity_items_user_id_type_created_at_id"), table_name="activity_items")
     op.drop_index(op.f("ix_activity_items_ref_id"), table_name="activity_items")
     op.drop_table("activity_items")
