@@ -1,4 +1,5 @@
 from pathlib import Path
+from typing import Literal
 
 from pydantic import SecretStr
 from pydantic_settings import BaseSettings, SettingsConfigDict
@@ -20,6 +21,12 @@ class Settings(BaseSettings):
     database_pool_size: int = 10
     password_hash_rounds: int = 12
     cors_origins: list[str] = []
+    # Addresses or networks whose X-Forwarded-For header is believed.
+    trusted_proxies: list[str] = ["127.0.0.1", "::1"]
+
+    log_level: Literal["info", "warning", "error"] = "info"
+    metrics_host: str = "127.0.0.1"
+    metrics_port: int | None = None
 
     smtp_host: str = "localhost"
     smtp_port: int = 587

@@ -1,6 +1,26 @@
 import uuid
+from typing import Annotated
 
-from sadu.core.schemas import Language, Schema
+from pydantic import AfterValidator, BaseModel, EmailStr, StringConstraints
+
+from sadu.core.schemas import Language, Schema, Title, constrain_text
+
+# A username has no "@", so it never equals an email address at sign-in.
+Username = Annotated[
+    str, StringConstraints(strip_whitespace=True, to_lower=True, pattern=r"^[A-Za-z0-9][A-Za-z0-9._-]{1,63}$")
+]
+EmailAddress = Annotated[EmailStr, AfterValidator(str.lower)]
+OptionalTitle = Annotated[str, constrain_text(200, min_length=0)]
+
+
+class AccountFields(BaseModel):
+    """The rules for an account, shared by the command line, the console and the staff import."""
+
+    username: Username
+    email: EmailAddress
+    display_name: Title
+    title: OptionalTitle = ""
+    locale: Language = "ar"
 
 
 class UserSummary(Schema):

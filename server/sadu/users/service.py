@@ -3,6 +3,7 @@ from sqlalchemy import or_, select
 from sadu.core.runtime import Transaction
 from sadu.core.schemas import Language
 from sadu.core.search import normalize_text
+from sadu.users.errors import LoginNameTakenError
 from sadu.users.models import Department, Organization, User
 from sadu.users.passwords import hash_password
 
@@ -68,3 +69,13 @@ async def find_user_by_login_name(transaction: Transaction, login_name: str) -> 
     lower_name = login_name.lower()
     query = select(User).where(or_(User.username == lower_name, User.email == lower_name))
     return await transaction.session.scalar(query)
+
+
+async def check_login_names_available(
+    transaction: Transaction, username: str, email: str, owner: User | None = None
+) -> None:
+    """`owner` is the user who is being edited, and may keep either name."""
+    if await find_user_by_login_name(transaction, username) not in (None, owner):
+        raise LoginNameTakenError("username", username)
+    if await find_user_by_login_name(transaction, email) not in (None, owner):
+        raise LoginNameTakenError("email", email)
