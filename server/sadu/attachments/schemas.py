@@ -1,7 +1,13 @@
 import uuid
+from typing import Annotated
+
+from fastapi import UploadFile
+from pydantic import Field
 
 from sadu.attachments.models import AttachmentKind
-from sadu.core.schemas import Schema
+from sadu.core.schemas import Schema, constrain_text
+
+MAX_WAVEFORM_LENGTH = 100
 
 
 class Attachment(Schema):
@@ -18,3 +24,17 @@ class Attachment(Schema):
     height: int | None
     duration_sec: int | None
     waveform: list[int] | None
+
+
+class AttachmentUpload(Schema):
+    file: UploadFile
+    kind: AttachmentKind | None = Field(
+        None, description="Inferred from the file's type if absent. `file` keeps the bytes of a photo."
+    )
+    name: Annotated[str, constrain_text(1000)] | None = Field(
+        None, description="Replaces the part's file name, which some HTTP clients percent-encode."
+    )
+    duration_sec: Annotated[int, Field(ge=1)] | None = Field(None, description="Required for a voice note.")
+    waveform: list[Annotated[int, Field(ge=0, le=100)]] = Field(
+        [], max_length=MAX_WAVEFORM_LENGTH, description="A voice note's levels, evenly spaced in time."
+    )

@@ -45,7 +45,10 @@ def check_login_active(login: Login, user: User) -> None:
 
 
 async def authenticate_token(transaction: Transaction, access_token: str) -> Identity:
-    login_id = decode_login_id(transaction, access_token)
+    return await load_identity(transaction, decode_login_id(transaction, access_token))
+
+
+async def load_identity(transaction: Transaction, login_id: uuid.UUID) -> Identity:
     result = await transaction.session.execute(select(Login, User).join(User).where(Login.id == login_id))
     row = result.one_or_none()
     if row is None:

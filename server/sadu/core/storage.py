@@ -1,5 +1,7 @@
+import asyncio
 import errno
 import hashlib
+import os
 import unicodedata
 import uuid
 from collections.abc import AsyncIterable, AsyncIterator
@@ -80,12 +82,11 @@ class FileStorage:
         async with aiofiles.open(path, "wb") as file:
             async for chunk in chunks:
                 size_bytes += len(chunk)
-                if size_bytes > MAX_FILE_BYTES:
-                    raise FileTooLargeError(f"File exceeds {MAX_FILE_BYTES} bytes")
+                check_file_size(size_bytes)
                 digest.update(chunk)
                 await file.write(chunk)
-        if size_bytes == 0:
-            raise FileEmptyError("File has 0 bytes")
+        check_file_size(size_bytes)
+        await asyncio.to_thread(flush_to_disk, path)
         return StoredFile(key, size_bytes, digest.hexdigest())
 
     async def copy_file(self, key: str) -> str:
@@ -93,6 +94,7 @@ class FileStorage:
         copy_key = uuid.uuid4().hex
         await aiofiles.os.makedirs(self.get_path(copy_key).parent, exist_ok=True)
         await aiofiles.os.link(self.get_path(key), self.get_path(copy_key))
+        await asyncio.to_thread(flush_to_disk, self.get_path(copy_key))
         return copy_key
 
     async def delete_file(self, key: str) -> None:
@@ -110,6 +112,23 @@ class FileStorage:
                 "Cache-Control": "private, no-store",
             },
         )
+
+
+def check_file_size(size_bytes: int) -> None:
+    if size_bytes == 0:
+        raise FileEmptyError("File has 0 bytes")
+    if size_bytes > MAX_FILE_BYTES:
+        raise FileTooLargeError(f"File exceeds {MAX_FILE_BYTES} bytes")
+
+
+def flush_to_disk(path: Path) -> None:
+    """Make a file and its directory entries survive a power loss, before a committed row refers to it."""
+    for entry in (path, path.parent, path.parent.parent):
+        descriptor = os.open(entry, os.O_RDONLY)
+        try:
+            os.fsync(descriptor)
+        finally:
+            os.close(descriptor)
 
 
 def sanitize_file_name(name: str | None) -> str:
