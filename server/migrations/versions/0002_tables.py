@@ -46,6 +46,20 @@ def upgrade() -> None:
         sa.UniqueConstraint("organization_id", "name", name=op.f("uq_departments_organization_id_name")),
     )
     op.create_table(
+        "projects",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("organization_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("description", sa.Text(), nullable=False),
+        sa.Column("is_archived", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["organization_id"], ["organizations.id"], name=op.f("fk_projects_organization_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_projects")),
+    )
+    op.create_index(op.f("ix_projects_organization_id"), "projects", ["organization_id"], unique=False)
+    op.create_table(
         "users",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("organization_id", sa.Uuid(), nullable=False),
@@ -170,6 +184,54 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_logins_user_id"), "logins", ["user_id"], unique=False)
     op.create_table(
+        "project_members",
+        sa.Column("project_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("is_lead", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(["project_id"], ["projects.id"], name=op.f("fk_project_members_project_id")),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_project_members_user_id")),
+        sa.PrimaryKeyConstraint("project_id", "user_id", name=op.f("pk_project_members")),
+    )
+    op.create_index(op.f("ix_project_members_user_id"), "project_members", ["user_id"], unique=False)
+    op.create_table(
+        "tasks",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("project_id", sa.Uuid(), nullable=False),
+        sa.Column("creator_id", sa.Uuid(), nullable=False),
+        sa.Column("assignee_id", sa.Uuid(), nullable=True),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("description", sa.Text(), nullable=False),
+        sa.Column("status", sa.Text(), nullable=False),
+        sa.Column("due_date", sa.Date(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["assignee_id"], ["users.id"], name=op.f("fk_tasks_assignee_id")),
+        sa.ForeignKeyConstraint(["creator_id"], ["users.id"], name=op.f("fk_tasks_creator_id")),
+        sa.ForeignKeyConstraint(["project_id"], ["projects.id"], name=op.f("fk_tasks_project_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_tasks")),
+    )
+    op.create_index(op.f("ix_tasks_assignee_id"), "tasks", ["assignee_id"], unique=False)
+    op.create_index(op.f("ix_tasks_project_id"), "tasks", ["project_id"], unique=False)
+    op.create_table(
+        "timesheets",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("week_start", sa.Date(), nullable=False),
+        sa.Column("week_end", sa.Date(), nullable=False),
+        sa.Column("state", sa.Text(), nullable=False),
+        sa.Column("submitted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("reminded_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_timesheets_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_timesheets")),
+        sa.UniqueConstraint("user_id", "week_start", name=op.f("uq_timesheets_user_id_week_start")),
+    )
+    op.create_index(
+        op.f("ix_timesheets_state"),
+        "timesheets",
+        ["state"],
+        unique=False,
+        postgresql_where=sa.text("state = 'submitted'"),
+    )
+    op.create_table(
         "refresh_tokens",
         sa.Column("token_hash", sa.Text(), nullable=False),
         sa.Column("login_id", sa.Uuid(), nullable=False),
@@ -180,11 +242,119 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("token_hash", name=op.f("pk_refresh_tokens")),
     )
     op.create_index(op.f("ix_refresh_tokens_login_id"), "refresh_tokens", ["login_id"], unique=False)
+    op.create_table(
+        "time_conflicts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("project_id", sa.Uuid(), nullable=True),
+        sa.Column("task_id", sa.Uuid(), nullable=True),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("minutes", sa.Integer(), nullable=False),
+        sa.Column("reason", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(["project_id"], ["projects.id"], name=op.f("fk_time_conflicts_project_id")),
+        sa.ForeignKeyConstraint(
+            ["task_id"], ["tasks.id"], name=op.f("fk_time_conflicts_task_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_time_conflicts_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_time_conflicts")),
+    )
+    op.create_index(op.f("ix_time_conflicts_user_id"), "time_conflicts", ["user_id"], unique=False)
+    op.create_table(
+        "time_entries",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("project_id", sa.Uuid(), nullable=False),
+        sa.Column("task_id", sa.Uuid(), nullable=True),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("minutes", sa.Integer(), nullable=False),
+        sa.Column("note", sa.Text(), nullable=True),
+        sa.Column("source", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("minutes BETWEEN 1 AND 1440", name=op.f("ck_time_entries_minutes")),
+        sa.ForeignKeyConstraint(["project_id"], ["projects.id"], name=op.f("fk_time_entries_project_id")),
+        sa.ForeignKeyConstraint(
+            ["task_id"], ["tasks.id"], name=op.f("fk_time_entries_task_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_time_entries_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_time_entries")),
+    )
+    op.create_index(
+        op.f("ix_time_entries_project_id_date"), "time_entries", ["project_id", "date"], unique=False
+    )
+    op.create_index(op.f("ix_time_entries_task_id"), "time_entries", ["task_id"], unique=False)
+    op.create_index(op.f("ix_time_entries_user_id_date"), "time_entries", ["user_id", "date"], unique=False)
+    op.create_table(
+        "timer_runs",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("project_id", sa.Uuid(), nullable=True),
+        sa.Column("task_id", sa.Uuid(), nullable=True),
+        sa.Column("started_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("stopped_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("warned_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(["project_id"], ["projects.id"], name=op.f("fk_timer_runs_project_id")),
+        sa.ForeignKeyConstraint(
+            ["task_id"], ["tasks.id"], name=op.f("fk_timer_runs_task_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_timer_runs_user_id")),
+        sa.PrimaryKeyConstraint("user_id", "id", name=op.f("pk_timer_runs")),
+    )
+    op.create_index(op.f("ix_timer_runs_task_id"), "timer_runs", ["task_id"], unique=False)
+    op.create_index(
+        op.f("ix_timer_runs_user_id"),
+        "timer_runs",
+        ["user_id"],
+        unique=True,
+        postgresql_where=sa.text("stopped_at IS NULL"),
+    )
+    op.create_index(
+        op.f("ix_timer_runs_user_id_started_at"), "timer_runs", ["user_id", "started_at"], unique=False
+    )
+    op.create_table(
+        "timesheet_reviews",
+        sa.Column("timesheet_id", sa.Uuid(), nullable=False),
+        sa.Column("project_id", sa.Uuid(), nullable=False),
+        sa.Column("minutes", sa.Integer(), nullable=False),
+        sa.Column("state", sa.Text(), nullable=False),
+        sa.Column("reviewer_id", sa.Uuid(), nullable=True),
+        sa.Column("comment", sa.Text(), nullable=True),
+        sa.Column("decided_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["project_id"], ["projects.id"], name=op.f("fk_timesheet_reviews_project_id")
+        ),
+        sa.ForeignKeyConstraint(["reviewer_id"], ["users.id"], name=op.f("fk_timesheet_reviews_reviewer_id")),
+        sa.ForeignKeyConstraint(
+            ["timesheet_id"], ["timesheets.id"], name=op.f("fk_timesheet_reviews_timesheet_id")
+        ),
+        sa.PrimaryKeyConstraint("timesheet_id", "project_id", name=op.f("pk_timesheet_reviews")),
+    )
 
 
 def downgrade() -> None:
+    op.drop_table("timesheet_reviews")
+    op.drop_index(op.f("ix_timer_runs_user_id_started_at"), table_name="timer_runs")
+    op.drop_index(
+        op.f("ix_timer_runs_user_id"), table_name="timer_runs", postgresql_where=sa.text("stopped_at IS NULL")
+    )
+    op.drop_index(op.f("ix_timer_runs_task_id"), table_name="timer_runs")
+    op.drop_table("timer_runs")
+    op.drop_index(op.f("ix_time_entries_user_id_date"), table_name="time_entries")
+    op.drop_index(op.f("ix_time_entries_task_id"), table_name="time_entries")
+    op.drop_index(op.f("ix_time_entries_project_id_date"), table_name="time_entries")
+    op.drop_table("time_entries")
+    op.drop_index(op.f("ix_time_conflicts_user_id"), table_name="time_conflicts")
+    op.drop_table("time_conflicts")
     op.drop_index(op.f("ix_refresh_tokens_login_id"), table_name="refresh_tokens")
     op.drop_table("refresh_tokens")
+    op.drop_index(
+        op.f("ix_timesheets_state"), table_name="timesheets", postgresql_where=sa.text("state = 'submitted'")
+    )
+    op.drop_table("timesheets")
+    op.drop_index(op.f("ix_tasks_project_id"), table_name="tasks")
+    op.drop_index(op.f("ix_tasks_assignee_id"), table_name="tasks")
+    op.drop_table("tasks")
+    op.drop_index(op.f("ix_project_members_user_id"), table_name="project_members")
+    op.drop_table("project_members")
     op.drop_index(op.f("ix_logins_user_id"), table_name="logins")
     op.drop_table("logins")
     op.drop_index(op.f("ix_code_challenges_user_id"), table_name="code_challenges")
@@ -206,6 +376,8 @@ def downgrade() -> None:
     )
     op.drop_index(op.f("ix_users_organization_id"), table_name="users")
     op.drop_table("users")
+    op.drop_index(op.f("ix_projects_organization_id"), table_name="projects")
+    op.drop_table("projects")
     op.drop_table("departments")
     op.drop_index(op.f("ix_queued_mails_next_attempt_at"), table_name="queued_mails")
     op.drop_table("queued_mails")

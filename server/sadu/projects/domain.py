@@ -1,3 +1,4 @@
+from sadu.projects.router import router
 from sadu.realtime.domain import Domain
 
-DOMAIN = Domain()
+DOMAIN = Domain(routers=[router])
