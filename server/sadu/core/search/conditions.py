@@ -1,6 +1,6 @@
-from sqlalchemy import ColumnElement, Index, SQLColumnExpression, and_, false
+from sqlalchemy import ColumnElement, Index, SQLColumnExpression, and_, false, func, or_
 
-from sadu.core.search.normalization import normalize_text
+from sadu.core.search.terms import parse_query
 
 
 def build_search_index(table_name: str, column_name: str = "search_text") -> Index:
@@ -14,5 +14,20 @@ def build_search_index(table_name: str, column_name: str = "search_text") -> Ind
 
 def build_search_condition(column: SQLColumnExpression[str], query: str) -> ColumnElement[bool]:
     """Require every word of `query` in `column`, which holds normalized text."""
-    words = normalize_text(query).split()
-    return and_(*(column.contains(word, autoescape=True) for word in words)) if words else false()
+    terms = parse_query(query)
+    if not terms:
+        return false()
+    # LIKE finds candidates through the trigram index. The patterns are too complex for the index, so they
+    # use a function and not the `~` operator.
+    return and_(
+        *(
+            or_(*(column.contains(substring, autoescape=True) for substring in term.substrings))
+            for term in terms
+        ),
+        *(func.regexp_match(column, replace_lookarounds(term.pattern)).is_not(None) for term in terms),
+    )
+
+
+def replace_lookarounds(pattern: str) -> str:
+    """PostgreSQL evaluates lookarounds slowly. A word boundary may as well consume its character there."""
+    return pattern.replace("(?<![", "(?:^|[^").replace("(?![", "(?:$|[^")
