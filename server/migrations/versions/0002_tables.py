@@ -161,6 +161,34 @@ def upgrade() -> None:
         op.f("ix_audit_entries_organization_id_id"), "audit_entries", ["organization_id", "id"], unique=False
     )
     op.create_table(
+        "calls",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("organization_id", sa.Uuid(), nullable=False),
+        sa.Column("caller_id", sa.Uuid(), nullable=False),
+        sa.Column("callee_id", sa.Uuid(), nullable=False),
+        sa.Column("media", sa.Text(), nullable=False),
+        sa.Column("state", sa.Text(), nullable=False),
+        sa.Column("end_reason", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("started_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("ended_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(["callee_id"], ["users.id"], name=op.f("fk_calls_callee_id")),
+        sa.ForeignKeyConstraint(["caller_id"], ["users.id"], name=op.f("fk_calls_caller_id")),
+        sa.ForeignKeyConstraint(
+            ["organization_id"], ["organizations.id"], name=op.f("fk_calls_organization_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_calls")),
+    )
+    op.create_index(op.f("ix_calls_callee_id_created_at"), "calls", ["callee_id", "created_at"], unique=False)
+    op.create_index(op.f("ix_calls_caller_id_created_at"), "calls", ["caller_id", "created_at"], unique=False)
+    op.create_index(
+        "ix_calls_open",
+        "calls",
+        ["organization_id"],
+        unique=False,
+        postgresql_where=sa.text("ended_at IS NULL"),
+    )
+    op.create_table(
         "code_challenges",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -183,6 +211,34 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_logins")),
     )
     op.create_index(op.f("ix_logins_user_id"), "logins", ["user_id"], unique=False)
+    op.create_table(
+        "meetings",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("organization_id", sa.Uuid(), nullable=False),
+        sa.Column("organizer_id", sa.Uuid(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("agenda", sa.Text(), nullable=False),
+        sa.Column("start_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("end_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("reminder_min", sa.Integer(), nullable=False),
+        sa.Column("pending_reminder_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("revision", sa.Integer(), nullable=False),
+        sa.Column("cancelled_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("end_at > start_at", name=op.f("ck_meetings_positive_duration")),
+        sa.ForeignKeyConstraint(
+            ["organization_id"], ["organizations.id"], name=op.f("fk_meetings_organization_id")
+        ),
+        sa.ForeignKeyConstraint(["organizer_id"], ["users.id"], name=op.f("fk_meetings_organizer_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_meetings")),
+    )
+    op.create_index(
+        op.f("ix_meetings_pending_reminder_at"),
+        "meetings",
+        ["pending_reminder_at"],
+        unique=False,
+        postgresql_where=sa.text("pending_reminder_at IS NOT NULL"),
+    )
     op.create_table(
         "project_members",
         sa.Column("project_id", sa.Uuid(), nullable=False),
@@ -232,6 +288,20 @@ def upgrade() -> None:
         postgresql_where=sa.text("state = 'submitted'"),
     )
     op.create_table(
+        "meeting_participants",
+        sa.Column("meeting_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("response", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["meeting_id"], ["meetings.id"], name=op.f("fk_meeting_participants_meeting_id")
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_meeting_participants_user_id")),
+        sa.PrimaryKeyConstraint("meeting_id", "user_id", name=op.f("pk_meeting_participants")),
+    )
+    op.create_index(
+        op.f("ix_meeting_participants_user_id"), "meeting_participants", ["user_id"], unique=False
+    )
+    op.create_table(
         "refresh_tokens",
         sa.Column("token_hash", sa.Text(), nullable=False),
         sa.Column("login_id", sa.Uuid(), nullable=False),
@@ -242,6 +312,20 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("token_hash", name=op.f("pk_refresh_tokens")),
     )
     op.create_index(op.f("ix_refresh_tokens_login_id"), "refresh_tokens", ["login_id"], unique=False)
+    op.create_table(
+        "rooms",
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("organization_id", sa.Uuid(), nullable=False),
+        sa.Column("call_id", sa.Uuid(), nullable=True),
+        sa.Column("meeting_id", sa.Uuid(), nullable=True),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(["call_id"], ["calls.id"], name=op.f("fk_rooms_call_id")),
+        sa.ForeignKeyConstraint(["meeting_id"], ["meetings.id"], name=op.f("fk_rooms_meeting_id")),
+        sa.ForeignKeyConstraint(
+            ["organization_id"], ["organizations.id"], name=op.f("fk_rooms_organization_id")
+        ),
+        sa.PrimaryKeyConstraint("name", name=op.f("pk_rooms")),
+    )
     op.create_table(
         "time_conflicts",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -328,9 +412,27 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("timesheet_id", "project_id", name=op.f("pk_timesheet_reviews")),
     )
+    op.create_table(
+        "room_participants",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("room_name", sa.Text(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("login_id", sa.Uuid(), nullable=False),
+        sa.Column("join_order", sa.Integer(), nullable=False),
+        sa.Column("is_muted", sa.Boolean(), nullable=False),
+        sa.Column("is_camera_on", sa.Boolean(), nullable=False),
+        sa.Column("last_heartbeat_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["room_name"], ["rooms.name"], name=op.f("fk_room_participants_room_name")),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_room_participants_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_room_participants")),
+        sa.UniqueConstraint("user_id", name=op.f("uq_room_participants_user_id")),
+    )
+    op.create_index(op.f("ix_room_participants_room_name"), "room_participants", ["room_name"], unique=False)
 
 
 def downgrade() -> None:
+    op.drop_index(op.f("ix_room_participants_room_name"), table_name="room_participants")
+    op.drop_table("room_participants")
     op.drop_table("timesheet_reviews")
     op.drop_index(op.f("ix_timer_runs_user_id_started_at"), table_name="timer_runs")
     op.drop_index(
@@ -344,8 +446,11 @@ def downgrade() -> None:
     op.drop_table("time_entries")
     op.drop_index(op.f("ix_time_conflicts_user_id"), table_name="time_conflicts")
     op.drop_table("time_conflicts")
+    op.drop_table("rooms")
     op.drop_index(op.f("ix_refresh_tokens_login_id"), table_name="refresh_tokens")
     op.drop_table("refresh_tokens")
+    op.drop_index(op.f("ix_meeting_participants_user_id"), table_name="meeting_participants")
+    op.drop_table("meeting_participants")
     op.drop_index(
         op.f("ix_timesheets_state"), table_name="timesheets", postgresql_where=sa.text("state = 'submitted'")
     )
@@ -355,10 +460,20 @@ def downgrade() -> None:
     op.drop_table("tasks")
     op.drop_index(op.f("ix_project_members_user_id"), table_name="project_members")
     op.drop_table("project_members")
+    op.drop_index(
+        op.f("ix_meetings_pending_reminder_at"),
+        table_name="meetings",
+        postgresql_where=sa.text("pending_reminder_at IS NOT NULL"),
+    )
+    op.drop_table("meetings")
     op.drop_index(op.f("ix_logins_user_id"), table_name="logins")
     op.drop_table("logins")
     op.drop_index(op.f("ix_code_challenges_user_id"), table_name="code_challenges")
     op.drop_table("code_challenges")
+    op.drop_index("ix_calls_open", table_name="calls", postgresql_where=sa.text("ended_at IS NULL"))
+    op.drop_index(op.f("ix_calls_caller_id_created_at"), table_name="calls")
+    op.drop_index(op.f("ix_calls_callee_id_created_at"), table_name="calls")
+    op.drop_table("calls")
     op.drop_index(op.f("ix_audit_entries_organization_id_id"), table_name="audit_entries")
     op.drop_table("audit_entries")
     op.drop_index(

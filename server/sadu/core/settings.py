@@ -37,3 +37,5 @@ class Settings(BaseSettings):
 
     turn_urls: list[str] = []
     turn_secret: SecretStr = SecretStr("")
+    # Sends all media through the TURN server, so that participants do not learn each other's addresses.
+    turn_relay_only: bool = False

@@ -8,6 +8,7 @@ from sqlalchemy.orm import Mapped, mapped_column
 from sadu.core.database import Base, UuidPrimaryKey
 from sadu.core.schemas import Language
 from sadu.core.search import build_search_index
+from sadu.users.cities import CITIES, City
 
 SUNDAY = 0
 
@@ -27,6 +28,10 @@ class Organization(Base):
     @property
     def zone_info(self) -> ZoneInfo:
         return ZoneInfo(self.time_zone)
+
+    @property
+    def location(self) -> City:
+        return CITIES[self.city]
 
 
 class Department(Base):

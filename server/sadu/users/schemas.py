@@ -4,6 +4,7 @@ from typing import Annotated
 from pydantic import AfterValidator, BaseModel, EmailStr, StringConstraints
 
 from sadu.core.schemas import Language, Schema, Title, constrain_text
+from sadu.users.cities import City
 
 # A username has no "@", so it never equals an email address at sign-in.
 Username = Annotated[
@@ -43,7 +44,7 @@ class OrganizationSettings(Schema):
     name: str
     time_zone: str
     week_start: int
-    city: str
+    location: City
 
 
 class Profile(Colleague):
