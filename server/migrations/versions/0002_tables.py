@@ -74,6 +74,7 @@ def upgrade() -> None:
         sa.Column("password_hash", sa.Text(), nullable=True),
         sa.Column("must_change_password", sa.Boolean(), nullable=False),
         sa.Column("requires_one_time_code", sa.Boolean(), nullable=False),
+        sa.Column("receives_unseen_mail", sa.Boolean(), nullable=False),
         sa.Column("is_administrator", sa.Boolean(), nullable=False),
         sa.Column("is_disabled", sa.Boolean(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -109,12 +110,49 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_activity_items_user_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_activity_items")),
     )
+    op.create_index(op.f("ix_activity_items_created_at"), "activity_items", ["created_at"], unique=False)
     op.create_index(op.f("ix_activity_items_ref_id"), "activity_items", ["ref_id"], unique=False)
     op.create_index(
         op.f("ix_activity_items_user_id_type_created_at_id"),
         "activity_items",
         ["user_id", "type", "created_at", "id"],
         unique=False,
+    )
+    op.create_table(
+        "announcements",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("organization_id", sa.Uuid(), nullable=False),
+        sa.Column("department_id", sa.Uuid(), nullable=True),
+        sa.Column("author_id", sa.Uuid(), nullable=False),
+        sa.Column("title_ar", sa.Text(), nullable=False),
+        sa.Column("body_ar", sa.Text(), nullable=False),
+        sa.Column("title_en", sa.Text(), nullable=False),
+        sa.Column("body_en", sa.Text(), nullable=False),
+        sa.Column("search_text", sa.Text(), nullable=False),
+        sa.Column("published_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("title_ar <> '' OR title_en <> ''", name=op.f("ck_announcements_has_text")),
+        sa.ForeignKeyConstraint(["author_id"], ["users.id"], name=op.f("fk_announcements_author_id")),
+        sa.ForeignKeyConstraint(
+            ["department_id"], ["departments.id"], name=op.f("fk_announcements_department_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["organization_id"], ["organizations.id"], name=op.f("fk_announcements_organization_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_announcements")),
+    )
+    op.create_index(
+        op.f("ix_announcements_organization_id_published_at_id"),
+        "announcements",
+        ["organization_id", "published_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        "ix_announcements_search_text",
+        "announcements",
+        ["search_text"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"search_text": "gin_trgm_ops"},
     )
     op.create_table(
         "attachments",
@@ -480,8 +518,17 @@ def downgrade() -> None:
         "ix_attachments_unclaimed", table_name="attachments", postgresql_where=sa.text("NOT is_claimed")
     )
     op.drop_table("attachments")
+    op.drop_index(
+        "ix_announcements_search_text",
+        table_name="announcements",
+        postgresql_using="gin",
+        postgresql_ops={"search_text": "gin_trgm_ops"},
+    )
+    op.drop_index(op.f("ix_announcements_organization_id_published_at_id"), table_name="announcements")
+    op.drop_table("announcements")
     op.drop_index(op.f("ix_activity_items_user_id_type_created_at_id"), table_name="activity_items")
     op.drop_index(op.f("ix_activity_items_ref_id"), table_name="activity_items")
+    op.drop_index(op.f("ix_activity_items_created_at"), table_name="activity_items")
     op.drop_table("activity_items")
     op.drop_index(
         "ix_users_search_text",

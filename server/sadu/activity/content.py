@@ -1,9 +1,13 @@
+import uuid
 from abc import abstractmethod
-from typing import ClassVar, Literal
+from typing import Any, ClassVar, Literal
 
 from sadu.core.schemas import Language, Schema
 
 Channel = Literal["meetings", "calls", "approvals", "general"]
+ActivityType = Literal["notification", "action", "announcement"]
+
+CONTENT_CLASSES: dict[str, "type[ActivityContent]"] = {}
 
 
 class ActivityContent(Schema):
@@ -14,8 +18,19 @@ class ActivityContent(Schema):
 
     kind: ClassVar[str]
     ref_type: ClassVar[str]
-    type: ClassVar[Literal["notification", "action"]] = "notification"
+    type: ClassVar[ActivityType] = "notification"
     channel: ClassVar[Channel] = "general"
+    # False for an item that is obsolete before the mail about unseen items is due.
+    is_mailed: ClassVar[bool] = True
+
+    @classmethod
+    def __pydantic_init_subclass__(cls, **kwargs: Any) -> None:
+        if "kind" in vars(cls):
+            CONTENT_CLASSES[cls.kind] = cls
+
+    def build_notification_id(self, ref_id: uuid.UUID) -> str:
+        """A phone shows one notification per id, also when it has scheduled that id locally."""
+        return f"{self.kind}:{ref_id}"
 
     @abstractmethod
     def render_title(self, language: Language) -> str: ...

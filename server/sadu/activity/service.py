@@ -7,6 +7,7 @@ from sqlalchemy import update
 
 from sadu.activity.content import ActivityContent
 from sadu.activity.models import ActivityItem
+from sadu.activity.schemas import PushEvent, PushText
 from sadu.core.runtime import Transaction
 
 
@@ -28,6 +29,22 @@ async def add_activity_items(
     )
     await transaction.session.flush()
     transaction.publish_change(user_ids, "activity")
+    send_push(transaction, user_ids, content, ref_id)
+
+
+def send_push(
+    transaction: Transaction, user_ids: Collection[uuid.UUID], content: ActivityContent, ref_id: uuid.UUID
+) -> None:
+    """Show a notification on the connected phones of `user_ids`, without an Activity item."""
+    event = PushEvent(
+        notification_id=content.build_notification_id(ref_id),
+        channel=content.channel,
+        ref_type=content.ref_type,
+        ref_id=ref_id,
+        ar=PushText(title=content.render_title("ar"), body=content.render_body("ar")),
+        en=PushText(title=content.render_title("en"), body=content.render_body("en")),
+    )
+    transaction.publish_event(user_ids, event)
 
 
 async def close_actions(

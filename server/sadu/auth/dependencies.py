@@ -4,15 +4,17 @@ from fastapi import Depends, Request
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
 from sadu.auth.errors import InvalidTokenError
-from sadu.auth.logins import Identity, authenticate_token, load_identity
+from sadu.auth.logins import Identity, check_password_permanent, load_identity
+from sadu.auth.tokens import decode_login_id
 from sadu.core.dependencies import CurrentTransaction
+from sadu.core.schemas import Language
 from sadu.users.models import User
 
 bearer_scheme = HTTPBearer(auto_error=False)
 BearerCredentials = Annotated[HTTPAuthorizationCredentials | None, Depends(bearer_scheme)]
 
 
-async def get_current_identity(
+async def get_restricted_identity(
     request: Request, transaction: CurrentTransaction, credentials: BearerCredentials
 ) -> Identity:
     if upload_identity := getattr(request.state, "upload_identity", None):
@@ -20,7 +22,16 @@ async def get_current_identity(
         return await load_identity(transaction, upload_identity.login.id)
     if credentials is None:
         raise InvalidTokenError("Authorization header has no bearer token")
-    return await authenticate_token(transaction, credentials.credentials)
+    return await load_identity(transaction, decode_login_id(transaction, credentials.credentials))
+
+
+# Only for the routes that stay open while a temporary password is in force.
+RestrictedIdentity = Annotated[Identity, Depends(get_restricted_identity)]
+
+
+async def get_current_identity(identity: RestrictedIdentity) -> Identity:
+    check_password_permanent(identity.user)
+    return identity
 
 
 CurrentIdentity = Annotated[Identity, Depends(get_current_identity)]
@@ -31,3 +42,12 @@ async def get_current_user(identity: CurrentIdentity) -> User:
 
 
 CurrentUser = Annotated[User, Depends(get_current_user)]
+
+
+async def get_reader_language(request: Request, user: CurrentUser) -> Language:
+    """The first language of Accept-Language, or the account's language if that one is unsupported."""
+    languages: dict[str, Language] = {"ar": "ar", "en": "en"}
+    return languages.get(request.headers.get("accept-language", "")[:2].lower(), user.locale)
+
+
+ReaderLanguage = Annotated[Language, Depends(get_reader_language)]

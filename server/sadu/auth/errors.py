@@ -40,3 +40,25 @@ class InvalidCodeError(ApiError):
 class CodeExpiredError(ApiError):
     code = "code_expired"
     status_code = 401
+
+
+class PasswordChangeRequiredError(ApiError):
+    code = "password_change_required"
+    status_code = 403
+
+
+class WrongPasswordError(ApiError):
+    """The current password of a signed-in user is wrong. Not 401, because the session is valid."""
+
+    code = "wrong_password"
+    status_code = 403
+
+
+class WeakPasswordError(ApiError):
+    code = "weak_password"
+    status_code = 422
+
+
+class PasswordUnchangedError(ApiError):
+    code = "password_unchanged"
+    status_code = 422

@@ -7,7 +7,13 @@ from datetime import timedelta
 from sqlalchemy import ColumnElement, select, update
 
 from sadu.audit.service import record_audit_entry
-from sadu.auth.errors import AccountDisabledError, InvalidTokenError, LoginRevokedError, SessionExpiredError
+from sadu.auth.errors import (
+    AccountDisabledError,
+    InvalidTokenError,
+    LoginRevokedError,
+    PasswordChangeRequiredError,
+    SessionExpiredError,
+)
 from sadu.auth.models import Login, RefreshToken
 from sadu.auth.schemas import LoginEndedEvent, Session
 from sadu.auth.tokens import decode_login_id, hash_refresh_token, issue_session
@@ -44,8 +50,15 @@ def check_login_active(login: Login, user: User) -> None:
         raise LoginRevokedError(f"Login {login.id} is revoked")
 
 
+def check_password_permanent(user: User) -> None:
+    if user.must_change_password:
+        raise PasswordChangeRequiredError(f"User {user.id} must change the temporary password first")
+
+
 async def authenticate_token(transaction: Transaction, access_token: str) -> Identity:
-    return await load_identity(transaction, decode_login_id(transaction, access_token))
+    identity = await load_identity(transaction, decode_login_id(transaction, access_token))
+    check_password_permanent(identity.user)
+    return identity
 
 
 async def load_identity(transaction: Transaction, login_id: uuid.UUID) -> Identity:
@@ -97,6 +110,15 @@ async def rotate_tokens(transaction: Transaction, login: Login) -> Session:
     )
     login.refreshed_at = transaction.now
     return issue_session(transaction, login)
+
+
+async def list_active_logins(transaction: Transaction, user: User) -> list[Login]:
+    query = select(Login).where(
+        Login.user_id == user.id,
+        Login.revoked_at.is_(None),
+        Login.refreshed_at >= transaction.now - LOGIN_IDLE_LIFETIME,
+    )
+    return list(await transaction.session.scalars(query.order_by(Login.refreshed_at.desc(), Login.id)))
 
 
 async def revoke_login(transaction: Transaction, user: User, login_id: uuid.UUID) -> None:

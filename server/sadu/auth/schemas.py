@@ -3,7 +3,7 @@ from datetime import datetime
 from typing import Annotated, Literal
 
 from sadu.core.schemas import Schema, constrain_text
-from sadu.users.passwords import Password
+from sadu.users.passwords import NewPassword, Password
 
 LoginName = Annotated[str, constrain_text(254)]
 DeviceName = Annotated[str, constrain_text(100, min_length=0)]
@@ -28,6 +28,30 @@ class ResendCodeRequest(Schema):
 
 class RefreshRequest(Schema):
     refresh_token: Annotated[str, constrain_text(200)]
+
+
+class PasswordChange(Schema):
+    # Omitted only while a temporary password is in force: the user has just signed in with it.
+    current_password: Password | None = None
+    new_password: NewPassword
+
+
+class PasswordResetRequest(Schema):
+    username: LoginName
+
+
+class PasswordReset(Schema):
+    username: LoginName
+    code: OneTimeCode
+    new_password: NewPassword
+
+
+class Device(Schema):
+    id: uuid.UUID
+    name: str
+    signed_in_at: datetime
+    last_active_at: datetime
+    is_current: bool
 
 
 class Session(Schema):

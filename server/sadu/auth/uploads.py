@@ -6,8 +6,8 @@ from typing import Annotated, Any
 from fastapi import Depends, Request, Response, params
 from fastapi.routing import APIRoute
 
-from sadu.auth.dependencies import BearerCredentials, bearer_scheme, get_current_identity
-from sadu.auth.logins import Identity
+from sadu.auth.dependencies import BearerCredentials, bearer_scheme, get_restricted_identity
+from sadu.auth.logins import Identity, check_password_permanent
 from sadu.core.body_limit import allow_file_upload
 from sadu.core.dependencies import get_runtime
 from sadu.users.models import User
@@ -24,7 +24,8 @@ class UploadRoute(APIRoute):
         async def handle_upload(request: Request) -> Response:
             runtime = await get_runtime(request)
             async with runtime.begin() as transaction:
-                identity = await get_current_identity(request, transaction, await bearer_scheme(request))
+                identity = await get_restricted_identity(request, transaction, await bearer_scheme(request))
+            check_password_permanent(identity.user)
             request.state.upload_identity = identity
             allow_file_upload(request.scope)
             return await handle_request(request)

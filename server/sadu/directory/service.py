@@ -39,6 +39,7 @@ async def load_profile(transaction: Transaction, user: User) -> Profile:
         org_id=user.organization_id,
         organization=OrganizationSettings.model_validate(await get_organization(transaction, user)),
         must_change_password=user.must_change_password,
+        receives_unseen_mail=user.receives_unseen_mail,
     )
 
 

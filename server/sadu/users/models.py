@@ -62,6 +62,7 @@ class User(Base):
     password_hash: Mapped[str | None]
     must_change_password: Mapped[bool] = mapped_column(default=False)
     requires_one_time_code: Mapped[bool] = mapped_column(default=False)
+    receives_unseen_mail: Mapped[bool] = mapped_column(default=True)
     is_administrator: Mapped[bool] = mapped_column(default=False)
     is_disabled: Mapped[bool] = mapped_column(default=False)
     created_at: Mapped[datetime]

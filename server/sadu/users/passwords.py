@@ -10,6 +10,10 @@ from sadu.core.runtime import Runtime
 from sadu.core.schemas import NO_NUL_PATTERN
 
 Password = Annotated[str, StringConstraints(min_length=1, max_length=256, pattern=NO_NUL_PATTERN)]
+MIN_PASSWORD_LENGTH = 10
+NewPassword = Annotated[
+    str, StringConstraints(min_length=MIN_PASSWORD_LENGTH, max_length=256, pattern=NO_NUL_PATTERN)
+]
 
 
 def normalize_password(password: str) -> str:

@@ -52,3 +52,4 @@ class Profile(Colleague):
     org_id: uuid.UUID
     organization: OrganizationSettings
     must_change_password: bool
+    receives_unseen_mail: bool
