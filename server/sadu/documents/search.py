@@ -1,0 +1,71 @@
+import uuid
+
+from pydantic import AwareDatetime, TypeAdapter
+from sqlalchemy import select, tuple_, union
+from sqlalchemy.orm import aliased
+
+from sadu.core.pagination import PAGE_SIZE, Page, decode_cursor, split_page
+from sadu.core.runtime import Transaction
+from sadu.core.search import build_search_condition, normalize_text
+from sadu.documents import access
+from sadu.documents.document_queries import load_documents
+from sadu.documents.models import Document, DocumentPage
+from sadu.documents.schemas import DocumentSearchResult
+from sadu.users.models import User
+
+SORT_KEY_ADAPTER = TypeAdapter(tuple[bool, AwareDatetime, uuid.UUID])
+WORDS_BEFORE_MATCH = 4
+EXCERPT_WORD_COUNT = 20
+
+
+def build_excerpt(text: str, search_query: str) -> str:
+    """The words of `text` around the first one that contains a word of `search_query`."""
+    words, terms = text.split(), normalize_text(search_query).split()
+    match_indexes = (
+        index for index, word in enumerate(words) if any(term in normalize_text(word) for term in terms)
+    )
+    start = max(next(match_indexes, 0) - WORDS_BEFORE_MATCH, 0)
+    end = start + EXCERPT_WORD_COUNT
+    return ("…" if start else "") + " ".join(words[start:end]) + ("…" if end < len(words) else "")
+
+
+async def search_documents(
+    transaction: Transaction, user: User, search_query: str, cursor: str | None
+) -> Page[DocumentSearchResult]:
+    """Matches by name, then matches by the text of one page; each from newest to oldest."""
+    named_document = aliased(Document)
+    is_page_match = build_search_condition(DocumentPage.search_text, search_query)
+    matching_ids = union(
+        select(named_document.id).where(build_search_condition(named_document.search_text, search_query)),
+        select(DocumentPage.document_id).where(is_page_match),
+    )
+    sort_key = (build_search_condition(Document.search_text, search_query), Document.updated_at, Document.id)
+    query = (
+        select(*sort_key)
+        .where(access.build_read_condition(user), Document.id.in_(matching_ids))
+        .order_by(*(column.desc() for column in sort_key))
+        .limit(PAGE_SIZE + 1)
+    )
+    if cursor:
+        query = query.where(tuple_(*sort_key) < decode_cursor(cursor, SORT_KEY_ADAPTER))
+    rows, next_cursor = split_page((await transaction.session.execute(query)).all(), tuple)
+    document_ids = [row.id for row in rows]
+
+    matching_pages = await transaction.session.scalars(
+        select(DocumentPage)
+        .where(DocumentPage.document_id.in_(document_ids), is_page_match)
+        .distinct(DocumentPage.document_id)
+        .order_by(DocumentPage.document_id, DocumentPage.number)
+    )
+    first_pages = {page.document_id: page for page in matching_pages}
+    items = []
+    for document in await load_documents(transaction, user, document_ids):
+        page = first_pages.get(document.id)
+        items.append(
+            DocumentSearchResult(
+                document=document,
+                page_number=page.number if page and document.page_count else None,
+                excerpt=build_excerpt(page.text, search_query) if page else None,
+            )
+        )
+    return Page(items=items, next_cursor=next_cursor)
