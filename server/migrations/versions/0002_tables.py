@@ -46,6 +46,24 @@ def upgrade() -> None:
         sa.UniqueConstraint("organization_id", "name", name=op.f("uq_departments_organization_id_name")),
     )
     op.create_table(
+        "folders",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("organization_id", sa.Uuid(), nullable=False),
+        sa.Column("parent_id", sa.Uuid(), nullable=True),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("name_key", sa.Text(), nullable=False),
+        sa.Column("search_text", sa.Text(), nullable=False),
+        sa.Column("approver_ids", sa.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["organization_id"], ["organizations.id"], name=op.f("fk_folders_organization_id")
+        ),
+        sa.ForeignKeyConstraint(["parent_id"], ["folders.id"], name=op.f("fk_folders_parent_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_folders")),
+    )
+    op.create_index(op.f("ix_folders_organization_id"), "folders", ["organization_id"], unique=False)
+    op.create_index(op.f("ix_folders_parent_id_name_key"), "folders", ["parent_id", "name_key"], unique=False)
+    op.create_table(
         "projects",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("organization_id", sa.Uuid(), nullable=False),
@@ -238,6 +256,70 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_code_challenges_user_id"), "code_challenges", ["user_id"], unique=False)
     op.create_table(
+        "documents",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("organization_id", sa.Uuid(), nullable=False),
+        sa.Column("folder_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("name_key", sa.Text(), nullable=False),
+        sa.Column("search_text", sa.Text(), nullable=False),
+        sa.Column("version_number", sa.Integer(), nullable=False),
+        sa.Column("approver_ids", sa.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("deleted_by_id", sa.Uuid(), nullable=True),
+        sa.ForeignKeyConstraint(["deleted_by_id"], ["users.id"], name=op.f("fk_documents_deleted_by_id")),
+        sa.ForeignKeyConstraint(["folder_id"], ["folders.id"], name=op.f("fk_documents_folder_id")),
+        sa.ForeignKeyConstraint(
+            ["organization_id"], ["organizations.id"], name=op.f("fk_documents_organization_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_documents")),
+    )
+    op.create_index(
+        op.f("ix_documents_folder_id_name_key"),
+        "documents",
+        ["folder_id", "name_key"],
+        unique=True,
+        postgresql_where=sa.text("deleted_at IS NULL"),
+    )
+    op.create_index(
+        op.f("ix_documents_organization_id_updated_at_id"),
+        "documents",
+        ["organization_id", "updated_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        "ix_documents_search_text",
+        "documents",
+        ["search_text"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"search_text": "gin_trgm_ops"},
+    )
+    op.create_table(
+        "folder_permissions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("folder_id", sa.Uuid(), nullable=False),
+        sa.Column("department_id", sa.Uuid(), nullable=True),
+        sa.Column("user_id", sa.Uuid(), nullable=True),
+        sa.Column("can_write", sa.Boolean(), nullable=False),
+        sa.CheckConstraint(
+            "user_id IS NULL OR department_id IS NULL", name=op.f("ck_folder_permissions_one_grantee")
+        ),
+        sa.ForeignKeyConstraint(
+            ["department_id"],
+            ["departments.id"],
+            name=op.f("fk_folder_permissions_department_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(["folder_id"], ["folders.id"], name=op.f("fk_folder_permissions_folder_id")),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_folder_permissions_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_folder_permissions")),
+    )
+    op.create_index(
+        op.f("ix_folder_permissions_folder_id"), "folder_permissions", ["folder_id"], unique=False
+    )
+    op.create_table(
         "logins",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -324,6 +406,56 @@ def upgrade() -> None:
         ["state"],
         unique=False,
         postgresql_where=sa.text("state = 'submitted'"),
+    )
+    op.create_table(
+        "document_pages",
+        sa.Column("document_id", sa.Uuid(), nullable=False),
+        sa.Column("number", sa.Integer(), nullable=False),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("search_text", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["document_id"], ["documents.id"], name=op.f("fk_document_pages_document_id")
+        ),
+        sa.PrimaryKeyConstraint("document_id", "number", name=op.f("pk_document_pages")),
+    )
+    op.create_index(
+        "ix_document_pages_search_text",
+        "document_pages",
+        ["search_text"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"search_text": "gin_trgm_ops"},
+    )
+    op.create_table(
+        "document_versions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("document_id", sa.Uuid(), nullable=False),
+        sa.Column("number", sa.Integer(), nullable=False),
+        sa.Column("storage_key", sa.Text(), nullable=False),
+        sa.Column("mime", sa.Text(), nullable=False),
+        sa.Column("size_bytes", sa.Integer(), nullable=False),
+        sa.Column("sha256", sa.Text(), nullable=False),
+        sa.Column("page_count", sa.Integer(), nullable=True),
+        sa.Column("uploader_id", sa.Uuid(), nullable=False),
+        sa.Column("client_upload_id", sa.Uuid(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("extraction_started_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["document_id"], ["documents.id"], name=op.f("fk_document_versions_document_id")
+        ),
+        sa.ForeignKeyConstraint(["uploader_id"], ["users.id"], name=op.f("fk_document_versions_uploader_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_document_versions")),
+        sa.UniqueConstraint("document_id", "number", name=op.f("uq_document_versions_document_id_number")),
+        sa.UniqueConstraint(
+            "uploader_id", "client_upload_id", name=op.f("uq_document_versions_uploader_id_client_upload_id")
+        ),
+    )
+    op.create_index(
+        op.f("ix_document_versions_created_at"),
+        "document_versions",
+        ["created_at"],
+        unique=False,
+        postgresql_where=sa.text("extraction_started_at IS NULL"),
     )
     op.create_table(
         "meeting_participants",
@@ -451,6 +583,40 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("timesheet_id", "project_id", name=op.f("pk_timesheet_reviews")),
     )
     op.create_table(
+        "approval_routes",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("document_id", sa.Uuid(), nullable=False),
+        sa.Column("version_id", sa.Uuid(), nullable=False),
+        sa.Column("submitter_id", sa.Uuid(), nullable=False),
+        sa.Column("state", sa.Text(), nullable=False),
+        sa.Column("is_current", sa.Boolean(), nullable=False),
+        sa.Column("active_order", sa.Integer(), nullable=False),
+        sa.Column("step_count", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["document_id"], ["documents.id"], name=op.f("fk_approval_routes_document_id")
+        ),
+        sa.ForeignKeyConstraint(["submitter_id"], ["users.id"], name=op.f("fk_approval_routes_submitter_id")),
+        sa.ForeignKeyConstraint(
+            ["version_id"], ["document_versions.id"], name=op.f("fk_approval_routes_version_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_approval_routes")),
+    )
+    op.create_index(op.f("ix_approval_routes_document_id"), "approval_routes", ["document_id"], unique=False)
+    op.create_index(
+        op.f("ix_approval_routes_submitter_id_created_at_id"),
+        "approval_routes",
+        ["submitter_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        "uq_approval_routes_current",
+        "approval_routes",
+        ["document_id"],
+        unique=True,
+        postgresql_where=sa.text("is_current"),
+    )
+    op.create_table(
         "room_participants",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("room_name", sa.Text(), nullable=False),
@@ -466,11 +632,36 @@ def upgrade() -> None:
         sa.UniqueConstraint("user_id", name=op.f("uq_room_participants_user_id")),
     )
     op.create_index(op.f("ix_room_participants_room_name"), "room_participants", ["room_name"], unique=False)
+    op.create_table(
+        "routing_steps",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("route_id", sa.Uuid(), nullable=False),
+        sa.Column("approver_id", sa.Uuid(), nullable=False),
+        sa.Column("order", sa.Integer(), nullable=False),
+        sa.Column("state", sa.Text(), nullable=False),
+        sa.Column("comment", sa.Text(), nullable=True),
+        sa.Column("acted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("is_reassigned", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(["approver_id"], ["users.id"], name=op.f("fk_routing_steps_approver_id")),
+        sa.ForeignKeyConstraint(["route_id"], ["approval_routes.id"], name=op.f("fk_routing_steps_route_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_routing_steps")),
+    )
+    op.create_index(op.f("ix_routing_steps_approver_id"), "routing_steps", ["approver_id"], unique=False)
+    op.create_index(op.f("ix_routing_steps_route_id"), "routing_steps", ["route_id"], unique=False)
 
 
 def downgrade() -> None:
+    op.drop_index(op.f("ix_routing_steps_route_id"), table_name="routing_steps")
+    op.drop_index(op.f("ix_routing_steps_approver_id"), table_name="routing_steps")
+    op.drop_table("routing_steps")
     op.drop_index(op.f("ix_room_participants_room_name"), table_name="room_participants")
     op.drop_table("room_participants")
+    op.drop_index(
+        "uq_approval_routes_current", table_name="approval_routes", postgresql_where=sa.text("is_current")
+    )
+    op.drop_index(op.f("ix_approval_routes_submitter_id_created_at_id"), table_name="approval_routes")
+    op.drop_index(op.f("ix_approval_routes_document_id"), table_name="approval_routes")
+    op.drop_table("approval_routes")
     op.drop_table("timesheet_reviews")
     op.drop_index(op.f("ix_timer_runs_user_id_started_at"), table_name="timer_runs")
     op.drop_index(
@@ -490,6 +681,19 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_meeting_participants_user_id"), table_name="meeting_participants")
     op.drop_table("meeting_participants")
     op.drop_index(
+        op.f("ix_document_versions_created_at"),
+        table_name="document_versions",
+        postgresql_where=sa.text("extraction_started_at IS NULL"),
+    )
+    op.drop_table("document_versions")
+    op.drop_index(
+        "ix_document_pages_search_text",
+        table_name="document_pages",
+        postgresql_using="gin",
+        postgresql_ops={"search_text": "gin_trgm_ops"},
+    )
+    op.drop_table("document_pages")
+    op.drop_index(
         op.f("ix_timesheets_state"), table_name="timesheets", postgresql_where=sa.text("state = 'submitted'")
     )
     op.drop_table("timesheets")
@@ -506,6 +710,21 @@ def downgrade() -> None:
     op.drop_table("meetings")
     op.drop_index(op.f("ix_logins_user_id"), table_name="logins")
     op.drop_table("logins")
+    op.drop_index(op.f("ix_folder_permissions_folder_id"), table_name="folder_permissions")
+    op.drop_table("folder_permissions")
+    op.drop_index(
+        "ix_documents_search_text",
+        table_name="documents",
+        postgresql_using="gin",
+        postgresql_ops={"search_text": "gin_trgm_ops"},
+    )
+    op.drop_index(op.f("ix_documents_organization_id_updated_at_id"), table_name="documents")
+    op.drop_index(
+        op.f("ix_documents_folder_id_name_key"),
+        table_name="documents",
+        postgresql_where=sa.text("deleted_at IS NULL"),
+    )
+    op.drop_table("documents")
     op.drop_index(op.f("ix_code_challenges_user_id"), table_name="code_challenges")
     op.drop_table("code_challenges")
     op.drop_index("ix_calls_open", table_name="calls", postgresql_where=sa.text("ended_at IS NULL"))
@@ -540,6 +759,9 @@ def downgrade() -> None:
     op.drop_table("users")
     op.drop_index(op.f("ix_projects_organization_id"), table_name="projects")
     op.drop_table("projects")
+    op.drop_index(op.f("ix_folders_parent_id_name_key"), table_name="folders")
+    op.drop_index(op.f("ix_folders_organization_id"), table_name="folders")
+    op.drop_table("folders")
     op.drop_table("departments")
     op.drop_index(op.f("ix_queued_mails_next_attempt_at"), table_name="queued_mails")
     op.drop_table("queued_mails")

@@ -81,7 +81,9 @@ async def create_folder(
     return await folders.insert_folder(transaction, administrator, parent_id, name)
 
 
-async def rename_folder(transaction: Transaction, administrator: User, folder_id: uuid.UUID, name: str) -> None:
+async def rename_folder(
+    transaction: Transaction, administrator: User, folder_id: uuid.UUID, name: str
+) -> None:
     folder = await lock_folder(transaction, administrator, folder_id)
     await folders.apply_folder_name(transaction, administrator, folder, name)
 
@@ -123,7 +125,12 @@ async def grant_permission(
     transaction.session.add(permission)
     await transaction.session.flush()
     record_change(
-        transaction, administrator, "folder.grant", folder.name, grantee=grantee_name, can_write=grant.can_write
+        transaction,
+        administrator,
+        "folder.grant",
+        folder.name,
+        grantee=grantee_name,
+        can_write=grant.can_write,
     )
     return permission
 

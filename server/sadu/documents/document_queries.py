@@ -95,7 +95,9 @@ async def load_newest_page(
 ) -> Page[LibraryDocument]:
     if cursor:
         query = query.where(tuple_(time_column, Document.id) < decode_cursor(cursor, TIME_KEY_ADAPTER))
-    return await load_page(transaction, user, query.order_by(time_column.desc(), Document.id.desc()), time_column)
+    return await load_page(
+        transaction, user, query.order_by(time_column.desc(), Document.id.desc()), time_column
+    )
 
 
 async def list_folder_documents(
@@ -109,16 +111,24 @@ async def list_folder_documents(
     return await load_page(transaction, user, query.order_by(Document.name_key), Document.name_key)
 
 
-async def list_recent_documents(transaction: Transaction, user: User, cursor: str | None) -> Page[LibraryDocument]:
-    return await load_newest_page(transaction, user, access.select_documents(user), Document.updated_at, cursor)
+async def list_recent_documents(
+    transaction: Transaction, user: User, cursor: str | None
+) -> Page[LibraryDocument]:
+    return await load_newest_page(
+        transaction, user, access.select_documents(user), Document.updated_at, cursor
+    )
 
 
-async def list_routed_documents(transaction: Transaction, user: User, cursor: str | None) -> Page[LibraryDocument]:
+async def list_routed_documents(
+    transaction: Transaction, user: User, cursor: str | None
+) -> Page[LibraryDocument]:
     query = access.select_routed_documents(user)
     return await load_newest_page(transaction, user, query, ApprovalRoute.created_at, cursor)
 
 
-async def list_sent_documents(transaction: Transaction, user: User, cursor: str | None) -> Page[LibraryDocument]:
+async def list_sent_documents(
+    transaction: Transaction, user: User, cursor: str | None
+) -> Page[LibraryDocument]:
     query = (
         access.select_documents(user)
         .join(ApprovalRoute, access.IS_CURRENT_ROUTE)
@@ -182,7 +192,9 @@ async def load_document_detail(
     version_rows = result.all()
     return LibraryDocumentDetail(
         **dict(summary),
-        folders=await list_readable_links(transaction, user, await list_lineage(transaction, document.folder_id)),
+        folders=await list_readable_links(
+            transaction, user, await list_lineage(transaction, document.folder_id)
+        ),
         versions=[
             DocumentVersionEntry(
                 number=version.number,

@@ -65,7 +65,10 @@ async def list_sent_documents(
 
 @router.get("/documents/search")
 async def search_documents(
-    query: Annotated[SearchQuery, Query()], transaction: CurrentTransaction, user: CurrentUser, cursor: Cursor = None
+    query: Annotated[SearchQuery, Query()],
+    transaction: CurrentTransaction,
+    user: CurrentUser,
+    cursor: Cursor = None,
 ) -> Page[DocumentSearchResult]:
     return await search.search_documents(transaction, user, query, cursor)
 

@@ -24,7 +24,9 @@ def count_documents() -> ScalarSelect[int]:
 
 def count_subfolders() -> ScalarSelect[int]:
     child = aliased(Folder)
-    return select(func.count()).where(child.parent_id == Folder.id, child.deleted_at.is_(None)).scalar_subquery()
+    return (
+        select(func.count()).where(child.parent_id == Folder.id, child.deleted_at.is_(None)).scalar_subquery()
+    )
 
 
 async def list_folders(
@@ -38,7 +40,9 @@ async def list_folders(
     query = (
         access.select_folders(user)
         .add_columns(
-            Folder.id.in_(access.select_folder_ids(user, is_writable=True)), count_documents(), count_subfolders()
+            Folder.id.in_(access.select_folder_ids(user, is_writable=True)),
+            count_documents(),
+            count_subfolders(),
         )
         .order_by(Folder.name_key, Folder.id)
         .limit(PAGE_SIZE + 1)
@@ -49,7 +53,9 @@ async def list_folders(
         await access.get_folder(transaction, user, parent_id)
         query = query.where(Folder.parent_id == parent_id)
     else:
-        query = query.where(or_(Folder.parent_id.is_(None), Folder.parent_id.not_in(access.select_folder_ids(user))))
+        query = query.where(
+            or_(Folder.parent_id.is_(None), Folder.parent_id.not_in(access.select_folder_ids(user)))
+        )
     if cursor:
         query = query.where(tuple_(Folder.name_key, Folder.id) > decode_cursor(cursor, SORT_KEY_ADAPTER))
     result = await transaction.session.execute(query)
@@ -89,16 +95,22 @@ async def list_writable_folders(transaction: Transaction, user: User) -> list[Wr
         for folder in readable_folders.values()
         if folder.id in writable_ids
     ]
-    return sorted(destinations, key=lambda folder: [link.name.casefold() for link in (*folder.ancestors, folder)])
+    return sorted(
+        destinations, key=lambda folder: [link.name.casefold() for link in (*folder.ancestors, folder)]
+    )
 
 
-async def list_readable_links(transaction: Transaction, user: User, lineage: list[Folder]) -> list[FolderLink]:
+async def list_readable_links(
+    transaction: Transaction, user: User, lineage: list[Folder]
+) -> list[FolderLink]:
     query = access.select_folders(user).where(Folder.id.in_([folder.id for folder in lineage]))
     readable_folders = set(await transaction.session.scalars(query))
     return [FolderLink.model_validate(folder) for folder in lineage if folder in readable_folders]
 
 
-async def load_folder_detail(transaction: Transaction, user: User, folder_id: uuid.UUID) -> LibraryFolderDetail:
+async def load_folder_detail(
+    transaction: Transaction, user: User, folder_id: uuid.UUID
+) -> LibraryFolderDetail:
     folder = await access.get_folder(transaction, user, folder_id)
     lineage = await list_lineage(transaction, folder.id)
     approver_ids = get_inherited_approver_ids(lineage)

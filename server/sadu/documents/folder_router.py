@@ -38,12 +38,18 @@ async def list_writable_folders(transaction: CurrentTransaction, user: CurrentUs
 
 
 @router.post("/folders", status_code=201)
-async def create_folder(body: FolderCreation, transaction: CurrentTransaction, user: CurrentUser) -> FolderLink:
-    return FolderLink.model_validate(await folders.create_folder(transaction, user, body.parent_id, body.name))
+async def create_folder(
+    body: FolderCreation, transaction: CurrentTransaction, user: CurrentUser
+) -> FolderLink:
+    return FolderLink.model_validate(
+        await folders.create_folder(transaction, user, body.parent_id, body.name)
+    )
 
 
 @router.get("/folders/{folder_id}")
-async def get_folder(folder_id: uuid.UUID, transaction: CurrentTransaction, user: CurrentUser) -> LibraryFolderDetail:
+async def get_folder(
+    folder_id: uuid.UUID, transaction: CurrentTransaction, user: CurrentUser
+) -> LibraryFolderDetail:
     return await folder_queries.load_folder_detail(transaction, user, folder_id)
 
 

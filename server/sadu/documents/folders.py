@@ -36,7 +36,9 @@ def get_inherited_approver_ids(lineage: list[Folder]) -> list[uuid.UUID]:
     return next((folder.approver_ids for folder in reversed(lineage) if folder.approver_ids), [])
 
 
-async def insert_folder(transaction: Transaction, actor: User, parent_id: uuid.UUID | None, name: str) -> Folder:
+async def insert_folder(
+    transaction: Transaction, actor: User, parent_id: uuid.UUID | None, name: str
+) -> Folder:
     folder = Folder(id=uuid.uuid4(), organization_id=actor.organization_id, parent_id=parent_id)
     await require_free_name(transaction, folder, parent_id, name)
     set_name(folder, name)
@@ -90,7 +92,9 @@ async def rename_folder(transaction: Transaction, user: User, folder_id: uuid.UU
     await apply_folder_name(transaction, user, await lock_managed_folder(transaction, user, folder_id), name)
 
 
-async def move_folder(transaction: Transaction, user: User, folder_id: uuid.UUID, parent_id: uuid.UUID) -> None:
+async def move_folder(
+    transaction: Transaction, user: User, folder_id: uuid.UUID, parent_id: uuid.UUID
+) -> None:
     folder = await lock_managed_folder(transaction, user, folder_id)
     parent = await access.get_writable_folder(transaction, user, parent_id)
     await apply_folder_parent(transaction, user, folder, parent)

@@ -84,7 +84,9 @@ async def restart_route(transaction: Transaction, document: Document, submitter_
 async def submit_document(transaction: Transaction, submitter: User, document: Document) -> None:
     """Route the current version through the document's approvers, or else through its folder's."""
     if not document.approver_ids:
-        document.approver_ids = get_inherited_approver_ids(await list_lineage(transaction, document.folder_id))
+        document.approver_ids = get_inherited_approver_ids(
+            await list_lineage(transaction, document.folder_id)
+        )
     if document.approver_ids:
         await restart_route(transaction, document, submitter.id)
 
@@ -118,7 +120,13 @@ async def record_decision(
     step.state, step.comment, step.acted_at = state, decision.comment or None, transaction.now
     action = "document.approve" if state == "approved" else "document.reject"
     record_change(
-        transaction, user, action, document.name, step=step.order, version=version.number, sha256=version.sha256
+        transaction,
+        user,
+        action,
+        document.name,
+        step=step.order,
+        version=version.number,
+        sha256=version.sha256,
     )
     return document, route
 

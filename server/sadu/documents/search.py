@@ -2,6 +2,7 @@ import uuid
 
 from pydantic import AwareDatetime, TypeAdapter
 from sqlalchemy import select, tuple_, union
+from sqlalchemy.dialects.postgresql import distinct_on
 from sqlalchemy.orm import aliased
 
 from sadu.core.pagination import PAGE_SIZE, Page, decode_cursor, split_page
@@ -54,7 +55,7 @@ async def search_documents(
     matching_pages = await transaction.session.scalars(
         select(DocumentPage)
         .where(DocumentPage.document_id.in_(document_ids), is_page_match)
-        .distinct(DocumentPage.document_id)
+        .ext(distinct_on(DocumentPage.document_id))
         .order_by(DocumentPage.document_id, DocumentPage.number)
     )
     first_pages = {page.document_id: page for page in matching_pages}

@@ -40,7 +40,9 @@ async def find_retried_document(transaction: Transaction, user: User, file: Inco
     return await access.get_document(transaction, user, document_id)
 
 
-async def insert_version(transaction: Transaction, user: User, document: Document, file: IncomingFile) -> None:
+async def insert_version(
+    transaction: Transaction, user: User, document: Document, file: IncomingFile
+) -> None:
     transaction.session.add(
         DocumentVersion(
             document_id=document.id,
@@ -65,7 +67,9 @@ async def insert_version(transaction: Transaction, user: User, document: Documen
     )
 
 
-async def add_document(transaction: Transaction, user: User, folder_id: uuid.UUID, file: IncomingFile) -> Document:
+async def add_document(
+    transaction: Transaction, user: User, folder_id: uuid.UUID, file: IncomingFile
+) -> Document:
     await access.lock_library(transaction, user.organization_id)
     if retried_document := await find_retried_document(transaction, user, file):
         return retried_document
@@ -84,7 +88,9 @@ async def add_document(transaction: Transaction, user: User, folder_id: uuid.UUI
     return document
 
 
-async def add_version(transaction: Transaction, user: User, document_id: uuid.UUID, file: IncomingFile) -> Document:
+async def add_version(
+    transaction: Transaction, user: User, document_id: uuid.UUID, file: IncomingFile
+) -> Document:
     """The document keeps its name and takes the extension of `file`. Its route starts again."""
     await access.lock_library(transaction, user.organization_id)
     if retried_document := await find_retried_document(transaction, user, file):
@@ -111,7 +117,9 @@ async def rename_document(transaction: Transaction, user: User, document_id: uui
     set_name(document, file_name)
 
 
-async def move_document(transaction: Transaction, user: User, document_id: uuid.UUID, folder_id: uuid.UUID) -> None:
+async def move_document(
+    transaction: Transaction, user: User, document_id: uuid.UUID, folder_id: uuid.UUID
+) -> None:
     """A routed document keeps its route. Any other enters the route of the destination, as an upload does."""
     await access.lock_library(transaction, user.organization_id)
     document = await access.get_writable_document(transaction, user, document_id)

@@ -14,7 +14,9 @@ async def store_upload(storage: FileStorage, upload: DocumentUpload) -> AsyncIte
     name = sanitize_file_name(upload.name or upload.file.filename)
     stored_file = await storage.save_upload(upload.file)
     try:
-        yield IncomingFile(stored_file, name, detect_mime(upload.file.content_type, name), upload.client_upload_id)
+        yield IncomingFile(
+            stored_file, name, detect_mime(upload.file.content_type, name), upload.client_upload_id
+        )
     except ApiError:
         await storage.delete_file(stored_file.key)
         raise

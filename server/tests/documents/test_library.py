@@ -100,7 +100,10 @@ async def test_restored_document_does_not_overwrite_its_successor(library, sara,
 
     await library.run(administration.restore_document, document["id"])
 
-    assert set(await list_names(sara, f"/folders/{folder_id}/documents")) == {"Contract.txt", "Contract (2).txt"}
+    assert set(await list_names(sara, f"/folders/{folder_id}/documents")) == {
+        "Contract.txt",
+        "Contract (2).txt",
+    }
 
 
 async def test_restoring_a_document_restores_its_deleted_folder(library, sara, folder_id):
@@ -111,7 +114,10 @@ async def test_restoring_a_document_restores_its_deleted_folder(library, sara, f
 
     await library.run(administration.restore_document, document["id"])
 
-    assert [link["name"] for link in (await get_document(sara, document))["folders"]] == ["Contracts", "Archive"]
+    assert [link["name"] for link in (await get_document(sara, document))["folders"]] == [
+        "Contracts",
+        "Archive",
+    ]
 
 
 async def test_folder_with_documents_cannot_be_deleted(sara, folder_id):
@@ -130,7 +136,10 @@ async def test_duplicate_folder_name_is_refused(sara, folder_id):
 
 
 async def test_writer_cannot_rename_the_folder_that_was_granted(sara, folder_id):
-    assert get_error(await sara.put(f"/folders/{folder_id}/name", json={"name": "Mine"})) == (403, "forbidden")
+    assert get_error(await sara.put(f"/folders/{folder_id}/name", json={"name": "Mine"})) == (
+        403,
+        "forbidden",
+    )
 
 
 async def test_folder_cannot_move_into_itself_or_a_descendant(sara, folder_id):
@@ -145,13 +154,17 @@ async def test_concurrent_moves_form_no_cycle(sara, folder_id):
     first_id = await create_subfolder(sara, folder_id, "First")
     second_id = await create_subfolder(sara, folder_id, "Second")
 
-    responses = await asyncio.gather(move_folder(sara, first_id, second_id), move_folder(sara, second_id, first_id))
+    responses = await asyncio.gather(
+        move_folder(sara, first_id, second_id), move_folder(sara, second_id, first_id)
+    )
 
     assert sorted(response.status_code for response in responses) == [204, 409]
 
 
 async def test_pages_cover_every_document_once_in_constant_statements(sara, folder_id, record_statements):
-    expected_names = [(await upload_document(sara, folder_id, f"{index:02}.txt"))["name"] for index in range(52)]
+    expected_names = [
+        (await upload_document(sara, folder_id, f"{index:02}.txt"))["name"] for index in range(52)
+    ]
     path = f"/folders/{folder_id}/documents"
 
     with record_statements() as full_page_statements:

@@ -2,7 +2,14 @@ import pytest
 
 from sadu.documents import administration
 from sadu.users.service import get_or_create_department
-from tests.support.documents import get_error, list_items, list_names, post_file, search_names, upload_document
+from tests.support.documents import (
+    get_error,
+    list_items,
+    list_names,
+    post_file,
+    search_names,
+    upload_document,
+)
 
 
 @pytest.fixture

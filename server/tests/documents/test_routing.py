@@ -38,7 +38,9 @@ async def list_steps(client, document, route_index=0):
 
 async def list_activity(client, **filters):
     async with client.runtime.begin() as transaction:
-        return list(await transaction.session.scalars(select(ActivityItem).filter_by(user_id=client.id, **filters)))
+        return list(
+            await transaction.session.scalars(select(ActivityItem).filter_by(user_id=client.id, **filters))
+        )
 
 
 async def reassign_first_step(administrator, document, approver):
@@ -197,7 +199,11 @@ async def test_step_of_a_disabled_approver_is_reassigned_with_its_history(
     await reassign_first_step(administrator, document, layla)
     await post_decision(layla, document)
 
-    assert await list_steps(sara, document) == [("Omar", "skipped"), ("Layla", "approved"), ("Noura", "pending")]
+    assert await list_steps(sara, document) == [
+        ("Omar", "skipped"),
+        ("Layla", "approved"),
+        ("Noura", "pending"),
+    ]
 
 
 async def test_replaced_approver_loses_the_document(document, administrator, omar, layla):
