@@ -29,14 +29,26 @@ from sadu.realtime.frames import (
     PongEvent,
     ReadyEvent,
 )
+from sadu.realtime.presence import PresenceEvent, PresenceSubscribeFrame, handle_presence_subscribe
 from sadu.realtime.socket import handle_ping
 from sadu.timesheets.domain import DOMAIN as TIMESHEETS
 
 # The packages below `realtime` cannot import Domain, so they are declared here.
 PLATFORM = Domain(
     routers=[health_router, auth_router],
-    frame_routes=[FrameRoute(PingFrame, handle_ping)],
-    events=[ReadyEvent, PongEvent, AcknowledgementEvent, ErrorEvent, ChangedEvent, LoginEndedEvent],
+    frame_routes=[
+        FrameRoute(PingFrame, handle_ping),
+        FrameRoute(PresenceSubscribeFrame, handle_presence_subscribe),
+    ],
+    events=[
+        ReadyEvent,
+        PongEvent,
+        AcknowledgementEvent,
+        ErrorEvent,
+        ChangedEvent,
+        LoginEndedEvent,
+        PresenceEvent,
+    ],
     jobs=[
         PeriodicJob(deliver_queued_mail, timedelta(seconds=10)),
         PeriodicJob(delete_expired_credentials, timedelta(hours=1)),

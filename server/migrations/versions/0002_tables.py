@@ -256,6 +256,25 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_code_challenges_user_id"), "code_challenges", ["user_id"], unique=False)
     op.create_table(
+        "conversations",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("organization_id", sa.Uuid(), nullable=False),
+        sa.Column("type", sa.Text(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=True),
+        sa.Column("pair_key", sa.Text(), nullable=True),
+        sa.Column("owner_id", sa.Uuid(), nullable=True),
+        sa.Column("member_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column("last_sequence", sa.Integer(), nullable=False),
+        sa.Column("last_message_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["organization_id"], ["organizations.id"], name=op.f("fk_conversations_organization_id")
+        ),
+        sa.ForeignKeyConstraint(["owner_id"], ["users.id"], name=op.f("fk_conversations_owner_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_conversations")),
+        sa.UniqueConstraint("pair_key", name=op.f("uq_conversations_pair_key")),
+    )
+    op.create_table(
         "documents",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("organization_id", sa.Uuid(), nullable=False),
@@ -408,6 +427,24 @@ def upgrade() -> None:
         postgresql_where=sa.text("state = 'submitted'"),
     )
     op.create_table(
+        "conversation_members",
+        sa.Column("conversation_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("joined_sequence", sa.Integer(), nullable=False),
+        sa.Column("delivered_sequence", sa.Integer(), nullable=False),
+        sa.Column("read_sequence", sa.Integer(), nullable=False),
+        sa.Column("is_muted", sa.Boolean(), nullable=False),
+        sa.Column("is_pinned", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["conversation_id"], ["conversations.id"], name=op.f("fk_conversation_members_conversation_id")
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_conversation_members_user_id")),
+        sa.PrimaryKeyConstraint("conversation_id", "user_id", name=op.f("pk_conversation_members")),
+    )
+    op.create_index(
+        op.f("ix_conversation_members_user_id"), "conversation_members", ["user_id"], unique=False
+    )
+    op.create_table(
         "document_pages",
         sa.Column("document_id", sa.Uuid(), nullable=False),
         sa.Column("number", sa.Integer(), nullable=False),
@@ -470,6 +507,69 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_meeting_participants_user_id"), "meeting_participants", ["user_id"], unique=False
+    )
+    op.create_table(
+        "messages",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("conversation_id", sa.Uuid(), nullable=False),
+        sa.Column("sender_id", sa.Uuid(), nullable=False),
+        sa.Column("client_message_id", sa.Uuid(), nullable=False),
+        sa.Column("sequence", sa.Integer(), nullable=False),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column("kind", sa.Text(), nullable=False),
+        sa.Column("text", sa.Text(), nullable=True),
+        sa.Column("search_text", sa.Text(), nullable=False),
+        sa.Column("attachment_id", sa.Uuid(), nullable=True),
+        sa.Column("reply_to_id", sa.Uuid(), nullable=True),
+        sa.Column("mention_user_ids", postgresql.ARRAY(sa.Uuid()), nullable=True),
+        sa.Column("reactions", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=True),
+        sa.Column("call", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=True),
+        sa.Column("is_forwarded", sa.Boolean(), nullable=False),
+        sa.Column("deleted", sa.Boolean(), server_default="false", nullable=False),
+        sa.Column("sent_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("edited_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["attachment_id"], ["attachments.id"], name=op.f("fk_messages_attachment_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["conversation_id"], ["conversations.id"], name=op.f("fk_messages_conversation_id")
+        ),
+        sa.ForeignKeyConstraint(["reply_to_id"], ["messages.id"], name=op.f("fk_messages_reply_to_id")),
+        sa.ForeignKeyConstraint(["sender_id"], ["users.id"], name=op.f("fk_messages_sender_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_messages")),
+        sa.UniqueConstraint("conversation_id", "sequence", name=op.f("uq_messages_conversation_id_sequence")),
+    )
+    op.create_index(
+        op.f("ix_messages_attachment_id"),
+        "messages",
+        ["attachment_id"],
+        unique=False,
+        postgresql_where=sa.text("attachment_id IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_messages_conversation_id_version"), "messages", ["conversation_id", "version"], unique=False
+    )
+    op.create_index(
+        op.f("ix_messages_reply_to_id"),
+        "messages",
+        ["reply_to_id"],
+        unique=False,
+        postgresql_where=sa.text("reply_to_id IS NOT NULL"),
+    )
+    op.create_index(
+        "ix_messages_search_text",
+        "messages",
+        ["search_text"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"search_text": "gin_trgm_ops"},
+    )
+    op.create_index(
+        "ix_messages_shared",
+        "messages",
+        ["conversation_id", "sequence"],
+        unique=False,
+        postgresql_where=sa.text("attachment_id IS NOT NULL"),
     )
     op.create_table(
         "refresh_tokens",
@@ -633,6 +733,21 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_room_participants_room_name"), "room_participants", ["room_name"], unique=False)
     op.create_table(
+        "stars",
+        sa.Column("message_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("starred_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["message_id"], ["messages.id"], name=op.f("fk_stars_message_id")),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_stars_user_id")),
+        sa.PrimaryKeyConstraint("message_id", "user_id", name=op.f("pk_stars")),
+    )
+    op.create_index(
+        op.f("ix_stars_user_id_starred_at_message_id"),
+        "stars",
+        ["user_id", "starred_at", "message_id"],
+        unique=False,
+    )
+    op.create_table(
         "routing_steps",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("route_id", sa.Uuid(), nullable=False),
@@ -654,6 +769,8 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_routing_steps_route_id"), table_name="routing_steps")
     op.drop_index(op.f("ix_routing_steps_approver_id"), table_name="routing_steps")
     op.drop_table("routing_steps")
+    op.drop_index(op.f("ix_stars_user_id_starred_at_message_id"), table_name="stars")
+    op.drop_table("stars")
     op.drop_index(op.f("ix_room_participants_room_name"), table_name="room_participants")
     op.drop_table("room_participants")
     op.drop_index(
@@ -678,6 +795,27 @@ def downgrade() -> None:
     op.drop_table("rooms")
     op.drop_index(op.f("ix_refresh_tokens_login_id"), table_name="refresh_tokens")
     op.drop_table("refresh_tokens")
+    op.drop_index(
+        "ix_messages_shared", table_name="messages", postgresql_where=sa.text("attachment_id IS NOT NULL")
+    )
+    op.drop_index(
+        "ix_messages_search_text",
+        table_name="messages",
+        postgresql_using="gin",
+        postgresql_ops={"search_text": "gin_trgm_ops"},
+    )
+    op.drop_index(
+        op.f("ix_messages_reply_to_id"),
+        table_name="messages",
+        postgresql_where=sa.text("reply_to_id IS NOT NULL"),
+    )
+    op.drop_index(op.f("ix_messages_conversation_id_version"), table_name="messages")
+    op.drop_index(
+        op.f("ix_messages_attachment_id"),
+        table_name="messages",
+        postgresql_where=sa.text("attachment_id IS NOT NULL"),
+    )
+    op.drop_table("messages")
     op.drop_index(op.f("ix_meeting_participants_user_id"), table_name="meeting_participants")
     op.drop_table("meeting_participants")
     op.drop_index(
@@ -693,6 +831,8 @@ def downgrade() -> None:
         postgresql_ops={"search_text": "gin_trgm_ops"},
     )
     op.drop_table("document_pages")
+    op.drop_index(op.f("ix_conversation_members_user_id"), table_name="conversation_members")
+    op.drop_table("conversation_members")
     op.drop_index(
         op.f("ix_timesheets_state"), table_name="timesheets", postgresql_where=sa.text("state = 'submitted'")
     )
@@ -725,6 +865,7 @@ def downgrade() -> None:
         postgresql_where=sa.text("deleted_at IS NULL"),
     )
     op.drop_table("documents")
+    op.drop_table("conversations")
     op.drop_index(op.f("ix_code_challenges_user_id"), table_name="code_challenges")
     op.drop_table("code_challenges")
     op.drop_index("ix_calls_open", table_name="calls", postgresql_where=sa.text("ended_at IS NULL"))

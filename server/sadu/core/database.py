@@ -1,8 +1,9 @@
 import uuid
+from collections.abc import Iterable, Sequence
 from datetime import datetime
 from typing import Annotated, Any
 
-from sqlalchemy import URL, DateTime, MetaData, Text, make_url
+from sqlalchemy import ARRAY, URL, BindParameter, DateTime, MetaData, Text, Uuid, literal, make_url
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
 from sqlalchemy.orm import DeclarativeBase, mapped_column
@@ -34,3 +35,8 @@ def build_driver_url(database_url: str) -> URL:
 def create_engine(database_url: str, pool_size: int) -> AsyncEngine:
     # hide_parameters keeps message text out of exception messages and logs.
     return create_async_engine(build_driver_url(database_url), pool_size=pool_size, hide_parameters=True)
+
+
+def build_id_array(ids: Iterable[uuid.UUID]) -> BindParameter[Sequence[uuid.UUID]]:
+    """One parameter for `column == any_(...)`. Unlike `in_`, the statement does not vary with the length."""
+    return literal(list(ids), ARRAY(Uuid))

@@ -1,10 +1,8 @@
 """Server events, and their transport between processes through one Redis channel."""
 
 import uuid
-from collections.abc import Iterable
+from collections.abc import Iterable, Iterator
 from typing import Literal
-
-import orjson
 
 from sadu.core.schemas import Schema
 
@@ -18,11 +16,18 @@ class ChangedEvent(Schema):
     topic: Topic
 
 
-def encode_delivery(recipient_ids: Iterable[uuid.UUID], event: Schema) -> bytes:
+def encode_delivery(recipient_ids: Iterable[uuid.UUID | str], event: Schema) -> str:
     """A recipient is a user, a login or an organization: each socket subscribes to its three ids."""
-    return orjson.dumps([[str(recipient_id) for recipient_id in recipient_ids], event.model_dump_json()])
+    return f"{','.join(map(str, recipient_ids))} {event.model_dump_json()}"
 
 
-def decode_delivery(payload: bytes) -> tuple[list[str], str]:
-    recipient_ids, frame = orjson.loads(payload)
-    return recipient_ids, frame
+def join_deliveries(deliveries: Iterable[str]) -> str:
+    """Build one Redis message. Compact JSON contains no line feed."""
+    return "\n".join(deliveries)
+
+
+def decode_deliveries(payload: bytes) -> Iterator[tuple[list[str], str]]:
+    """Yield the recipient ids and the frame of each delivery in a Redis message."""
+    for delivery in payload.decode().split("\n"):
+        recipient_ids, _, frame = delivery.partition(" ")
+        yield recipient_ids.split(","), frame

@@ -23,6 +23,7 @@ from sadu.realtime.frames import (
 from sadu.realtime.hub import Hub
 
 AUTHENTICATION_TIMEOUT_SECONDS = 10
+CLOSE_TIMEOUT_SECONDS = 1
 MAX_FRAME_BYTES = 128 * 1024
 
 
@@ -68,23 +69,34 @@ class SocketServer:
         try:
             frame = AuthFrame.model_validate_json(message.get("text") or "")
             async with self.runtime.begin() as transaction:
-                return Connection(await authenticate_token(transaction, frame.access_token))
+                identity = await authenticate_token(transaction, frame.access_token)
+            return Connection(identity, self.hub.connections_by_recipient)
         except Exception as exception:
             await websocket.send_text(build_error_event(exception, None).model_dump_json())
             return None
 
     async def serve_connection(self, websocket: WebSocket, connection: Connection) -> None:
-        self.hub.add_connection(connection)
-        connection.send_event(ReadyEvent())
+        try:
+            await self.hub.add_connection(connection)
+            connection.send_event(ReadyEvent())
+            if not connection.closing.is_set():
+                await self.exchange_frames(websocket, connection)
+        except Exception as exception:
+            connection.send_event(build_error_event(exception, None))
+        finally:
+            await self.hub.remove_connection(connection)
+        async with asyncio.timeout(CLOSE_TIMEOUT_SECONDS):
+            await connection.flush_frames(websocket)
+
+    async def exchange_frames(self, websocket: WebSocket, connection: Connection) -> None:
         tasks = [
             asyncio.create_task(self.read_frames(websocket, connection)),
             asyncio.create_task(connection.write_frames(websocket)),
-            asyncio.create_task(connection.overflowed.wait()),
+            asyncio.create_task(connection.closing.wait()),
         ]
         try:
             await asyncio.wait(tasks, return_when=asyncio.FIRST_COMPLETED)
         finally:
-            self.hub.remove_connection(connection)
             for task in tasks:
                 task.cancel()
             await asyncio.gather(*tasks, return_exceptions=True)
@@ -92,6 +104,7 @@ class SocketServer:
     async def read_frames(self, websocket: WebSocket, connection: Connection) -> None:
         async for text in websocket.iter_text():
             try:
+                connection.count_received_frame()
                 frame = self.frame_adapter.validate_json(text)
                 await self.handlers[type(frame)](self.runtime, connection, frame)
             except Exception as exception:

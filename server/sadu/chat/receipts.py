@@ -1,0 +1,160 @@
+"""Forward-only delivered and read sequences. They merge by maximum, so they stay outside the version."""
+
+import uuid
+from collections.abc import Sequence
+from dataclasses import dataclass
+
+from sqlalchemy import (
+    ARRAY,
+    ColumnElement,
+    Integer,
+    SQLColumnExpression,
+    Uuid,
+    and_,
+    any_,
+    bindparam,
+    case,
+    func,
+    select,
+    update,
+)
+
+from sadu.chat import schemas
+from sadu.chat.frames import ReceiptEvent
+from sadu.chat.models import Conversation, Member, Message
+from sadu.core.errors import NotFoundError
+from sadu.core.runtime import Runtime, Transaction
+from sadu.users.models import User
+
+MemberKey = tuple[uuid.UUID, uuid.UUID]
+
+
+@dataclass(frozen=True, slots=True)
+class Receipt:
+    conversation_id: uuid.UUID
+    user_id: uuid.UUID
+    delivered_sequence: int
+    read_sequence: int
+
+
+requested = (
+    func.unnest(
+        bindparam("conversation_ids", type_=ARRAY(Uuid)),
+        bindparam("user_ids", type_=ARRAY(Uuid)),
+        bindparam("delivered_sequences", type_=ARRAY(Integer)),
+        bindparam("read_sequences", type_=ARRAY(Integer)),
+    )
+    .table_valued("conversation_id", "user_id", "delivered", "read")
+    .render_derived("requested")
+)
+
+
+def advance_sequence(
+    current: SQLColumnExpression[int], target: SQLColumnExpression[int]
+) -> ColumnElement[int]:
+    return func.greatest(current, func.least(target, Conversation.last_sequence))
+
+
+# Locks are taken in key order, so that the batches of two processes cannot deadlock.
+locked = (
+    select(
+        Member.conversation_id,
+        Member.user_id,
+        Conversation.member_ids,
+        Member.delivered_sequence.label("previous_delivered"),
+        Member.read_sequence.label("previous_read"),
+        advance_sequence(Member.delivered_sequence, requested.c.delivered).label("delivered"),
+        advance_sequence(Member.read_sequence, requested.c.read).label("read"),
+    )
+    .join_from(
+        requested,
+        Member,
+        and_(Member.conversation_id == requested.c.conversation_id, Member.user_id == requested.c.user_id),
+    )
+    .join(Conversation, Conversation.id == Member.conversation_id)
+    .order_by(Member.conversation_id, Member.user_id)
+    .with_for_update(key_share=True, of=Member)
+    .cte("locked")
+)
+has_read = locked.c.read > locked.c.previous_read
+advanced = (
+    update(Member)
+    .where(Member.conversation_id == locked.c.conversation_id, Member.user_id == locked.c.user_id)
+    .where(has_read | (locked.c.delivered > locked.c.previous_delivered))
+    .values(delivered_sequence=locked.c.delivered, read_sequence=locked.c.read)
+    .cte("advanced")
+)
+covered_sender_ids = select(func.array_agg(Message.sender_id.distinct())).where(
+    Message.conversation_id == locked.c.conversation_id,
+    Message.sequence > case((has_read, locked.c.previous_read), else_=locked.c.previous_delivered),
+    Message.sequence <= locked.c.delivered,
+    (Message.sequence <= locked.c.read) | (Message.sequence > locked.c.previous_delivered),
+    Message.sender_id != locked.c.user_id,
+    Message.sender_id == any_(locked.c.member_ids),
+)
+ADVANCE_RECEIPTS = select(
+    locked.c.conversation_id,
+    locked.c.user_id,
+    locked.c.delivered,
+    locked.c.read,
+    has_read,
+    covered_sender_ids.scalar_subquery(),
+).add_cte(advanced)
+
+
+async def advance_receipts(transaction: Transaction, receipts: Sequence[Receipt]) -> set[MemberKey]:
+    """Store and publish `receipts`, and return the keys of those whose user is a member."""
+    sequences: dict[MemberKey, tuple[int, int]] = {}
+    for receipt in receipts:
+        key = (receipt.conversation_id, receipt.user_id)
+        delivered, read = sequences.get(key, (0, 0))
+        sequences[key] = (max(delivered, receipt.delivered_sequence), max(read, receipt.read_sequence))
+    connection = await transaction.session.connection()
+    rows = await connection.execute(
+        ADVANCE_RECEIPTS,
+        {
+            "conversation_ids": [conversation_id for conversation_id, _ in sequences],
+            "user_ids": [user_id for _, user_id in sequences],
+            "delivered_sequences": [delivered for delivered, _ in sequences.values()],
+            "read_sequences": [read for _, read in sequences.values()],
+        },
+    )
+    member_keys = set()
+    for conversation_id, user_id, delivered, read, is_newly_read, sender_ids in rows:
+        member_keys.add((conversation_id, user_id))
+        event = ReceiptEvent(
+            conversation_id=conversation_id, user_id=user_id, delivered_sequence=delivered, read_sequence=read
+        )
+        transaction.publish_event([*(sender_ids or ()), *([user_id] if is_newly_read else ())], event)
+    return member_keys
+
+
+async def advance_receipt_batch(runtime: Runtime, receipts: Sequence[Receipt]) -> set[MemberKey]:
+    async with runtime.begin(autocommit=True) as transaction:
+        return await advance_receipts(transaction, receipts)
+
+
+async def record_receipt(runtime: Runtime, receipt: Receipt) -> None:
+    member_keys = await runtime.run_batched(advance_receipt_batch, receipt)
+    if (receipt.conversation_id, receipt.user_id) not in member_keys:
+        raise NotFoundError(f"Conversation {receipt.conversation_id} not found")
+
+
+async def derive_statuses(transaction: Transaction, user: User, messages: Sequence[schemas.Message]) -> None:
+    """Set `status` and `read_by` on the user's own messages among `messages` of one conversation."""
+    own_messages = [message for message in messages if message.sender_id == user.id]
+    if not own_messages:
+        return
+    result = await transaction.session.execute(
+        select(Member.user_id, Member.read_sequence, Member.delivered_sequence).where(
+            Member.conversation_id == own_messages[0].conversation_id,
+            Member.user_id != user.id,
+            Member.delivered_sequence >= min(message.sequence for message in own_messages),
+        )
+    )
+    receipts = result.all()
+    delivered_sequence = max((delivered for _, _, delivered in receipts), default=0)
+    for message in own_messages:
+        message.read_by = [user_id for user_id, read, _ in receipts if read >= message.sequence]
+        if message.sequence <= delivered_sequence:
+            message.status = "read" if message.read_by else "delivered"
