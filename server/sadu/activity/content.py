@@ -22,6 +22,8 @@ class ActivityContent(Schema):
     channel: ClassVar[Channel] = "general"
     # False for an item that is obsolete before the mail about unseen items is due.
     is_mailed: ClassVar[bool] = True
+    # False for an item whose notification the app derives from another event.
+    is_pushed: ClassVar[bool] = True
 
     @classmethod
     def __pydantic_init_subclass__(cls, **kwargs: Any) -> None:

@@ -23,6 +23,7 @@ def render_item(item: ActivityItem, language: Language) -> schemas.ActivityItem:
         id=item.id,
         type=item.type,
         kind=item.kind,
+        parameters=item.parameters,
         ref_type=item.ref_type,
         ref_id=item.ref_id,
         title=content.render_title(language),

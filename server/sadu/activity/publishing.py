@@ -20,7 +20,7 @@ from sadu.users.models import Department, User
 
 
 class AnnouncementPublished(ActivityContent):
-    kind = "announcement.published"
+    kind = "announcement"
     ref_type = "announcement"
     type = "announcement"
 

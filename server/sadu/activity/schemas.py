@@ -1,6 +1,6 @@
 import uuid
 from datetime import datetime
-from typing import Annotated, Literal
+from typing import Annotated, Any, Literal
 
 from pydantic import Field
 
@@ -14,6 +14,7 @@ class ActivityItem(Schema):
     id: uuid.UUID
     type: ActivityType
     kind: str
+    parameters: dict[str, Any]
     ref_type: str
     ref_id: uuid.UUID
     title: str

@@ -29,7 +29,8 @@ async def add_activity_items(
     )
     await transaction.session.flush()
     transaction.publish_change(user_ids, "activity")
-    send_push(transaction, user_ids, content, ref_id)
+    if content.is_pushed:
+        send_push(transaction, user_ids, content, ref_id)
 
 
 def send_push(
