@@ -13,16 +13,18 @@ from sadu.calls.models import (
     RING_TIMEOUT,
     Call,
     CallEndReason,
-    CallState,
     Room,
     RoomParticipant,
 )
 from sadu.calls.queries import list_room_participants, load_call_details, load_room_snapshot
+from sadu.chat.models import CallOutcome
+from sadu.chat.schemas import MessageCall
+from sadu.chat.sending import add_call_message
 from sadu.core.runtime import Transaction
 from sadu.meetings.models import MeetingParticipant
 from sadu.users.models import User
 
-STATES_BY_END_REASON: dict[CallEndReason, CallState] = {
+OUTCOMES_BY_END_REASON: dict[CallEndReason, CallOutcome] = {
     "hung_up": "ended",
     "disconnected": "ended",
     "declined": "declined",
@@ -75,7 +77,8 @@ async def expire_calls(transaction: Transaction, organization_id: uuid.UUID) -> 
 
 
 async def finish_call(transaction: Transaction, call: Call, reason: CallEndReason) -> None:
-    call.state = STATES_BY_END_REASON[reason]
+    outcome = OUTCOMES_BY_END_REASON[reason]
+    call.state = outcome
     call.end_reason = reason
     call.ended_at = transaction.now
     await transaction.session.execute(
@@ -84,9 +87,20 @@ async def finish_call(transaction: Transaction, call: Call, reason: CallEndReaso
     await transaction.session.execute(delete(Room).where(Room.name == call.room_name))
     details = await load_call_details(transaction, call)
     transaction.publish_event(call.user_ids, CallEndedEvent(call=details))
-    if call.state == "missed":
-        content = MissedCall(caller_name=details.caller.display_name, media=call.media)
-        await add_activity_items(transaction, [call.callee_id], content, call.id)
+    await record_outcome(transaction, call, outcome)
+
+
+async def record_outcome(transaction: Transaction, call: Call, outcome: CallOutcome) -> None:
+    caller = await transaction.session.get_one(User, call.caller_id)
+    # `transaction.now` precedes the lock, so it can be earlier than `started_at`.
+    duration_sec = (
+        max(0, int((transaction.now - call.started_at).total_seconds())) if call.started_at else None
+    )
+    entry = MessageCall(media=call.media, outcome=outcome, duration_sec=duration_sec)
+    conversation_id = await add_call_message(transaction, caller, call.callee_id, call.id, entry)
+    if outcome == "missed":
+        content = MissedCall(caller_name=caller.display_name, media=call.media)
+        await add_activity_items(transaction, [call.callee_id], content, conversation_id)
 
 
 async def hang_up(transaction: Transaction, user: User, call: Call) -> None:

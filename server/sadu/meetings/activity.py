@@ -1,3 +1,4 @@
+import uuid
 from datetime import datetime
 from typing import ClassVar
 
@@ -12,6 +13,9 @@ class MeetingContent(ActivityContent):
     ref_type = "meeting"
     channel: ClassVar[Channel] = "meetings"
     headings: ClassVar[dict[Language, str]]
+
+    # Changes have a mail of their own, and a reminder is obsolete before a digest is due.
+    is_mailed = False
 
     title: str
     local_start_at: datetime
@@ -48,3 +52,7 @@ class MeetingCancelled(MeetingContent):
 class MeetingReminder(MeetingContent):
     kind = "meeting_reminder"
     headings: ClassVar[dict[Language, str]] = {"en": "Reminder", "ar": "تذكير باجتماع"}
+
+    def build_notification_id(self, ref_id: uuid.UUID) -> str:
+        """The app schedules its local reminder under the same id, so the user gets one of the two."""
+        return f"{self.kind}:{ref_id}:{int(self.local_start_at.timestamp())}"

@@ -2,9 +2,11 @@ import asyncio
 import uuid
 
 import pytest
+from sqlalchemy import update
 
 from sadu.calls.tasks import expire_calls_and_participants
 from sadu.core.runtime import Runtime
+from sadu.users.models import User
 from tests.support.activity_items import list_activity_items
 from tests.support.meetings import MEDIA_STATE, join_meeting, schedule_meeting
 
@@ -202,3 +204,34 @@ async def test_room_of_a_ringing_call_cannot_be_joined(sara, ringing_call_id):
     response = await sara.post(f"/calls/{ringing_call_id}/join", json=MEDIA_STATE)
 
     assert response.json()["code"] == "call_not_active"
+
+
+async def test_finished_call_is_an_entry_in_the_conversation(
+    sara_socket, omar_socket, clock, ringing_call_id, call_sessions
+):
+    clock.advance(seconds=20)
+
+    await sara_socket.request("call.end", callId=ringing_call_id)
+
+    entry = (await omar_socket.receive("message.new"))["message"]["call"]
+    assert entry == {"media": "video", "outcome": "ended", "durationSec": 20}
+
+
+async def test_missed_call_item_opens_the_conversation(omar, sara_socket, ringing_call_id):
+    await sara_socket.request("call.end", callId=ringing_call_id)
+
+    [item] = await list_activity_items(omar, "missed_call")
+    [conversation] = (await omar.get("/conversations")).json()["items"]
+    assert (item.ref_type, str(item.ref_id)) == ("conversation", conversation["id"])
+
+
+async def test_call_ends_although_the_callee_was_disabled(sara, omar, runtime, clock, ringing_call_id):
+    async with runtime.begin() as transaction:
+        await transaction.session.execute(
+            update(User).where(User.id == omar.user.id).values(is_disabled=True)
+        )
+    clock.advance(seconds=45)
+
+    await expire_calls_and_participants(runtime)
+
+    assert await get_current_call(sara) is None

@@ -73,3 +73,13 @@ async def test_meeting_that_ended_during_an_outage_is_skipped(sara, clock):
     clock.advance(minutes=90)
 
     assert await count_reminders(sara) == 0
+
+
+async def test_push_has_the_id_of_the_local_reminder(sara, runtime, clock):
+    meeting = await schedule_meeting(sara, start_min=60)
+    socket = await sara.connect()
+    clock.advance(minutes=50)
+
+    await send_due_reminders(runtime)
+
+    assert (await socket.receive("push"))["notificationId"] == f"meeting_reminder:{meeting['id']}:1799564400"
