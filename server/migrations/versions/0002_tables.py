@@ -351,6 +351,13 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_logins_user_id"), "logins", ["user_id"], unique=False)
     op.create_table(
+        "mail_watermarks",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("covered_until", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_mail_watermarks_user_id")),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_mail_watermarks")),
+    )
+    op.create_table(
         "meetings",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("organization_id", sa.Uuid(), nullable=False),
@@ -848,6 +855,7 @@ def downgrade() -> None:
         postgresql_where=sa.text("pending_reminder_at IS NOT NULL"),
     )
     op.drop_table("meetings")
+    op.drop_table("mail_watermarks")
     op.drop_index(op.f("ix_logins_user_id"), table_name="logins")
     op.drop_table("logins")
     op.drop_index(op.f("ix_folder_permissions_folder_id"), table_name="folder_permissions")

@@ -1,0 +1,55 @@
+import uuid
+from collections import defaultdict
+from datetime import datetime
+
+from sqlalchemy import func, select
+from sqlalchemy.dialects.postgresql import insert
+
+from sadu.activity.models import ActivityItem
+from sadu.core.mail_queue import queue_mail
+from sadu.core.runtime import Runtime, Transaction
+from sadu.notifications.digest import build_digest
+from sadu.notifications.models import MailWatermark
+from sadu.notifications.unseen import UNSEEN_DELAY, select_unseen_items, select_unseen_message_counts
+from sadu.users.models import User
+
+
+async def mail_unseen_items(runtime: Runtime) -> None:
+    """Queue one mail per user. The watermarks move in the same transaction, so nothing is listed twice."""
+    async with runtime.begin() as transaction:
+        job_lock = func.pg_try_advisory_xact_lock(func.hashtext(MailWatermark.__tablename__))
+        if not await transaction.session.scalar(select(job_lock)):
+            return
+        cutoff = transaction.now - UNSEEN_DELAY
+        message_counts = await load_message_counts(transaction, cutoff)
+        items = await load_items(transaction, cutoff)
+        for user_id in message_counts.keys() | items.keys():
+            user = await transaction.session.get_one(User, user_id)
+            queue_mail(transaction, build_digest(user, message_counts[user_id], items[user_id]))
+            await transaction.session.execute(
+                insert(MailWatermark)
+                .values(user_id=user_id, covered_until=cutoff)
+                .on_conflict_do_update(index_elements=["user_id"], set_={"covered_until": cutoff})
+            )
+
+
+async def load_message_counts(
+    transaction: Transaction, cutoff: datetime
+) -> defaultdict[uuid.UUID, list[tuple[str, int]]]:
+    counts = defaultdict(list)
+    for user_id, sender_name, count in await transaction.session.execute(
+        select_unseen_message_counts(cutoff)
+    ):
+        counts[user_id].append((sender_name, count))
+    return counts
+
+
+async def load_items(
+    transaction: Transaction, cutoff: datetime
+) -> defaultdict[uuid.UUID, list[ActivityItem]]:
+    items = defaultdict(list)
+    for item in await transaction.session.scalars(
+        select_unseen_items(cutoff).order_by(ActivityItem.created_at)
+    ):
+        items[item.user_id].append(item)
+    return items
