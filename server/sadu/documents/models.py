@@ -97,6 +97,8 @@ class DocumentPage(Base):
 
     document_id: Mapped[uuid.UUID] = mapped_column(ForeignKey("documents.id"), primary_key=True)
     number: Mapped[int] = mapped_column(primary_key=True)
+    # False for DOCX and plain text, where `number` counts sections that no reader sees.
+    is_paginated: Mapped[bool] = mapped_column(default=True)
     text: Mapped[str]
     search_text: Mapped[str]
 

@@ -6,6 +6,7 @@ from fastapi import UploadFile
 from pydantic import Field, model_validator
 
 from sadu.core.schemas import Schema, Title, constrain_text
+from sadu.core.search import MatchRange
 from sadu.documents.models import RouteState, StepState
 from sadu.users.schemas import UserSummary
 
@@ -71,7 +72,8 @@ class LibraryDocument(Schema):
 class DocumentSearchResult(Schema):
     document: LibraryDocument
     page_number: int | None
-    excerpt: str | None
+    excerpt: str
+    excerpt_matches: list[MatchRange]
 
 
 class RoutingStepEntry(Schema):

@@ -1,3 +1,4 @@
+import asyncio
 import uuid
 
 from pydantic import AwareDatetime, TypeAdapter
@@ -7,11 +8,11 @@ from sqlalchemy.orm import aliased
 
 from sadu.core.pagination import PAGE_SIZE, Page, decode_cursor, split_page
 from sadu.core.runtime import Transaction
-from sadu.core.search import build_search_condition, normalize_text
+from sadu.core.search import build_search_condition, find_match_ranges
 from sadu.documents import access
 from sadu.documents.document_queries import load_documents
 from sadu.documents.models import Document, DocumentPage
-from sadu.documents.schemas import DocumentSearchResult
+from sadu.documents.schemas import DocumentSearchResult, LibraryDocument
 from sadu.users.models import User
 
 SORT_KEY_ADAPTER = TypeAdapter(tuple[bool, AwareDatetime, uuid.UUID])
@@ -20,14 +21,23 @@ EXCERPT_WORD_COUNT = 20
 
 
 def build_excerpt(text: str, search_query: str) -> str:
-    """The words of `text` around the first one that contains a word of `search_query`."""
-    words, terms = text.split(), normalize_text(search_query).split()
-    match_indexes = (
-        index for index, word in enumerate(words) if any(term in normalize_text(word) for term in terms)
-    )
-    start = max(next(match_indexes, 0) - WORDS_BEFORE_MATCH, 0)
+    """The words of `text` around its first match."""
+    first_match = next(iter(find_match_ranges(text, search_query)), None)
+    preceding_text = text.encode("utf-16-le")[: 2 * first_match.start].decode("utf-16-le") if first_match else ""
+    words = text.split()
+    start = max(len(preceding_text.split()) - WORDS_BEFORE_MATCH, 0)
     end = start + EXCERPT_WORD_COUNT
     return ("…" if start else "") + " ".join(words[start:end]) + ("…" if end < len(words) else "")
+
+
+def build_result(document: LibraryDocument, page: DocumentPage | None, search_query: str) -> DocumentSearchResult:
+    excerpt = build_excerpt(page.text, search_query) if page else ""
+    return DocumentSearchResult(
+        document=document,
+        page_number=page.number if page and page.is_paginated else None,
+        excerpt=excerpt,
+        excerpt_matches=find_match_ranges(excerpt, search_query),
+    )
 
 
 async def search_documents(
@@ -59,14 +69,8 @@ async def search_documents(
         .order_by(DocumentPage.document_id, DocumentPage.number)
     )
     first_pages = {page.document_id: page for page in matching_pages}
-    items = []
-    for document in await load_documents(transaction, user, document_ids):
-        page = first_pages.get(document.id)
-        items.append(
-            DocumentSearchResult(
-                document=document,
-                page_number=page.number if page and document.page_count else None,
-                excerpt=build_excerpt(page.text, search_query) if page else None,
-            )
-        )
+    documents = await load_documents(transaction, user, document_ids)
+    items = await asyncio.to_thread(
+        lambda: [build_result(document, first_pages.get(document.id), search_query) for document in documents]
+    )
     return Page(items=items, next_cursor=next_cursor)
