@@ -9,12 +9,13 @@ from sadu.auth.uploads import Uploader, UploadRoute
 from sadu.core.dependencies import CurrentRuntime, CurrentTransaction
 from sadu.core.pagination import Cursor, Page
 from sadu.core.schemas import SearchQuery
-from sadu.documents import access, document_queries, routing, search, service
+from sadu.documents import access, document_queries, routing, search, service, sharing
 from sadu.documents.schemas import (
     MAX_VERSION_NUMBER,
     DocumentApproval,
     DocumentRejection,
     DocumentSearchResult,
+    DocumentShare,
     DocumentUpload,
     LibraryDocument,
     LibraryDocumentDetail,
@@ -132,3 +133,10 @@ async def reject_document(
     document_id: uuid.UUID, body: DocumentRejection, transaction: CurrentTransaction, user: CurrentUser
 ) -> None:
     await routing.reject_document(transaction, user, document_id, body)
+
+
+@router.post("/documents/{document_id}/share", status_code=204)
+async def share_document(
+    document_id: uuid.UUID, body: DocumentShare, transaction: CurrentTransaction, user: CurrentUser
+) -> None:
+    await sharing.share_document(transaction, user, document_id, body)

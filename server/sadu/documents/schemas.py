@@ -148,6 +148,11 @@ class DocumentRejection(ReviewedVersion):
     comment: Annotated[str, constrain_text(MAX_COMMENT_LENGTH)]
 
 
+class DocumentShare(Schema):
+    conversation_id: uuid.UUID
+    client_message_id: uuid.UUID
+
+
 class RouteDefinition(Schema):
     """The approvers in order. An empty list removes the route."""
 

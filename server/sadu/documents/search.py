@@ -23,14 +23,18 @@ EXCERPT_WORD_COUNT = 20
 def build_excerpt(text: str, search_query: str) -> str:
     """The words of `text` around its first match."""
     first_match = next(iter(find_match_ranges(text, search_query)), None)
-    preceding_text = text.encode("utf-16-le")[: 2 * first_match.start].decode("utf-16-le") if first_match else ""
+    preceding_text = (
+        text.encode("utf-16-le")[: 2 * first_match.start].decode("utf-16-le") if first_match else ""
+    )
     words = text.split()
     start = max(len(preceding_text.split()) - WORDS_BEFORE_MATCH, 0)
     end = start + EXCERPT_WORD_COUNT
     return ("…" if start else "") + " ".join(words[start:end]) + ("…" if end < len(words) else "")
 
 
-def build_result(document: LibraryDocument, page: DocumentPage | None, search_query: str) -> DocumentSearchResult:
+def build_result(
+    document: LibraryDocument, page: DocumentPage | None, search_query: str
+) -> DocumentSearchResult:
     excerpt = build_excerpt(page.text, search_query) if page else ""
     return DocumentSearchResult(
         document=document,

@@ -49,14 +49,18 @@ class GlyphCollector(PDFTextDevice):
         self.open_spans: list[tuple[int, object]] = []
 
     def begin_tag(self, tag: PSLiteral, props: object = None) -> None:
-        self.open_spans.append((len(self.glyphs), props.get("ActualText") if isinstance(props, dict) else None))
+        self.open_spans.append(
+            (len(self.glyphs), props.get("ActualText") if isinstance(props, dict) else None)
+        )
 
     def end_tag(self) -> None:
         start_index, actual_text = self.open_spans.pop() if self.open_spans else (0, None)
         if isinstance(actual_text, bytes) and (span := self.glyphs[start_index:]):
             base = max(span, key=lambda glyph: glyph.right - glyph.left)
             left, right = min(glyph.left for glyph in span), max(glyph.right for glyph in span)
-            self.glyphs[start_index:] = [Glyph(decode_text(actual_text), left, right, base.baseline, base.size)]
+            self.glyphs[start_index:] = [
+                Glyph(decode_text(actual_text), left, right, base.baseline, base.size)
+            ]
 
     def render_char(
         self,
@@ -114,7 +118,9 @@ def build_page_text(glyphs: list[Glyph]) -> str:
     lines = group_lines(glyphs)
     text = ""
     for index, line in enumerate(lines):
-        is_wrapped = index > 0 and is_next_line(lines[index - 1][0], line[0]) and not text.endswith(SENTENCE_ENDINGS)
+        is_wrapped = (
+            index > 0 and is_next_line(lines[index - 1][0], line[0]) and not text.endswith(SENTENCE_ENDINGS)
+        )
         words = read_line(list_printed_texts(line), is_right_to_left).split()
         text += (" " if is_wrapped else "\n") + " ".join(words)
     return text

@@ -34,7 +34,9 @@ def read_left_to_right(glyphs: Sequence[str]) -> str:
     text = ""
     previous_end = 0
     for run in RIGHT_TO_LEFT_RUN.finditer(classify_glyphs(glyphs)):
-        text += "".join(glyphs[previous_end : run.start()]) + read_right_to_left(glyphs[run.start() : run.end()])
+        text += "".join(glyphs[previous_end : run.start()]) + read_right_to_left(
+            glyphs[run.start() : run.end()]
+        )
         previous_end = run.end()
     return text + "".join(glyphs[previous_end:])
 
