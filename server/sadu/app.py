@@ -35,6 +35,7 @@ def create_app(settings: Settings, clock: Clock, mailer: Mailer) -> FastAPI:
 
     app = FastAPI(lifespan=run_hub, openapi_url=None)
     app.state.runtime = runtime
+    app.state.hub = hub
     for router in ROUTERS:
         app.include_router(router)
     app.add_api_websocket_route("/ws", SocketServer(runtime, hub, FRAME_ROUTES).serve_socket)

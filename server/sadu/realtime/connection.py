@@ -20,10 +20,13 @@ ConnectionIndex = dict[str, set["Connection"]]
 class Connection:
     """One authenticated socket. Frames are queued, so that a slow client delays nobody."""
 
-    def __init__(self, identity: Identity, connections_by_recipient: ConnectionIndex) -> None:
+    def __init__(
+        self, identity: Identity, connections_by_recipient: ConnectionIndex, accepts_batches: bool
+    ) -> None:
         self.user = identity.user
         self.login_id = identity.login.id
         self.connections_by_recipient = connections_by_recipient
+        self.accepts_batches = accepts_batches
         self.recipient_ids: set[str] = set()
         self.frames: list[str] = []
         self.has_frames = asyncio.Event()
@@ -76,5 +79,7 @@ class Connection:
 
     async def flush_frames(self, websocket: WebSocket) -> None:
         frames, self.frames = self.frames, []
+        if self.accepts_batches and len(frames) > 1:
+            frames = [f'{{"type":"batch","events":[{",".join(frames)}]}}']
         for frame in frames:
             await websocket.send_text(frame)

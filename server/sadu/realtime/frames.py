@@ -14,8 +14,11 @@ class ClientFrameBase(Schema):
 
 
 class AuthFrame(ClientFrameBase):
+    """With `acceptsBatches`, queued events share one frame: `{"type": "batch", "events": [...]}`."""
+
     type: Literal["auth"]
     access_token: Annotated[str, constrain_text(1000)]
+    accepts_batches: bool = False
 
 
 class PingFrame(ClientFrameBase):

@@ -70,7 +70,7 @@ class SocketServer:
             frame = AuthFrame.model_validate_json(message.get("text") or "")
             async with self.runtime.begin() as transaction:
                 identity = await authenticate_token(transaction, frame.access_token)
-            return Connection(identity, self.hub.connections_by_recipient)
+            return Connection(identity, self.hub.connections_by_recipient, frame.accepts_batches)
         except Exception as exception:
             await websocket.send_text(build_error_event(exception, None).model_dump_json())
             return None
@@ -102,7 +102,8 @@ class SocketServer:
             await asyncio.gather(*tasks, return_exceptions=True)
 
     async def read_frames(self, websocket: WebSocket, connection: Connection) -> None:
-        async for text in websocket.iter_text():
+        while (message := await websocket.receive())["type"] == "websocket.receive":
+            text = message.get("text") or ""
             try:
                 connection.count_received_frame()
                 frame = self.frame_adapter.validate_json(text)
