@@ -1,0 +1,5 @@
+import type { AccountServices } from '@/shared/services';
+
+export function createBrowserAccountServices(): AccountServices {
+  return {};
+}

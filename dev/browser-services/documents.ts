@@ -1,0 +1,5 @@
+import type { DocumentsServices } from '@/shared/services';
+
+export function createBrowserDocumentsServices(): DocumentsServices {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { MediaServices } from '@/shared/services';
+
+export function createBrowserMediaServices(): MediaServices {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { MeetingsServices } from '@/shared/services';
+
+export function createBrowserMeetingsServices(): MeetingsServices {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { ProjectsServices } from '@/shared/services';
+
+export function createBrowserProjectsServices(): ProjectsServices {
+  return {};
+}

@@ -1,0 +1,4 @@
+/// <reference types="vite/client" />
+
+/** Defined in vite.config.mts. */
+declare const SERVER_URL: string;

@@ -1,0 +1,5 @@
+import type { AccountServices } from '@/shared/services';
+
+export function createNativeAccountServices(): AccountServices {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { AssistantServices } from '@/shared/services';
+
+export function createNativeAssistantServices(): AssistantServices {
+  return {};
+}

@@ -1,0 +1,2 @@
+export { Avatar } from './Avatar';
+export { useColleagueSearch } from './queries';

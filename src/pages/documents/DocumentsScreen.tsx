@@ -1,0 +1,8 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { TabScreen } from '@/widgets/tab-screen';
+
+export function DocumentsScreen(): ReactElement {
+  const { t } = useTranslation();
+  return <TabScreen title={t('common.tabs.Documents')}>{null}</TabScreen>;
+}

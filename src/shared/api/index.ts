@@ -1,0 +1,11 @@
+export { ApiError, getErrorCode, isTransientError, readErrorCode } from './errors';
+export * from './generated';
+export type { Client as ApiClient } from './generated/client';
+export { client as apiClient } from './generated/client.gen';
+export * from './generated/zod.gen';
+export { configureApiClient } from './http';
+export { getPageItems, PAGED_QUERY_OPTIONS, unwrapData } from './queries';
+export { RealtimeSocket } from './socket';
+export type { SocketEvent } from './socket';
+export { SessionManager } from './session';
+export type { SessionEndCode } from './session';

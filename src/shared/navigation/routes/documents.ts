@@ -1,0 +1,3 @@
+export type DocumentsRoutes = {
+  Document: { documentId: string };
+};

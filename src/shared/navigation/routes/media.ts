@@ -1,0 +1,6 @@
+export type MediaRoutes = {
+  MessageSearch: { conversationId?: string } | undefined;
+  Starred: undefined;
+  GroupDetails: { conversationId: string };
+  Colleague: { userId: string };
+};

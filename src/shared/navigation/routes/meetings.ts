@@ -1,0 +1,3 @@
+export type MeetingsRoutes = {
+  Meeting: { meetingId: string };
+};

@@ -1,0 +1,5 @@
+export type ProjectsRoutes = {
+  Task: { taskId: string };
+  Project: { projectId: string };
+  TimesheetReview: { timesheetId: string };
+};

@@ -1,0 +1,10 @@
+export { ServicesContext, useServices } from './context';
+export { openWebSocket } from './open-web-socket';
+export type { Services } from './services';
+export type * from './account';
+export type * from './assistant';
+export type * from './documents';
+export type * from './media';
+export type * from './meetings';
+export type * from './platform';
+export type * from './projects';

@@ -1,0 +1,3 @@
+export function MeetingList(): null {
+  return null;
+}

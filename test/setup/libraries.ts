@@ -1,0 +1,16 @@
+import '@shopify/flash-list/jestSetup';
+import { configure } from '@testing-library/react-native';
+import { configureGlobal } from 'fast-check';
+import { useDeviceStore } from '@/shared/lib';
+
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));
+jest.mock('@gorhom/bottom-sheet', () => ({ __esModule: true, ...require('@gorhom/bottom-sheet/mock') }));
+
+configure({ asyncUtilTimeout: 10_000 });
+configureGlobal({ seed: 2027, numRuns: 50 });
+
+beforeEach(() => useDeviceStore.setState(useDeviceStore.getInitialState()));
