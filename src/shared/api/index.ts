@@ -4,6 +4,7 @@ export type { Client as ApiClient } from './generated/client';
 export { client as apiClient } from './generated/client.gen';
 export * from './generated/zod.gen';
 export { configureApiClient } from './http';
+export { createSocketPushChannel } from './push-channel';
 export { getPageItems, PAGED_QUERY_OPTIONS, unwrapData } from './queries';
 export { RealtimeSocket } from './socket';
 export type { SocketEvent } from './socket';

@@ -1,6 +1,7 @@
 import { create } from 'zustand';
 import { useLanguage, type Language } from '@/shared/appearance';
 import { toArabicDigits } from '@/shared/lib';
+import { convertToHijri } from './hijri';
 import { i18n } from './i18n';
 
 /** An instant, or a calendar day written as `YYYY-MM-DD`. */
@@ -9,11 +10,15 @@ type DateValue = string | number | Date;
 const DAY_MS = 86_400_000;
 const CALENDAR_DAY = /^\d{4}-\d\d-\d\d$/;
 
-const useTimeZoneStore = create(() => ({ timeZone: 'Asia/Riyadh' }));
+const useCalendarStore = create(() => ({ timeZone: 'Asia/Riyadh', showsHijriDate: false }));
 
 /** Times and days are shown in the organization's time zone, wherever the phone is. */
 export function setTimeZone(timeZone: string): void {
-  useTimeZoneStore.setState({ timeZone });
+  useCalendarStore.setState({ timeZone });
+}
+
+export function setShowsHijriDate(showsHijriDate: boolean): void {
+  useCalendarStore.setState({ showsHijriDate });
 }
 
 function padNumber(value: number): string {
@@ -28,7 +33,9 @@ export type Formatters = {
   formatTime: (value: DateValue) => string;
   /** 4 Jan, with the year if it is not the current one; or as `options` say. */
   formatDate: (value: DateValue, options?: Intl.DateTimeFormatOptions) => string;
-  /** Today, Tomorrow, Yesterday, or Monday 4 January. */
+  /** 2 Shaban 1448, or null unless the user has turned Hijri dates on. */
+  formatHijriDate: (value: DateValue) => string | null;
+  /** Today, Tomorrow, Yesterday, or Monday 4 January; then the Hijri date, if it is on. */
   formatDayHeading: (value: DateValue) => string;
   /** For list rows: 09:05 today, the weekday within a week, else the date. */
   formatRecentTime: (value: DateValue) => string;
@@ -41,7 +48,7 @@ export type Formatters = {
   getCalendarDay: (value: DateValue) => string;
 };
 
-function createFormatters(language: Language, timeZone: string): Formatters {
+function createFormatters(language: Language, timeZone: string, showsHijriDate: boolean): Formatters {
   const t = i18n.getFixedT(language);
   const dateFormats = new Map<string, Intl.DateTimeFormat>();
   const locale = language === 'ar' ? 'ar-u-ca-gregory-nu-latn' : 'en-GB';
@@ -93,17 +100,29 @@ function createFormatters(language: Language, timeZone: string): Formatters {
     return formatNumber(applyDateFormat(value, 'en-GB', { hour: '2-digit', minute: '2-digit' }));
   }
 
+  function joinParts(...parts: (string | false | null | undefined)[]): string {
+    return parts.filter(Boolean).join(language === 'ar' ? '، ' : ' · ');
+  }
+
+  function formatHijriDate(value: DateValue): string | null {
+    const date = showsHijriDate ? convertToHijri(getCalendarDay(value)) : null;
+    const monthNames = t('common.hijriMonths', { returnObjects: true });
+    return date && formatNumber(`${date.day} ${monthNames[date.monthIndex]} ${date.year}`);
+  }
+
   return {
+    formatHijriDate,
     formatNumber,
     formatDate,
     formatTime,
     getCalendarDay,
-    joinParts: (...parts) => parts.filter(Boolean).join(language === 'ar' ? '، ' : ' · '),
+    joinParts,
     formatDayHeading(value) {
       const nearbyDays = [t('common.tomorrow'), t('common.today'), t('common.yesterday')];
-      return (
+      return joinParts(
         nearbyDays[getAgeInDays(value) + 1] ??
-        formatDate(value, { weekday: 'long', day: 'numeric', month: 'long', year: getYearOption(value) })
+          formatDate(value, { weekday: 'long', day: 'numeric', month: 'long', year: getYearOption(value) }),
+        formatHijriDate(value),
       );
     },
     formatRecentTime(value) {
@@ -134,9 +153,9 @@ const formattersByKey = new Map<string, Formatters>();
 
 export function useFormatters(): Formatters {
   const language = useLanguage();
-  const timeZone = useTimeZoneStore(state => state.timeZone);
-  const key = `${language} ${timeZone}`;
-  const formatters = formattersByKey.get(key) ?? createFormatters(language, timeZone);
+  const { timeZone, showsHijriDate } = useCalendarStore();
+  const key = `${language} ${timeZone} ${showsHijriDate}`;
+  const formatters = formattersByKey.get(key) ?? createFormatters(language, timeZone, showsHijriDate);
   formattersByKey.set(key, formatters);
   return formatters;
 }

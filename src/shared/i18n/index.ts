@@ -1,4 +1,4 @@
 export { translateError } from './errors';
-export { setTimeZone, useFormatters } from './formatters';
+export { setShowsHijriDate, setTimeZone, useFormatters } from './formatters';
 export type { Formatters } from './formatters';
 export { i18n } from './i18n';

@@ -1,0 +1,2 @@
+export { settingsModule, useSettingsStore } from './settings';
+export type { Settings } from './settings';
