@@ -1,3 +1,4 @@
+import { fileModule } from '@/entities/file';
 import type { Area } from './area';
 
-export const mediaArea: Area = {};
+export const mediaArea: Area = { modules: [fileModule] };

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { Image, View } from 'react-native';
+import { useFileUri } from '@/entities/file';
 import { hasArabicScript } from '@/shared/lib';
 import { createThemedStyles } from '@/shared/theme';
 import { Text } from '@/shared/ui';
@@ -24,6 +25,9 @@ function getInitials(displayName: string): string {
 
 export function Avatar({ user, size = 44, isOnline }: AvatarProps): ReactElement {
   const styles = useStyles();
+  const photoUri = useFileUri(
+    user.avatarUrl ? { url: user.avatarUrl, name: 'avatar.jpg', mime: 'image/jpeg' } : null,
+  ).data;
   const fontSize = Math.round(size * 0.33);
   return (
     <View aria-hidden style={[styles.circle, { width: size, height: size }]}>
@@ -35,6 +39,7 @@ export function Avatar({ user, size = 44, isOnline }: AvatarProps): ReactElement
       >
         {getInitials(user.displayName)}
       </Text>
+      {photoUri && <Image source={{ uri: photoUri }} alt="" style={styles.photo} />}
       {isOnline && <View style={styles.presenceDot} />}
     </View>
   );
@@ -42,6 +47,7 @@ export function Avatar({ user, size = 44, isOnline }: AvatarProps): ReactElement
 
 const useStyles = createThemedStyles(colors => ({
   circle: { justifyContent: 'center', borderRadius: 999, backgroundColor: colors.fillStrong },
+  photo: { position: 'absolute', inset: 0, borderRadius: 999, backgroundColor: colors.background },
   presenceDot: {
     position: 'absolute',
     end: -2,

@@ -1,0 +1,2 @@
+export { deleteAttachmentDownloads, uploadPendingAttachment } from './attachment';
+export type { PendingAttachment } from './attachment';

@@ -1,0 +1,1 @@
+export { ensurePermission } from './ensure-permission';
