@@ -1,0 +1,17 @@
+export { Breadcrumbs } from './Breadcrumbs';
+export { DocumentRow, useDescribeFile } from './DocumentRow';
+export { getDocumentIcon, getDocumentTitle, getFileType, isViewableImage } from './file-names';
+export { FolderRow } from './FolderRow';
+export {
+  useDocument,
+  useDocumentList,
+  useDocumentSearch,
+  useFolder,
+  useFolderDocuments,
+  useFolderSearch,
+  useRefetchLibrary,
+  useSubfolders,
+  useWritableFolders,
+} from './queries';
+export type { DocumentListName } from './queries';
+export { ROUTE_STATE_ICONS, RouteChip } from './RouteChip';

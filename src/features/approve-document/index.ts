@@ -1,0 +1,1 @@
+export { useApproveDocument, zApprovalTarget } from './use-approve-document';
