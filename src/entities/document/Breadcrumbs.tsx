@@ -28,5 +28,11 @@ export function Breadcrumbs({ folders }: { folders: FolderLink[] }): ReactElemen
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 4, paddingHorizontal: GUTTER },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 4,
+    paddingHorizontal: GUTTER,
+  },
 });

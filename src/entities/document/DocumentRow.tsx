@@ -9,7 +9,9 @@ import { getDocumentIcon, getDocumentTitle, getFileType } from './file-names';
 import { RouteChip } from './RouteChip';
 
 /** The page count or file type, and the size. */
-export function useDescribeFile(): (file: Pick<LibraryDocument, 'name' | 'pageCount' | 'sizeBytes'>) => string {
+export function useDescribeFile(): (
+  file: Pick<LibraryDocument, 'name' | 'pageCount' | 'sizeBytes'>,
+) => string {
   const { t } = useTranslation();
   const { formatFileSize, joinParts } = useFormatters();
   return ({ name, pageCount, sizeBytes }) => {

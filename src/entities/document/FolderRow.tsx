@@ -6,7 +6,13 @@ import { useFormatters } from '@/shared/i18n';
 import { useAppNavigation } from '@/shared/navigation';
 import { Icon, ListRow, Tile } from '@/shared/ui';
 
-export function FolderRow({ folder, onLongPress }: { folder: LibraryFolder; onLongPress?: () => void }): ReactElement {
+export function FolderRow({
+  folder,
+  onLongPress,
+}: {
+  folder: LibraryFolder;
+  onLongPress?: () => void;
+}): ReactElement {
   const { t } = useTranslation();
   const { joinParts } = useFormatters();
   const navigation = useAppNavigation();

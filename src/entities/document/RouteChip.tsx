@@ -13,6 +13,10 @@ export const ROUTE_STATE_ICONS = {
 export function RouteChip({ state }: Pick<RouteProgress, 'state'>): ReactElement {
   const { t } = useTranslation();
   return (
-    <Chip icon={ROUTE_STATE_ICONS[state]} label={t(`documents.route.state.${state}`)} isDanger={state === 'rejected'} />
+    <Chip
+      icon={ROUTE_STATE_ICONS[state]}
+      label={t(`documents.route.state.${state}`)}
+      isDanger={state === 'rejected'}
+    />
   );
 }

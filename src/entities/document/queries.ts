@@ -65,7 +65,8 @@ export function useDocumentSearch(query: string): PagedQuery<DocumentSearchResul
     ...PAGED_QUERY_OPTIONS,
     ...SEARCH_OPTIONS,
     queryKey: ['documents', 'search', query],
-    queryFn: ({ pageParam: cursor, signal }) => unwrapData(searchDocuments({ query: { query, cursor }, signal })),
+    queryFn: ({ pageParam: cursor, signal }) =>
+      unwrapData(searchDocuments({ query: { query, cursor }, signal })),
   });
 }
 

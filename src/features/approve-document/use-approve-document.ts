@@ -29,6 +29,8 @@ export function useApproveDocument(): UseMutationResult<boolean, Error, Approval
     },
     // A refusal means that the version or the step has changed, so the data is stale either way.
     onSettled: () =>
-      Promise.all(['documents', 'activity'].map(topic => queryClient.invalidateQueries({ queryKey: [topic] }))),
+      Promise.all(
+        ['documents', 'activity'].map(topic => queryClient.invalidateQueries({ queryKey: [topic] })),
+      ),
   });
 }
