@@ -6,6 +6,8 @@ from typing import Any
 from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
 
+from sadu.admin.console import create_console
+from sadu.admin.context import CONSOLE_PATH
 from sadu.core.body_limit import BodyLimitMiddleware
 from sadu.core.clock import Clock
 from sadu.core.error_handlers import add_error_handlers
@@ -39,6 +41,7 @@ def create_app(settings: Settings, clock: Clock, mailer: Mailer) -> FastAPI:
     for router in ROUTERS:
         app.include_router(router)
     app.add_api_websocket_route("/ws", SocketServer(runtime, hub, FRAME_ROUTES).serve_socket)
+    app.mount(CONSOLE_PATH, create_console(runtime))
     add_error_handlers(app)
     app.add_middleware(BodyLimitMiddleware)
     if settings.cors_origins:

@@ -34,9 +34,12 @@ class ActivitySelection(Schema):
     item_ids: Annotated[list[uuid.UUID], Field(min_length=1, max_length=500)]
 
 
+AnnouncementBody = Annotated[str, constrain_text(10_000)]
+
+
 class AnnouncementText(Schema):
     title: Title
-    body: Annotated[str, constrain_text(10_000)]
+    body: AnnouncementBody
 
 
 class Announcement(Schema):

@@ -3,12 +3,10 @@
 from pydantic import TypeAdapter
 
 from sadu.audit.service import record_audit_entry
-from sadu.auth.credentials import FAILURES_PER_LOGIN_NAME
-from sadu.auth.logins import revoke_logins
+from sadu.auth.password_change import set_password
 from sadu.core.errors import NotFoundError
 from sadu.core.runtime import Transaction
 from sadu.core.schemas import Title
-from sadu.users.passwords import hash_password
 from sadu.users.schemas import AccountFields, EmailAddress
 from sadu.users.service import (
     check_login_names_available,
@@ -25,8 +23,9 @@ async def provision_organization(
     await check_login_names_available(transaction, fields.username, fields.email)
     organization = await create_organization(transaction, TypeAdapter(Title).validate_python(name))
     administrator = await create_user(
-        transaction, organization, **fields.model_dump(), password=password, is_administrator=True
+        transaction, organization, **fields.model_dump(), password=None, is_administrator=True
     )
+    await set_password(transaction, administrator, password)
     record_audit_entry(transaction, administrator, "organization.create", organization.name)
 
 
@@ -40,10 +39,6 @@ async def reset_administrator(
         email = TypeAdapter(EmailAddress).validate_python(new_email)
         await check_login_names_available(transaction, user.username, email, user)
         user.email = email
-    user.password_hash = await hash_password(transaction.runtime, password)
-    user.must_change_password = False
     user.is_disabled = False
-    await revoke_logins(transaction, user)
-    for name in (user.username, user.email):
-        await FAILURES_PER_LOGIN_NAME.reset(transaction.runtime, name)
-    record_audit_entry(transaction, user, "administrator.reset", user.display_name)
+    await set_password(transaction, user, password)
+    record_audit_entry(transaction, user, "administrator.reset", user.username)

@@ -55,7 +55,7 @@ class TelemetryMiddleware:
 def record_request(scope: Scope, status_code: int, duration_seconds: float) -> None:
     # Label values come from closed sets, so that clients cannot create time series.
     method = scope["method"] if scope["method"] in HTTPMethod.__members__ else "other"
-    route = scope["route"].path if "route" in scope else "unmatched"
+    route = scope["root_path"] + scope["route"].path if "route" in scope else "unmatched"
     REQUEST_DURATION.labels(method, route, status_code).observe(duration_seconds)
     duration_ms = round(duration_seconds * 1000, 1)
     logger.info("request", method=method, route=route, status=status_code, duration_ms=duration_ms)

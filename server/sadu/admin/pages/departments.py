@@ -1,0 +1,74 @@
+import uuid
+
+from fastapi import APIRouter, Response
+from pydantic import BaseModel
+from sqlalchemy import func, select
+
+from sadu.admin import staff
+from sadu.admin.context import CurrentVisit
+from sadu.admin.forms import FormError
+from sadu.admin.translation import Message
+from sadu.audit.service import record_audit_entry
+from sadu.core.schemas import Title
+from sadu.core.search import normalize_text
+from sadu.users.models import Department, User
+from sadu.users.service import get_or_create_department, update_search_text
+
+router = APIRouter(prefix="/staff/departments")
+
+
+class DepartmentForm(BaseModel):
+    name: Title
+
+
+class RenameForm(BaseModel):
+    new_name: Title
+
+
+async def check_name_available(visit: CurrentVisit, name: str, owner_id: uuid.UUID | None = None) -> None:
+    await staff.lock_staff(visit.transaction, visit.administrator)
+    for department in await staff.list_departments(visit.transaction, visit.administrator):
+        if department.id != owner_id and normalize_text(department.name) == normalize_text(name):
+            raise FormError(Message("A department with this name already exists."))
+
+
+@router.get("")
+async def list_departments(visit: CurrentVisit) -> Response:
+    result = await visit.transaction.session.execute(
+        staff.select_departments(visit.administrator)
+        .add_columns(func.count(User.id))
+        .outerjoin(User)
+        .group_by(Department.id)
+        .order_by(Department.name)
+    )
+    return visit.render("staff/departments.html", rows=result.all())
+
+
+@router.post("")
+async def create_department(visit: CurrentVisit) -> Response:
+    async with visit.capture_refusal(visit.transaction):
+        name = visit.parse_form(DepartmentForm).name
+        await check_name_available(visit, name)
+        await get_or_create_department(visit.transaction, visit.organization, name)
+        record_audit_entry(visit.transaction, visit.administrator, "department.create", name)
+        return visit.redirect("/staff/departments", Message("Department added."))
+    return await list_departments(visit)
+
+
+@router.post("/{department_id:uuid}")
+async def rename_department(visit: CurrentVisit, department_id: uuid.UUID) -> Response:
+    transaction = visit.transaction
+    async with visit.capture_refusal(transaction):
+        name = visit.parse_form(RenameForm).new_name
+        department = await staff.get_department(transaction, visit.administrator, department_id)
+        await check_name_available(visit, name, department.id)
+        record_audit_entry(
+            transaction, visit.administrator, "department.rename", name, previous_name=department.name
+        )
+        department.name = name
+        for user in await transaction.session.scalars(
+            select(User).where(User.department_id == department.id)
+        ):
+            update_search_text(user, department)
+        return visit.redirect("/staff/departments", Message("Changes saved."))
+    return await list_departments(visit)
