@@ -434,6 +434,17 @@ def upgrade() -> None:
         postgresql_where=sa.text("state = 'submitted'"),
     )
     op.create_table(
+        "console_sessions",
+        sa.Column("token_hash", sa.Text(), nullable=False),
+        sa.Column("login_id", sa.Uuid(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["login_id"], ["logins.id"], name=op.f("fk_console_sessions_login_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("token_hash", name=op.f("pk_console_sessions")),
+    )
+    op.create_index(op.f("ix_console_sessions_login_id"), "console_sessions", ["login_id"], unique=False)
+    op.create_table(
         "conversation_members",
         sa.Column("conversation_id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -841,6 +852,8 @@ def downgrade() -> None:
     op.drop_table("document_pages")
     op.drop_index(op.f("ix_conversation_members_user_id"), table_name="conversation_members")
     op.drop_table("conversation_members")
+    op.drop_index(op.f("ix_console_sessions_login_id"), table_name="console_sessions")
+    op.drop_table("console_sessions")
     op.drop_index(
         op.f("ix_timesheets_state"), table_name="timesheets", postgresql_where=sa.text("state = 'submitted'")
     )

@@ -33,6 +33,7 @@ ACTION_LABELS = {
     "document.rename": Message("Renamed a document"),
     "document.move": Message("Moved a document"),
     "document.delete": Message("Deleted a document"),
+    "document.share": Message("Shared a document"),
     "document.restore": Message("Restored a document"),
     "document.route": Message("Set a document's route"),
     "document.reassign": Message("Reassigned a step"),

@@ -42,11 +42,13 @@ async def load_export_rows(transaction: Transaction, query: AnySelect) -> Sequen
 
 
 def build_cell(sheet: WriteOnlyWorksheet, value: CellValue) -> Cell:
-    if not isinstance(value, str):
-        return WriteOnlyCell(sheet, value)
-    cell = WriteOnlyCell(sheet, ILLEGAL_CHARACTERS_RE.sub("", value))
-    # openpyxl would store text that starts with "=" as a formula.
-    cell.data_type = "s"
+    cell = WriteOnlyCell(sheet)
+    if isinstance(value, str):
+        cell.value = ILLEGAL_CHARACTERS_RE.sub("", value)
+        # openpyxl would store text that starts with "=" as a formula.
+        cell.data_type = "s"
+    else:
+        cell.value = value
     return cell
 
 

@@ -6,6 +6,7 @@ import re
 import zipfile
 from collections.abc import Iterable, Iterator
 from contextlib import closing
+from functools import partial
 from itertools import islice
 
 from openpyxl import load_workbook
@@ -30,6 +31,7 @@ NOT_UTF8 = Message("The file isn't in the UTF-8 encoding. In Excel, save it as â
 NOT_A_WORKBOOK = Message("The file isn't a readable XLSX workbook. Remove its password or save it again.")
 
 Rows = Iterable[Iterable[object]]
+NumberedRows = Iterator[tuple[int, list[str]]]
 
 
 class StaffRecord(BaseModel):
@@ -50,13 +52,17 @@ def clean_cell(value: object) -> str:
 
 
 def list_csv_tables(content: bytes) -> Iterator[Rows]:
-    """One reading per delimiter. The right one is the one that has a header."""
+    """The file's delimiter is the one with which it has a header."""
     try:
         text = content.decode("utf-8-sig")
     except UnicodeDecodeError as error:
         raise FormError(NOT_UTF8) from error
+    lines = io.StringIO(text, newline="").readlines()
     for delimiter in CSV_DELIMITERS:
-        yield csv.reader(io.StringIO(text, newline=""), delimiter=delimiter, skipinitialspace=True)
+        read_rows = partial(csv.reader, lines, delimiter=delimiter, skipinitialspace=True)
+        if find_header(number_rows(read_rows())):
+            # Without `strict`, an unclosed quotation mark would swallow the following rows.
+            yield read_rows(strict=True)
 
 
 def list_xlsx_tables(content: bytes) -> Iterator[Rows]:
@@ -66,7 +72,7 @@ def list_xlsx_tables(content: bytes) -> Iterator[Rows]:
     with closing(load_workbook(io.BytesIO(content), read_only=True, data_only=True)) as workbook:
         for sheet in workbook.worksheets:
             # Some programs store wrong dimensions, which would cut rows off.
-            sheet.reset_dimensions()  # type: ignore[union-attr]
+            sheet.reset_dimensions()
             yield sheet.iter_rows(max_col=MAX_COLUMN_COUNT, values_only=True)
 
 
@@ -74,15 +80,17 @@ def map_header(cells: list[str]) -> list[str | None]:
     return [FIELD_BY_HEADER.get(build_lookup_key(cell)) for cell in cells]
 
 
-def read_table(rows: Rows) -> StaffFile | None:
-    numbered_rows = enumerate(([clean_cell(cell) for cell in row] for row in rows), start=1)
-    for _, header in islice(numbered_rows, MAX_TITLE_ROW_COUNT):
-        if REQUIRED_FIELDS.issubset(map_header(header)):
-            return read_records(header, numbered_rows)
-    return None
+def number_rows(rows: Rows) -> NumberedRows:
+    return enumerate(([clean_cell(cell) for cell in row] for row in rows), start=1)
 
 
-def read_records(header: list[str], numbered_rows: Iterable[tuple[int, list[str]]]) -> StaffFile:
+def find_header(numbered_rows: NumberedRows) -> list[str] | None:
+    """Consumes the rows up to and including the header."""
+    candidates = (cells for _, cells in islice(numbered_rows, MAX_TITLE_ROW_COUNT))
+    return next((cells for cells in candidates if REQUIRED_FIELDS.issubset(map_header(cells))), None)
+
+
+def read_records(header: list[str], numbered_rows: NumberedRows) -> StaffFile:
     field_names = map_header(header)
     for title, name in zip(header, field_names, strict=True):
         if name and field_names.count(name) > 1:
@@ -108,8 +116,9 @@ def read_records(header: list[str], numbered_rows: Iterable[tuple[int, list[str]
 
 def read_first_table(tables: Iterable[Rows]) -> StaffFile:
     for rows in tables:
-        if staff_file := read_table(rows):
-            return staff_file
+        numbered_rows = number_rows(rows)
+        if header := find_header(numbered_rows):
+            return read_records(header, numbered_rows)
     raise FormError(Message("No header row has both a name and an email column. Start from the template."))
 
 

@@ -1,11 +1,32 @@
 /* Tokens, typefaces and page layout. The values are those of the app's theme. */
 
-@font-face { font-family: 'JetBrains Mono'; src: url('fonts/JetBrainsMono-Regular.ttf'); }
-@font-face { font-family: 'JetBrains Mono'; font-weight: 600; src: url('fonts/JetBrainsMono-SemiBold.ttf'); }
-@font-face { font-family: 'IBM Plex Sans Arabic'; src: url('fonts/IBMPlexSansArabic-Regular.ttf'); }
-@font-face { font-family: 'IBM Plex Sans Arabic'; font-weight: 600; src: url('fonts/IBMPlexSansArabic-SemiBold.ttf'); }
-@font-face { font-family: 'Press Start 2P'; src: url('fonts/PressStart2P-Regular.ttf'); }
-@font-face { font-family: 'Noto Kufi Arabic'; font-weight: 800; src: url('fonts/NotoKufiArabic-ExtraBold.ttf'); }
+@font-face {
+  font-family: 'JetBrains Mono';
+  src: url('fonts/JetBrainsMono-Regular.ttf');
+}
+@font-face {
+  font-family: 'JetBrains Mono';
+  font-weight: 600;
+  src: url('fonts/JetBrainsMono-SemiBold.ttf');
+}
+@font-face {
+  font-family: 'IBM Plex Sans Arabic';
+  src: url('fonts/IBMPlexSansArabic-Regular.ttf');
+}
+@font-face {
+  font-family: 'IBM Plex Sans Arabic';
+  font-weight: 600;
+  src: url('fonts/IBMPlexSansArabic-SemiBold.ttf');
+}
+@font-face {
+  font-family: 'Press Start 2P';
+  src: url('fonts/PressStart2P-Regular.ttf');
+}
+@font-face {
+  font-family: 'Noto Kufi Arabic';
+  font-weight: 800;
+  src: url('fonts/NotoKufiArabic-ExtraBold.ttf');
+}
 
 :root {
   color-scheme: light dark;
@@ -28,70 +49,297 @@
   --label-size: 0.8125rem;
   --direction: -1;
 }
-[data-theme='light'] { color-scheme: light; }
-[data-theme='dark'] { color-scheme: dark; }
+[data-theme='light'] {
+  color-scheme: light;
+}
+[data-theme='dark'] {
+  color-scheme: dark;
+}
 
-* { box-sizing: border-box; margin: 0; }
-[hidden] { display: none !important; }
-body { background: var(--background); color: var(--foreground); font: var(--body-font); font-variant-ligatures: no-contextual; overflow-wrap: anywhere; }
-body:lang(ar), body [lang='ar'] { font-family: 'IBM Plex Sans Arabic', sans-serif; font-variant-ligatures: normal; }
-:root:lang(en) body [lang='ar'] { font-size: 1.1em; }
-body [lang='en'] { font-family: 'JetBrains Mono', monospace; font-variant-ligatures: no-contextual; }
-:root:lang(ar) body [lang='en'] { font-size: 0.9em; }
-a { color: inherit; text-underline-offset: 4px; }
-ol, ul { padding: 0; list-style: none; }
-strong, th { font-weight: 600; }
-:focus-visible { outline: 2px solid var(--foreground); outline-offset: 2px; }
-h1, .display { font: var(--title-font); font-variant-ligatures: none; }
-h1.name { font: var(--body-font); font-size: 1.5rem; font-weight: 600; }
-h2 { font-size: 1.1em; font-weight: 600; }
-.secondary { color: var(--text-secondary); font-size: var(--secondary-size); font-weight: 400; }
-.section-label, thead th { color: var(--text-secondary); font-size: var(--label-size); font-weight: 600; text-transform: uppercase; }
-.icon { flex: none; width: 24px; height: 24px; }
-.icon.directional { scale: var(--direction) 1; }
-.visually-hidden, .skip-link:not(:focus) { position: absolute; width: 1px; height: 1px; overflow: hidden; clip-path: inset(50%); white-space: nowrap; }
-.skip-link:focus { position: fixed; z-index: 3; padding: 12px; background: var(--background); }
-.logo { flex: none; width: 39px; height: 39px; background: currentColor; mask: url('logo.svg') 0 0 / contain; }
-.weave { height: 26px; margin-block-start: 24px; background: var(--fill-strong); mask: url('logo.svg') center / 26px repeat-x; }
+* {
+  box-sizing: border-box;
+  margin: 0;
+}
+[hidden] {
+  display: none !important;
+}
+body {
+  background: var(--background);
+  color: var(--foreground);
+  font: var(--body-font);
+  font-variant-ligatures: no-contextual;
+  overflow-wrap: anywhere;
+}
+body:lang(ar),
+body [lang='ar'] {
+  font-family: 'IBM Plex Sans Arabic', sans-serif;
+  font-variant-ligatures: normal;
+}
+:root:lang(en) body [lang='ar'] {
+  font-size: 1.1em;
+}
+body [lang='en'] {
+  font-family: 'JetBrains Mono', monospace;
+  font-variant-ligatures: no-contextual;
+}
+:root:lang(ar) body [lang='en'] {
+  font-size: 0.9em;
+}
+a {
+  color: inherit;
+  text-underline-offset: 4px;
+}
+ol,
+ul {
+  padding: 0;
+  list-style: none;
+}
+strong,
+th {
+  font-weight: 600;
+}
+:focus-visible {
+  outline: 2px solid var(--foreground);
+  outline-offset: 2px;
+}
+h1,
+.display {
+  font: var(--title-font);
+  font-variant-ligatures: none;
+}
+h1.name {
+  font: var(--body-font);
+  font-size: 1.5rem;
+  font-weight: 600;
+}
+h2 {
+  font-size: 1.1em;
+  font-weight: 600;
+}
+.secondary {
+  color: var(--text-secondary);
+  font-size: var(--secondary-size);
+  font-weight: 400;
+}
+.section-label,
+thead th {
+  color: var(--text-secondary);
+  font-size: var(--label-size);
+  font-weight: 600;
+  text-transform: uppercase;
+}
+.icon {
+  flex: none;
+  width: 24px;
+  height: 24px;
+}
+.icon.directional {
+  scale: var(--direction) 1;
+}
+.visually-hidden,
+.skip-link:not(:focus) {
+  position: absolute;
+  width: 1px;
+  height: 1px;
+  overflow: hidden;
+  clip-path: inset(50%);
+  white-space: nowrap;
+}
+.skip-link:focus {
+  position: fixed;
+  z-index: 3;
+  padding: 12px;
+  background: var(--background);
+}
+.logo {
+  flex: none;
+  width: 39px;
+  height: 39px;
+  background: currentColor;
+  mask: url('logo.svg') 0 0 / contain;
+}
+.weave {
+  height: 26px;
+  margin-block-start: 24px;
+  background: var(--fill-strong);
+  mask: url('logo.svg') center / 26px repeat-x;
+}
 
-.shell { display: grid; grid-template-columns: 268px minmax(0, 1fr); min-height: 100vh; }
-.sidebar { position: sticky; top: 0; display: flex; flex-direction: column; gap: 16px; height: 100vh; padding: 24px 16px 12px; overflow-y: auto; background: var(--fill-subtle); }
-.brand { display: flex; align-items: center; gap: 12px; padding-inline: 8px; text-decoration: none; }
-.brand .display { display: block; font-size: 1rem; }
-.brand .display:lang(ar) { font-size: 1.375rem; line-height: 1.3; }
-.sidebar nav { display: flex; flex: 1; flex-direction: column; }
-.sidebar nav a { display: flex; align-items: center; gap: 12px; min-height: 44px; padding-inline: 12px; border-radius: 10px; text-decoration: none; }
-.sidebar nav a:hover { background: var(--fill-subtle); }
-.sidebar nav a[aria-current] { background: var(--foreground); color: var(--background); font-weight: 600; }
-.sidebar nav .section-label { padding: 12px 12px 2px; }
-.shell main { display: flex; flex-direction: column; gap: 24px; width: 100%; max-width: 1280px; padding: 32px 40px 64px; }
-.page-header { display: flex; flex-wrap: wrap; align-items: center; justify-content: space-between; gap: 16px; }
-.page-header > :first-child { display: grid; flex: 1 1 320px; gap: 4px; }
-.breadcrumbs { display: flex; flex-wrap: wrap; gap: 8px; }
-.breadcrumbs a { padding-block: 4px; }
-.standalone { display: grid; grid-template-rows: auto 1fr auto; min-height: 100vh; }
-.standalone main { display: grid; gap: 20px; place-self: center; width: min(420px, 100%); padding: 32px 20px; }
-.standalone .logo { width: 78px; height: 78px; }
-.standalone footer { display: flex; justify-content: center; padding: 20px; }
+.shell {
+  display: grid;
+  grid-template-columns: 268px minmax(0, 1fr);
+  min-height: 100vh;
+}
+.sidebar {
+  position: sticky;
+  top: 0;
+  display: flex;
+  flex-direction: column;
+  gap: 16px;
+  height: 100vh;
+  padding: 24px 16px 12px;
+  overflow-y: auto;
+  background: var(--fill-subtle);
+}
+.brand {
+  display: flex;
+  align-items: center;
+  gap: 12px;
+  padding-inline: 8px;
+  text-decoration: none;
+}
+.brand .display {
+  display: block;
+  font-size: 1rem;
+}
+.brand .display:lang(ar) {
+  font-size: 1.375rem;
+  line-height: 1.3;
+}
+.sidebar nav {
+  display: flex;
+  flex: 1;
+  flex-direction: column;
+}
+.sidebar nav a {
+  display: flex;
+  align-items: center;
+  gap: 12px;
+  min-height: 44px;
+  padding-inline: 12px;
+  border-radius: 10px;
+  text-decoration: none;
+}
+.sidebar nav a:hover {
+  background: var(--fill-subtle);
+}
+.sidebar nav a[aria-current] {
+  background: var(--foreground);
+  color: var(--background);
+  font-weight: 600;
+}
+.sidebar nav .section-label {
+  padding: 12px 12px 2px;
+}
+.shell main {
+  display: flex;
+  flex-direction: column;
+  gap: 24px;
+  width: 100%;
+  max-width: 1280px;
+  padding: 32px 40px 64px;
+}
+.page-header {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: center;
+  justify-content: space-between;
+  gap: 16px;
+}
+.page-header > :first-child {
+  display: grid;
+  flex: 1 1 320px;
+  gap: 4px;
+}
+.breadcrumbs {
+  display: flex;
+  flex-wrap: wrap;
+  gap: 8px;
+}
+.breadcrumbs a {
+  padding-block: 4px;
+}
+.standalone {
+  display: grid;
+  grid-template-rows: auto 1fr auto;
+  min-height: 100vh;
+}
+.standalone main {
+  display: grid;
+  gap: 20px;
+  place-self: center;
+  width: min(420px, 100%);
+  padding: 32px 20px;
+}
+.standalone .logo {
+  width: 78px;
+  height: 78px;
+}
+.standalone footer {
+  display: flex;
+  justify-content: center;
+  padding: 20px;
+}
 
-.stack { display: grid; grid-template-columns: minmax(0, 1fr); align-content: start; gap: 16px; }
-.stack.wide { gap: 32px; }
-.row { display: flex; align-items: center; gap: 12px; }
-.row.wrap { flex-wrap: wrap; }
-.row.bottom { align-items: end; }
-.grow { flex: 1; min-width: 0; }
-.columns { display: grid; grid-template-columns: minmax(0, 3fr) minmax(0, 2fr); align-items: start; gap: 40px; }
-.field-grid { display: grid; grid-template-columns: repeat(auto-fit, minmax(min(260px, 100%), 1fr)); align-items: start; gap: 16px 20px; }
-.field-pair { display: grid; grid-template-columns: repeat(auto-fit, minmax(170px, 1fr)); gap: 12px; }
-.narrow { max-width: 720px; }
+.stack {
+  display: grid;
+  grid-template-columns: minmax(0, 1fr);
+  align-content: start;
+  gap: 16px;
+}
+.stack.wide {
+  gap: 32px;
+}
+.row {
+  display: flex;
+  align-items: center;
+  gap: 12px;
+}
+.row.wrap {
+  flex-wrap: wrap;
+}
+.row.bottom {
+  align-items: end;
+}
+.grow {
+  flex: 1;
+  min-width: 0;
+}
+.columns {
+  display: grid;
+  grid-template-columns: minmax(0, 3fr) minmax(0, 2fr);
+  align-items: start;
+  gap: 40px;
+}
+.field-grid {
+  display: grid;
+  grid-template-columns: repeat(auto-fit, minmax(min(260px, 100%), 1fr));
+  align-items: start;
+  gap: 16px 20px;
+}
+.field-pair {
+  display: grid;
+  grid-template-columns: repeat(auto-fit, minmax(170px, 1fr));
+  gap: 12px;
+}
+.narrow {
+  max-width: 720px;
+}
 
 @media (width < 1100px) {
-  .columns { grid-template-columns: minmax(0, 1fr); }
+  .columns {
+    grid-template-columns: minmax(0, 1fr);
+  }
 }
 @media (width < 800px) {
-  .shell { grid-template: auto 1fr / minmax(0, 1fr); }
-  .sidebar { position: static; height: auto; gap: 8px; padding-block: 12px; }
-  .sidebar nav { flex-direction: row; overflow-x: auto; white-space: nowrap; }
-  .sidebar nav .section-label { display: none; }
-  .shell main { padding: 20px; }
+  .shell {
+    grid-template: auto 1fr / minmax(0, 1fr);
+  }
+  .sidebar {
+    position: static;
+    height: auto;
+    gap: 8px;
+    padding-block: 12px;
+  }
+  .sidebar nav {
+    flex-direction: row;
+    overflow-x: auto;
+    white-space: nowrap;
+  }
+  .sidebar nav .section-label {
+    display: none;
+  }
+  .shell main {
+    padding: 20px;
+  }
 }

@@ -102,7 +102,7 @@ id="{{ name }}" aria-describedby="{{ name }}-note" {% if name in visit.errors %}
 {% macro filters(search_label) %}
 <form class="filters" role="search">
   {% if search_label %}{{ input("query", search_label, type="search", maxlength=200) }}{% endif %}
-  {{ caller() if caller }}
+  {{ caller() if caller is defined }}
   <button class="button">{{ ui.icon("search") }}{{ _("Show") }}</button>
 </form>
 {% endmacro %}

@@ -43,7 +43,7 @@
 {% endmacro %}
 
 {% macro empty(icon_name, title, hint) %}
-<div class="empty">{{ icon(icon_name) }}<h2>{{ title }}</h2><p class="secondary">{{ hint }}</p>{{ caller() if caller }}</div>
+<div class="empty">{{ icon(icon_name) }}<h2>{{ title }}</h2><p class="secondary">{{ hint }}</p>{{ caller() if caller is defined }}</div>
 {% endmacro %}
 
 {% macro no_matches() %}

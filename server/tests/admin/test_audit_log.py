@@ -1,0 +1,50 @@
+import pytest
+from sqlalchemy import delete, update
+from sqlalchemy.exc import DBAPIError
+
+from sadu.audit.models import AuditEntry
+from tests.support.console import read_sheet
+
+
+async def list_exported_actions(console, **filters):
+    _, *rows = read_sheet(await console.get("/audit/export", params=filters)).values
+    return [(username, action) for _, _, username, action, *_ in rows]
+
+
+@pytest.mark.parametrize("statement", [update(AuditEntry).values(subject="edited"), delete(AuditEntry)])
+async def test_database_refuses_to_change_an_entry(runtime, sara, statement):
+    with pytest.raises(DBAPIError, match="append-only"):
+        async with runtime.begin() as transaction:
+            await transaction.session.execute(statement)
+
+
+async def test_log_holds_the_organizations_entries_newest_first(console, outsider):
+    await console.submit("/staff/departments", name="Finance")
+    assert await list_exported_actions(console) == [
+        ("administrator", "Added a department"),
+        ("administrator", "Signed in to the console"),
+        ("administrator", "Signed in to the app"),
+    ]
+
+
+async def test_refused_action_leaves_no_entry(console, administrator):
+    await console.submit(f"/staff/{administrator.id}/disable")
+    assert await list_exported_actions(console, action="user.disable") == []
+
+
+async def test_filter_by_person(console, sara):
+    assert await list_exported_actions(console, actor_id=sara.id) == [("sara", "Signed in to the app")]
+
+
+async def test_day_filter_follows_the_organizations_time_zone(console, administrator, clock):
+    clock.advance(hours=15, minutes=30)
+    await console.start_session(administrator.user)
+    actions = await list_exported_actions(console, first_day="2027-01-11", last_day="2027-01-11")
+    assert actions == [("administrator", "Signed in to the console")]
+
+
+async def test_export_is_itself_recorded(console):
+    await console.get("/audit/export")
+    assert await list_exported_actions(console, action="audit.export") == [
+        ("administrator", "Exported the audit log")
+    ]
