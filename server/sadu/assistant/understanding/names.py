@@ -1,0 +1,106 @@
+"""Finds the colleague or project that a question names, despite typos, clitics and a change of script."""
+
+import uuid
+from collections.abc import Sequence
+from dataclasses import dataclass
+from functools import lru_cache
+
+from rapidfuzz import fuzz
+
+from sadu.assistant.understanding.lexicon import FUNCTION_WORDS, find_concepts
+from sadu.assistant.understanding.transliteration import is_transliteration
+from sadu.assistant.understanding.vocabulary import is_known_word
+from sadu.assistant.understanding.words import is_arabic, list_word_forms, split_words
+
+EXACT_SCORE = 100.0
+MIN_FUZZY_SCORE = 82
+MIN_FUZZY_LENGTH = 5
+MIN_NAME_LENGTH = 3
+
+
+@dataclass(frozen=True)
+class Name:
+    id: uuid.UUID
+    text: str
+
+
+@dataclass(frozen=True)
+class NameMatch:
+    """`ids` has every name that matches equally well."""
+
+    ids: list[uuid.UUID]
+    indexes: range
+    is_complete: bool
+
+
+@lru_cache(maxsize=20_000)
+def split_name(text: str) -> tuple[str, ...]:
+    return tuple(word for word in split_words(text) if word != "al" and "project" not in find_concepts(word))
+
+
+def list_name_forms(word: str) -> list[str]:
+    """Family names occur with and without the article."""
+    stem = word.removeprefix("ال").removeprefix("al")
+    return [word, stem] if stem != word and len(stem) > MIN_NAME_LENGTH else [word]
+
+
+def compare_forms(form: str, name_form: str) -> float:
+    if form == name_form:
+        return EXACT_SCORE
+    if is_arabic(form) != is_arabic(name_form):
+        arabic_form, latin_form = (form, name_form) if is_arabic(form) else (name_form, form)
+        is_match = len(form) >= MIN_NAME_LENGTH and is_transliteration(arabic_form, latin_form)
+        return EXACT_SCORE if is_match else 0
+    if len(name_form) < MIN_FUZZY_LENGTH:
+        return 0
+    return fuzz.ratio(form, name_form, score_cutoff=MIN_FUZZY_SCORE)
+
+
+def score_words(words: list[str], name_words: set[str]) -> dict[str, dict[int, float]]:
+    """Map each name word to the indexes of the question words that resemble it, with their scores."""
+    forms = [
+        (index, form)
+        for index, word in enumerate(words)
+        if word not in FUNCTION_WORDS
+        for form in list_word_forms(word)
+    ]
+    scores: dict[str, dict[int, float]] = {}
+    for name_word in name_words:
+        for name_form in list_name_forms(name_word):
+            for index, form in forms:
+                if score := compare_forms(form, name_form):
+                    word_scores = scores.setdefault(name_word, {})
+                    word_scores[index] = max(score, word_scores.get(index, 0))
+    return scores
+
+
+def find_name(words: list[str], names: Sequence[Name]) -> NameMatch | None:
+    scores = score_words(words, {word for name in names for word in split_name(name.text)})
+    ids_by_rank: dict[tuple[float, bool], list[uuid.UUID]] = {}
+    indexes_by_rank: dict[tuple[float, bool], range] = {}
+    for name in names:
+        name_words = split_name(name.text)
+        hits = {index: score for word in name_words for index, score in scores.get(word, {}).items()}
+        if not hits:
+            continue
+        indexes = find_longest_run(sorted(hits))
+        is_complete = len(indexes) >= len(name_words)
+        has_unknown_word = any(not is_known_word(words[index]) for index in indexes)
+        # One ordinary word of questions, such as "staff", does not identify "Staff Portal".
+        if len(indexes) > 1 or (has_unknown_word and len(words[indexes[0]]) >= MIN_NAME_LENGTH):
+            rank = (sum(hits[index] for index in indexes), is_complete)
+            ids_by_rank.setdefault(rank, []).append(name.id)
+            indexes_by_rank[rank] = indexes
+    if not ids_by_rank:
+        return None
+    best_rank = max(ids_by_rank)
+    return NameMatch(ids_by_rank[best_rank], indexes_by_rank[best_rank], is_complete=best_rank[1])
+
+
+def find_longest_run(indexes: list[int]) -> range:
+    """Return the longest run of consecutive values in the ascending `indexes`."""
+    runs: list[range] = []
+    for index in indexes:
+        start = runs.pop().start if runs and runs[-1].stop == index else index
+        runs.append(range(start, index + 1))
+    return max(runs, key=len)
