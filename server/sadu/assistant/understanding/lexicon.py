@@ -1,13 +1,15 @@
 """The word lists of the data directory, normalized like questions."""
 
+import re
 import tomllib
 from collections import defaultdict
-from functools import lru_cache
+from functools import cache, lru_cache
 from pathlib import Path
 from typing import Any
 
 from sadu.assistant.understanding.words import list_word_forms
 from sadu.core.search import normalize_text
+from sadu.core.search.terms import build_term
 
 DATA_DIRECTORY = Path(__file__).parent / "data"
 
@@ -35,6 +37,7 @@ CONNECTIVES = parse_word_list(WORD_LISTS["connectives"])
 PERIOD_WORDS = parse_word_list(WORD_LISTS["period_words"])
 PASSAGE_FRAME_WORDS = parse_word_list(WORD_LISTS["passage_frame_words"])
 SYNONYM_GROUPS = [parse_word_list(group) for group in WORD_LISTS["synonyms"]]
+GENERIC_WORDS = parse_word_list(WORD_LISTS["generic_words"])
 CONCEPTS_BY_ENTRY = load_concepts_by_entry()
 
 
@@ -47,6 +50,27 @@ def find_concepts(word: str) -> frozenset[str]:
         if concepts:
             return concepts
     return frozenset()
+
+
+@lru_cache(maxsize=20_000)
+def find_synonyms(word: str) -> frozenset[str]:
+    """Return the group that has `word` in any inflection, or an empty set."""
+    for group, pattern in compile_synonym_patterns():
+        if pattern.fullmatch(word):
+            return group
+    return frozenset()
+
+
+@cache
+def compile_synonym_patterns() -> list[tuple[frozenset[str], re.Pattern[str]]]:
+    return [
+        (group, re.compile("|".join(f"{build_term(word).pattern}|{word}(?:s|ing|ed)" for word in group)))
+        for group in SYNONYM_GROUPS
+    ]
+
+
+def is_generic_word(word: str) -> bool:
+    return not GENERIC_WORDS.isdisjoint({word, *find_synonyms(word)})
 
 
 def is_listed(word: str, word_list: frozenset[str]) -> bool:

@@ -61,7 +61,7 @@ def score_words(words: list[str], name_words: set[str]) -> dict[str, dict[int, f
     forms = [
         (index, form)
         for index, word in enumerate(words)
-        if word not in FUNCTION_WORDS
+        if word and word not in FUNCTION_WORDS
         for form in list_word_forms(word)
     ]
     scores: dict[str, dict[int, float]] = {}

@@ -60,7 +60,8 @@ def find_chart_kind(words: list[str]) -> ChartKind | None:
 def find_names(words: list[str], directory: Directory) -> tuple[NameMatch | None, NameMatch | None]:
     """Return the project and the person. Where both match the same words, the longer match wins."""
     project = find_name(words[:MAX_NAME_SEARCH_WORDS], directory.projects)
-    person = find_name(words[:MAX_NAME_SEARCH_WORDS], directory.people)
+    unknown_words = ["" if is_known_word(word) else word for word in words[:MAX_NAME_SEARCH_WORDS]]
+    person = find_name(unknown_words, directory.people)
     if project and person and set(project.indexes) & set(person.indexes):
         return (project, None) if len(project.indexes) > len(person.indexes) else (None, person)
     return project, person
@@ -115,8 +116,7 @@ def parse_question(
         is_bare_name = set(slot_words) <= {PERSON_MARKER, PROJECT_MARKER} and not has_connective(words)
         is_awaiting_name = len(previous.person_ids) > 1 or len(previous.project_ids) > 1
         if is_follow_up(slot_words, previous) and (is_awaiting_name or not is_bare_name):
-            changes = {slot: value for slot, value in slots.items() if value}
-            return refine_interpretation(previous, language=language or previous.language, **changes)
+            return refine_interpretation(previous, language=language, **slots)
 
     readings = get_classifier().rank_intents(masked_words)
     close_intents = list_close_intents(readings)
@@ -160,7 +160,8 @@ def redirect_colleague_hours(interpretation: Interpretation) -> Interpretation:
 
 
 def refine_interpretation(previous: Interpretation, **changes: object) -> Interpretation:
-    """Apply a follow-up or a tapped choice. The user has accepted the reading, so no others are offered."""
+    """Apply the non-empty `changes` of a follow-up or a choice, which also accepts the reading."""
+    changes = {field: value for field, value in changes.items() if value}
     accepted: dict[str, object] = {"readings": [], "is_unsure": False}
     if "project_ids" in changes:
         accepted["names_unknown_project"] = False

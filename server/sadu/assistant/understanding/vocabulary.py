@@ -13,6 +13,8 @@ from sadu.assistant.understanding.lexicon import (
     PASSAGE_FRAME_WORDS,
     PERIOD_WORDS,
     find_concepts,
+    find_synonyms,
+    is_generic_word,
     is_listed,
 )
 from sadu.assistant.understanding.words import MARKERS, list_word_forms
@@ -21,7 +23,7 @@ MIN_CORRECTED_LENGTH = 4
 MIN_SUBSTITUTED_LENGTH = 7
 MAX_SEARCH_WORDS = 8
 # Words of these concepts name the thing that is searched for, even where an example has them.
-SUBJECT_CONCEPTS = frozenset({"benefit", "document_kind"})
+SUBJECT_CONCEPTS = frozenset({"benefit", "document_kind", "policy"})
 
 
 @cache
@@ -48,11 +50,13 @@ def load_frame_words(intent: Intent) -> frozenset[str]:
         examples = [example for example in examples if "{person}" in example.template]
     words = {word for example in examples for word in example.list_literal_words()}
     return frozenset(
-        form
-        for word in words
-        if not find_concepts(word) & SUBJECT_CONCEPTS
-        for form in (word, word.removeprefix("ال"))
+        form for word in words if not is_subject_word(word) for form in (word, word.removeprefix("ال"))
     )
+
+
+def is_subject_word(word: str) -> bool:
+    has_synonyms = bool(find_synonyms(word)) and not is_generic_word(word)
+    return has_synonyms or not SUBJECT_CONCEPTS.isdisjoint(find_concepts(word))
 
 
 def is_known_word(word: str) -> bool:

@@ -1,0 +1,62 @@
+"""Matches the words of a question, or their synonyms, in SQL and in text."""
+
+import re
+from collections.abc import Sequence
+from dataclasses import dataclass
+from functools import lru_cache
+
+from sqlalchemy import ColumnElement, SQLColumnExpression, and_, case, literal, or_
+
+from sadu.assistant.understanding.lexicon import find_synonyms, is_generic_word
+from sadu.core.search import build_search_condition
+from sadu.core.search.terms import build_term
+
+GENERIC_WEIGHT = 0.3
+# The share of the terms' weight that a match must have. Above a half, so that "leave" alone does not answer
+# a question about "maternity leave".
+MIN_COVERAGE = 0.6
+
+
+@dataclass(frozen=True)
+class Term:
+    """A word of the question with its synonyms."""
+
+    words: tuple[str, ...]
+    weight: float
+
+    def build_condition(self, column: SQLColumnExpression[str]) -> ColumnElement[bool]:
+        return or_(*(build_search_condition(column, word) for word in self.words))
+
+    def build_candidate_condition(self, column: SQLColumnExpression[str]) -> ColumnElement[bool]:
+        """A cheaper condition that also accepts some text without the word."""
+        substrings = {substring for word in self.words for substring in build_term(word).substrings}
+        return or_(*(column.contains(substring, autoescape=True) for substring in sorted(substrings)))
+
+    def is_in(self, normalized_text: str) -> bool:
+        return compile_pattern(self.words).search(normalized_text) is not None
+
+
+@lru_cache(maxsize=2000)
+def compile_pattern(words: tuple[str, ...]) -> re.Pattern[str]:
+    return re.compile("|".join(build_term(word).pattern for word in words))
+
+
+def build_terms(words: Sequence[str]) -> list[Term]:
+    terms = (
+        Term(tuple(sorted(find_synonyms(word) or {word})), GENERIC_WEIGHT if is_generic_word(word) else 1)
+        for word in words
+    )
+    return list(dict.fromkeys(terms))
+
+
+def build_coverage(column: SQLColumnExpression[str], terms: Sequence[Term]) -> ColumnElement[float]:
+    """The share of the weight of `terms` that `column` has."""
+    total_weight = sum(term.weight for term in terms)
+    shares = (case((term.build_condition(column), term.weight / total_weight), else_=0.0) for term in terms)
+    return sum(shares, start=literal(0.0))
+
+
+def build_match_condition(column: SQLColumnExpression[str], terms: Sequence[Term]) -> ColumnElement[bool]:
+    """The first part lets PostgreSQL use the trigram index."""
+    has_any_term = or_(*(term.build_candidate_condition(column) for term in terms))
+    return and_(has_any_term, build_coverage(column, terms) >= MIN_COVERAGE)

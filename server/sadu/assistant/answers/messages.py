@@ -1,0 +1,60 @@
+from sqlalchemy import select
+
+from sadu.assistant.answers.context import MAX_LISTED_ITEMS, AnswerContext, shorten_text
+from sadu.assistant.answers.matching import build_coverage, build_match_condition, build_terms
+from sadu.assistant.answers.meetings import describe_person
+from sadu.assistant.schemas import AssistantAnswer, AssistantListItem, AssistantSource
+from sadu.attachments.models import Attachment
+from sadu.chat.access import build_visible_condition
+from sadu.chat.models import Conversation, Message
+from sadu.core.formatting import isolate_text
+from sadu.users.models import User
+
+
+async def answer_message_search(context: AnswerContext) -> AssistantAnswer:
+    writer = context.writer
+    query = (
+        select(Message, User.display_name, Conversation.title, Attachment.name)
+        .join_from(Message, User, User.id == Message.sender_id)
+        .join(Conversation, Conversation.id == Message.conversation_id)
+        .outerjoin(Attachment, Attachment.id == Message.attachment_id)
+        .where(build_visible_condition(context.user), ~Message.deleted, Message.search_text != "")
+    )
+    if context.person:
+        query = query.where(Message.sender_id == context.person.id)
+    period = context.get_period("today") if context.interpretation.period else None
+    if period:
+        query = query.where(period.build_time_condition(Message.sent_at, writer.zone))
+    if terms := build_terms(context.search_words):
+        query = query.where(build_match_condition(Message.search_text, terms))
+        query = query.order_by(build_coverage(Message.search_text, terms).desc())
+    rows = (
+        await context.session.execute(query.order_by(Message.sent_at.desc()).limit(MAX_LISTED_ITEMS))
+    ).all()
+    scope = describe_person(context, "from", "من") + context.describe_scope(period)
+    if not rows:
+        return AssistantAnswer(
+            summary=writer.choose_text(
+                f"I found no such message{scope} in your chats.", f"لم أجد رسالة مطابقة{scope} في محادثاتك."
+            )
+        )
+    items, sources = [], []
+    for message, sender_name, group_title, file_name in rows:
+        time = writer.format_moment(message.sent_at)
+        detail = writer.join_details(
+            isolate_text(sender_name), isolate_text(group_title) if group_title else None, time
+        )
+        items.append(AssistantListItem(title=shorten_text(message.text or file_name), detail=detail))
+        title = writer.join_details(isolate_text(group_title or sender_name), time)
+        sources.append(
+            AssistantSource(
+                type="message", id=str(message.id), title=title, conversation_id=message.conversation_id
+            )
+        )
+    return AssistantAnswer(
+        summary=writer.choose_text(
+            f"Here is what I found{scope} in your chats.", f"هذا ما وجدته{scope} في محادثاتك."
+        ),
+        items=items,
+        sources=sources,
+    )
