@@ -2,6 +2,8 @@ import uuid
 from datetime import datetime
 from typing import Annotated, Literal
 
+from pydantic import Field
+
 from sadu.assistant.understanding.interpretation import ChartKind, Intent
 from sadu.core.schemas import Language, Schema, constrain_text
 
@@ -64,11 +66,11 @@ class AssistantAnswer(Schema):
     # The part of `summary` that holds the main figure.
     emphasis: str | None = None
     quote: str | None = None
-    items: list[AssistantListItem] = []
-    sources: list[AssistantSource] = []
+    items: list[AssistantListItem] = Field(default_factory=list)
+    sources: list[AssistantSource] = Field(default_factory=list)
     chart: AssistantChart | None = None
-    choices: list[AssistantChoice] = []
-    suggestions: list[str] = []
+    choices: list[AssistantChoice] = Field(default_factory=list)
+    suggestions: list[str] = Field(default_factory=list)
 
 
 class AssistantTurn(AssistantAnswer):

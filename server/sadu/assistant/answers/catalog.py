@@ -34,8 +34,8 @@ async def answer_out_of_scope(context: AnswerContext) -> AssistantAnswer:
         summary=context.writer.choose_text(
             "I can only answer questions about your work here: hours, tasks, projects, meetings, approvals, "
             "documents, messages, announcements and colleagues.",
-            "أجيب عن أسئلة عملك هنا فقط: الساعات والمهام والمشاريع والاجتماعات والاعتمادات والمستندات والرسائل "
-            "والإعلانات والزملاء.",
+            "أجيب عن أسئلة عملك هنا فقط: الساعات والمهام والمشاريع والاجتماعات والاعتمادات والمستندات "
+            "والرسائل والإعلانات والزملاء.",
         )
     )
 

@@ -47,7 +47,8 @@ def describe_person(context: AnswerContext, english_preposition: str, arabic_pre
 
 
 def describe_meeting_time(context: AnswerContext, meeting: Meeting) -> str:
-    return f"{context.writer.format_moment(meeting.start_at)} – {context.writer.format_clock_time(meeting.end_at)}"
+    writer = context.writer
+    return f"{writer.format_moment(meeting.start_at)} – {writer.format_clock_time(meeting.end_at)}"
 
 
 async def answer_meetings_list(context: AnswerContext) -> AssistantAnswer:

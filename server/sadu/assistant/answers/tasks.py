@@ -156,8 +156,9 @@ async def answer_tasks_by_status(context: AnswerContext) -> AssistantAnswer:
         .where(Project.id.in_(tasks.with_only_columns(Task.project_id)))
         .order_by(Project.name)
     )
+    breakdown = separator.join(f"{point.value_text} {point.label.lower()}" for point in series)
     return AssistantAnswer(
-        summary=f"{opening}: {separator.join(f'{point.value_text} {point.label.lower()}' for point in series)}.",
+        summary=f"{opening}: {breakdown}.",
         emphasis=total,
         chart=AssistantChart(
             kind=context.interpretation.chart_kind or "pie",

@@ -1,8 +1,8 @@
 """Finds the period of a question. Patterns are written in normalized spelling (ا for أ, ه for ة, ي for ى).
 
-A period name is `today`, `yesterday`, `tomorrow`, `day:<offset>`, `<this|last|next>_<week|month|quarter|year>`,
-`<last|next>_<count>_days`, `month:<1-12>[:<year>]`, `date:<month>:<day>`, `quarter:<1-4>`, `year:<year>`,
-`weekday:<0-6>[:last|:next]` with Sunday as 0, or `weeks_ago:<count>`.
+A period name is `today`, `yesterday`, `tomorrow`, `day:<offset>`, `<last|next>_<count>_days`,
+`<this|last|next>_<week|month|quarter|year>`, `month:<1-12>[:<year>]`, `date:<month>:<day>`,
+`quarter:<1-4>`, `year:<year>`, `weekday:<0-6>[:last|:next]` with Sunday as 0, or `weeks_ago:<count>`.
 """
 
 import re

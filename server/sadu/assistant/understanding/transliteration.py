@@ -41,7 +41,7 @@ DOUBLED_LETTER = re.compile(r"(.)\1")
 
 @lru_cache(maxsize=20_000)
 def compile_latin_pattern(arabic_word: str) -> re.Pattern[str]:
-    *letters, last_letter = DOUBLED_LETTER.sub(r"\1", arabic_word)
+    *letters, last_letter = list(DOUBLED_LETTER.sub(r"\1", arabic_word))
     spellings = [LATIN_SPELLINGS.get(letter, "") for letter in letters]
     last_spelling = FINAL_SPELLINGS.get(last_letter, LATIN_SPELLINGS.get(last_letter, ""))
     return re.compile(SHORT_VOWEL.join([*spellings, last_spelling]))
