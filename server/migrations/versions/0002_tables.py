@@ -173,6 +173,22 @@ def upgrade() -> None:
         postgresql_ops={"search_text": "gin_trgm_ops"},
     )
     op.create_table(
+        "assistant_turns",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("number", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("question", sa.Text(), nullable=False),
+        sa.Column("interpretation", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("answer", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_assistant_turns_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_assistant_turns")),
+    )
+    op.create_index(op.f("ix_assistant_turns_created_at"), "assistant_turns", ["created_at"], unique=False)
+    op.create_index(
+        op.f("ix_assistant_turns_user_id_number"), "assistant_turns", ["user_id", "number"], unique=False
+    )
+    op.create_table(
         "attachments",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("uploader_id", sa.Uuid(), nullable=False),
@@ -900,6 +916,9 @@ def downgrade() -> None:
         "ix_attachments_unclaimed", table_name="attachments", postgresql_where=sa.text("NOT is_claimed")
     )
     op.drop_table("attachments")
+    op.drop_index(op.f("ix_assistant_turns_user_id_number"), table_name="assistant_turns")
+    op.drop_index(op.f("ix_assistant_turns_created_at"), table_name="assistant_turns")
+    op.drop_table("assistant_turns")
     op.drop_index(
         "ix_announcements_search_text",
         table_name="announcements",

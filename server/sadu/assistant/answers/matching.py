@@ -2,7 +2,7 @@
 
 import re
 from collections.abc import Sequence
-from dataclasses import dataclass
+from dataclasses import dataclass, field
 from functools import lru_cache
 
 from sqlalchemy import ColumnElement, SQLColumnExpression, and_, case, literal, or_
@@ -23,6 +23,7 @@ class Term:
 
     words: tuple[str, ...]
     weight: float
+    typed_word: str = field(compare=False)
 
     def build_condition(self, column: SQLColumnExpression[str]) -> ColumnElement[bool]:
         return or_(*(build_search_condition(column, word) for word in self.words))
@@ -35,6 +36,9 @@ class Term:
     def is_in(self, normalized_text: str) -> bool:
         return compile_pattern(self.words).search(normalized_text) is not None
 
+    def is_typed_word_in(self, normalized_text: str) -> bool:
+        return compile_pattern((self.typed_word,)).search(normalized_text) is not None
+
 
 @lru_cache(maxsize=2000)
 def compile_pattern(words: tuple[str, ...]) -> re.Pattern[str]:
@@ -43,7 +47,9 @@ def compile_pattern(words: tuple[str, ...]) -> re.Pattern[str]:
 
 def build_terms(words: Sequence[str]) -> list[Term]:
     terms = (
-        Term(tuple(sorted(find_synonyms(word) or {word})), GENERIC_WEIGHT if is_generic_word(word) else 1)
+        Term(
+            tuple(sorted(find_synonyms(word) or {word})), GENERIC_WEIGHT if is_generic_word(word) else 1, word
+        )
         for word in words
     )
     return list(dict.fromkeys(terms))

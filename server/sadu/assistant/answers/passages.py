@@ -28,6 +28,7 @@ HEADING_SHARE = 0.95
 TITLE_SHARE = 0.7
 # Tie-breakers, each smaller than a term's share of the coverage.
 SAME_LANGUAGE_BONUS = 0.05
+TYPED_WORD_BONUS = 0.1
 NUMBER_BONUS = 0.02
 HEADING_BONUS = 0.04
 
@@ -83,6 +84,9 @@ def score_passage(passage: Passage, terms: Sequence[Term], language: Language) -
     return (
         coverage
         + HEADING_BONUS * sum(term.weight for term in terms if term.is_in(heading)) / total_weight
+        + TYPED_WORD_BONUS
+        * sum(term.weight for term in terms if term.is_typed_word_in(f"{heading} {text}"))
+        / total_weight
         + SAME_LANGUAGE_BONUS * (bool(ARABIC_LETTER.search(text)) == (language == "ar"))
         + NUMBER_BONUS * bool(re.search(r"\d", text))
     )
