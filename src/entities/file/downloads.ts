@@ -46,3 +46,7 @@ export async function resolveFile(
 ): Promise<LocalFile> {
   return 'path' in file ? file : downloadFile(account, file, options);
 }
+
+export function getFileKey(file: RemoteFile | LocalFile): string {
+  return 'path' in file ? file.path : file.url;
+}

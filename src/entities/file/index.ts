@@ -1,4 +1,4 @@
-export { deleteDownload, downloadFile, resolveFile } from './downloads';
+export { deleteDownload, downloadFile, getFileKey, resolveFile } from './downloads';
 export type { RemoteFile } from './downloads';
 export { deleteLocalFile, fileModule, importFile, saveBase64File } from './local-files';
 export { uploadFile } from './uploads';

@@ -28,3 +28,4 @@ export { SkeletonRows } from './states/SkeletonRows';
 export { Text } from './Text';
 export { Tile } from './Tile';
 export { Touchable } from './Touchable';
+export { ZoomableImage } from './ZoomableImage';

@@ -1,0 +1,1 @@
+export { AttachButtons } from './AttachButtons';

@@ -1,0 +1,74 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AttachmentView, Waveform } from '@/entities/attachment';
+import { useFormatters } from '@/shared/i18n';
+import { createThemedStyles } from '@/shared/theme';
+import { Icon, IconButton, Text } from '@/shared/ui';
+import type { RecordingState } from './voice-recording';
+
+const LIVE_BAR_COUNT = 32;
+const HELD_BAR_COUNT = 10;
+
+type RecordingBarProps = { state: RecordingState; isHeld: boolean; onDiscard: () => void };
+
+function getRecentLevels(levels: number[], count: number): number[] {
+  return [...Array<number>(count).fill(0), ...levels.slice(-count)].slice(-count);
+}
+
+/** Covers the composer's row, up to the button at its end. */
+export function RecordingBar({ state, isHeld, onDiscard }: RecordingBarProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatSeconds } = useFormatters();
+  const styles = useStyles();
+  return (
+    <View style={styles.bar}>
+      {isHeld ? (
+        <View style={styles.indicator} />
+      ) : (
+        <IconButton icon="trash" label={t('media.voice.discard')} onPress={onDiscard} />
+      )}
+      {state.draft ? (
+        <View style={styles.content}>
+          <AttachmentView attachment={state.draft} />
+        </View>
+      ) : (
+        <>
+          <Text role="timer" variant="title" aria-label={t('media.voice.recording')}>
+            {formatSeconds(state.elapsedMs / 1000)}
+          </Text>
+          <View style={styles.content}>
+            <Waveform
+              levels={getRecentLevels(state.levels, isHeld ? HELD_BAR_COUNT : LIVE_BAR_COUNT)}
+              progress={1}
+            />
+          </View>
+        </>
+      )}
+      {isHeld && (
+        <View style={styles.hint}>
+          <Icon name="chevron-left" size={16} color="textSecondary" />
+          <Text variant="secondary" numberOfLines={1} maxFontSizeMultiplier={1.2}>
+            {t('media.voice.slideToCancel')}
+          </Text>
+        </View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  bar: {
+    position: 'absolute',
+    inset: 0,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 8,
+    paddingStart: 10,
+    paddingEnd: 72,
+    backgroundColor: colors.background,
+  },
+  indicator: { width: 12, height: 12, marginStart: 10, backgroundColor: colors.foreground },
+  content: { flex: 1, overflow: 'hidden' },
+  hint: { flexDirection: 'row', alignItems: 'center' },
+}));

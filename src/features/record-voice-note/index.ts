@@ -1,0 +1,1 @@
+export { VoiceNoteButton } from './VoiceNoteButton';
