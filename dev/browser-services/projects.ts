@@ -1,5 +1,6 @@
 import type { ProjectsServices } from '@/shared/services';
+import { DateTimePicker } from './date-time-picker';
 
 export function createBrowserProjectsServices(): ProjectsServices {
-  return {};
+  return { DateTimePicker };
 }
