@@ -24,6 +24,7 @@ export function buildProfile(username = 'sara', overrides = {}) {
       location: { latitude: 24.7136, longitude: 46.6753 },
     },
     mustChangePassword: false,
+    receivesUnseenMail: true,
     ...overrides,
   };
 }

@@ -34,7 +34,8 @@ async def get_activity_counts(transaction: CurrentTransaction, user: CurrentUser
 async def mark_activity_read(
     body: ActivitySelection, transaction: CurrentTransaction, user: CurrentUser
 ) -> None:
-    await feed.mark_items_read(transaction, user, models.ActivityItem.id.in_(body.item_ids))
+    is_selected = models.ActivityItem.id.in_(body.item_ids) | (models.ActivityItem.ref_id == body.ref_id)
+    await feed.mark_items_read(transaction, user, is_selected)
 
 
 @router.post("/activity/read-all", status_code=204)
@@ -61,10 +62,3 @@ async def get_announcement(
     announcement_id: uuid.UUID, transaction: CurrentTransaction, user: CurrentUser, language: ReaderLanguage
 ) -> Announcement:
     return await announcements.get_announcement(transaction, user, language, announcement_id)
-
-
-@router.post("/announcements/{announcement_id}/read", status_code=204)
-async def mark_announcement_read(
-    announcement_id: uuid.UUID, transaction: CurrentTransaction, user: CurrentUser
-) -> None:
-    await feed.mark_items_read(transaction, user, models.ActivityItem.ref_id == announcement_id)

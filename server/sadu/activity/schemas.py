@@ -31,7 +31,10 @@ class ActivityCounts(Schema):
 
 
 class ActivitySelection(Schema):
-    item_ids: Annotated[list[uuid.UUID], Field(min_length=1, max_length=500)]
+    """The items with these ids, and every item about the subject `refId`."""
+
+    item_ids: Annotated[list[uuid.UUID], Field(max_length=500)] = []
+    ref_id: uuid.UUID | None = None
 
 
 AnnouncementBody = Annotated[str, constrain_text(10_000)]

@@ -41,7 +41,7 @@ async def test_new_announcement_is_unread(sara, publish):
 async def test_read_announcement_is_unpinned_and_still_listed(sara, publish):
     announcement = await publish()
 
-    await sara.post(f"/announcements/{announcement.id}/read")
+    await sara.post("/activity/read", json={"refId": str(announcement.id)})
 
     assert (await list_titles(sara, unread=True), await list_titles(sara)) == ([], ["Eid holiday"])
 
@@ -105,7 +105,7 @@ async def test_later_employee_finds_it_unpinned(publish, create_user, sign_in):
 
 async def test_read_count_is_out_of_the_recipients(runtime, sara, omar, publish):
     announcement = await publish()
-    await sara.post(f"/announcements/{announcement.id}/read")
+    await sara.post("/activity/read", json={"refId": str(announcement.id)})
 
     async with runtime.begin() as transaction:
         counts = await count_announcement_reads(transaction, [announcement.id])

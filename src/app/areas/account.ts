@@ -1,10 +1,25 @@
 import { appLockModule } from '@/entities/app-lock';
 import { notificationModule } from '@/entities/notification';
 import { settingsModule } from '@/entities/settings';
+import { ActivityBadge } from '@/pages/activity';
+import { AnnouncementScreen, AnnouncementsScreen } from '@/pages/announcements';
+import { ChangePasswordScreen } from '@/pages/change-password';
+import { DevicesScreen } from '@/pages/devices';
+import { LicensesScreen } from '@/pages/licenses';
 import { SettingsScreen } from '@/pages/settings';
+import { AccountGate } from '../AccountGate';
 import type { Area } from './area';
 
 export const accountArea: Area = {
-  screens: { Settings: SettingsScreen },
+  screens: {
+    Announcement: AnnouncementScreen,
+    Announcements: AnnouncementsScreen,
+    ChangePassword: ChangePasswordScreen,
+    Devices: DevicesScreen,
+    Licenses: LicensesScreen,
+    Settings: SettingsScreen,
+  },
   modules: [settingsModule, appLockModule, notificationModule],
+  Wrapper: AccountGate,
+  tabBadges: { Activity: ActivityBadge },
 };

@@ -1,1 +1,1 @@
-export { useSignOut } from './use-sign-out';
+export { useSignOut, useSignOutWarning } from './use-sign-out';

@@ -1,1 +1,2 @@
+export { ActivityBadge } from './ActivityBadge';
 export { ActivityScreen } from './ActivityScreen';

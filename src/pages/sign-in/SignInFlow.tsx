@@ -1,7 +1,9 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
+import { ForgotPasswordScreen } from './ForgotPasswordScreen';
 import { OneTimeCodeScreen } from './OneTimeCodeScreen';
+import { ResetPasswordScreen } from './ResetPasswordScreen';
 import type { SignInRoutes } from './routes';
 import { SignInScreen } from './SignInScreen';
 
@@ -15,6 +17,7 @@ export function SignInFlow(): ReactElement {
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="SignIn" component={SignInScreen} />
         <Stack.Screen name="OneTimeCode" component={OneTimeCodeScreen} />
+<Stack.Screen name="ForgotPassword" component={ForgotPasswordScreen} /><Stack.Screen name="ResetPassword" component={ResetPasswordScreen} />
       </Stack.Navigator>
     </QueryClientProvider>
   );

@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -21,10 +21,11 @@ import {
   WeaveBand,
 } from '@/shared/ui';
 import type { SignInProps } from './routes';
+import { USERNAME_INPUT_PROPS } from './username-input';
 
 const resolver = createFormResolver(zLoginRequest);
 
-export function SignInScreen({ navigation }: SignInProps<'SignIn'>): ReactElement {
+export function SignInScreen({ route, navigation }: SignInProps<'SignIn'>): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
   const { device } = useServices();
@@ -42,17 +43,23 @@ export function SignInScreen({ navigation }: SignInProps<'SignIn'>): ReactElemen
       }
     },
   });
+  const resetMutation = mutation.reset;
+
+  // A finished password reset returns here with its username.
+  useEffect(() => {
+    if (route.params) {
+      form.reset({ username: route.params.username, password: '', deviceName: device.name });
+      resetMutation();
+    }
+  }, [device.name, form, resetMutation, route.params]);
+
   const submit = form.handleSubmit(body => !mutation.isPending && mutation.mutate(body));
   const error = mutation.isIdle && endCode ? new ApiError(endCode) : mutation.error;
 
   return (
     <Screen
       layout="form"
-      header={
-        <View style={styles.band}>
-          <WeaveBand />
-        </View>
-      }
+      header={<WeaveBand />}
       offlineMessage={t('signIn.offline')}
     >
       <View style={styles.brand}>
@@ -70,10 +77,7 @@ export function SignInScreen({ navigation }: SignInProps<'SignIn'>): ReactElemen
         control={form.control}
         name="username"
         label={t('signIn.username')}
-        autoCapitalize="none"
-        autoComplete="username"
-        autoCorrect={false}
-        keyboardType="email-address"
+{...USERNAME_INPUT_PROPS}
         returnKeyType="next"
         submitBehavior="submit"
         onSubmitEditing={() => form.setFocus('password')}
@@ -97,6 +101,7 @@ export function SignInScreen({ navigation }: SignInProps<'SignIn'>): ReactElemen
         style={styles.submit}
         testID="sign-in"
       />
+<Button isCompact variant="plain" label={t('signIn.forgotPassword')} onPress={() => navigation.navigate('ForgotPassword', { username: form.getValues('username') })} />
       <View style={styles.footer}>
         <Text variant="secondary" align="center">
           {t('signIn.accountsNote')}
@@ -112,7 +117,6 @@ export function SignInScreen({ navigation }: SignInProps<'SignIn'>): ReactElemen
 }
 
 const styles = StyleSheet.create({
-  band: { paddingVertical: 12 },
   brand: { alignItems: 'flex-start', paddingTop: 36, paddingBottom: 24 },
   latinName: { marginTop: 16, fontSize: 28, lineHeight: 44 },
   arabicName: { fontSize: 40, lineHeight: 68 },

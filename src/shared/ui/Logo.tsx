@@ -39,5 +39,5 @@ export function WeaveBand(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  band: { flexDirection: 'row', justifyContent: 'center', overflow: 'hidden', opacity: 0.2 },
+  band: { marginVertical: 12, flexDirection: 'row', justifyContent: 'center', overflow: 'hidden', opacity: 0.2 },
 });

@@ -1,4 +1,8 @@
 export type AccountRoutes = {
   Settings: undefined;
+  ChangePassword: undefined;
+  Devices: undefined;
+  Licenses: undefined;
+  Announcements: undefined;
   Announcement: { announcementId: string };
 };

@@ -15,6 +15,9 @@ function translateIssue(issue: z.core.$ZodRawIssue): string {
   if (issue.code === 'too_big' && issue.origin === 'string') {
     return i18n.t('common.tooLong', { max: issue.maximum });
   }
+  if (issue.code === 'too_small' && issue.origin === 'string' && issue.input) {
+    return i18n.t('common.tooShort', { min: issue.minimum });
+  }
   return i18n.t(issue.input ? 'common.invalidValue' : 'common.required');
 }
 

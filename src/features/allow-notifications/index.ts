@@ -1,0 +1,1 @@
+export { NotificationPermissionNotice } from './NotificationPermissionNotice';

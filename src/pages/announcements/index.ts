@@ -1,0 +1,2 @@
+export { AnnouncementScreen } from './AnnouncementScreen';
+export { AnnouncementsScreen } from './AnnouncementsScreen';
