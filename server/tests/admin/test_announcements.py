@@ -10,7 +10,7 @@ ENGLISH = {"title_en": "Ramadan hours", "body_en": "10:00 to 16:00"}
 async def test_read_count_follows_the_readers(console, sara, omar, list_rows):
     await console.submit("/announcements/new", **ENGLISH)
     (announcement,) = await list_rows(Announcement)
-    (await sara.post(f"/announcements/{announcement.id}/read")).raise_for_status()
+    (await sara.post("/activity/read", json={"refId": str(announcement.id)})).raise_for_status()
     assert "Read by 1 of 3" in await console.read_page("/announcements")
 
 

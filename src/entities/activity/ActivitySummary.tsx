@@ -15,7 +15,14 @@ type ActivitySummaryProps = {
   children?: ReactNode;
 };
 
-export function ActivitySummary({ icon, title, body, time, isRead, children }: ActivitySummaryProps): ReactElement {
+export function ActivitySummary({
+  icon,
+  title,
+  body,
+  time,
+  isRead,
+  children,
+}: ActivitySummaryProps): ReactElement {
   const { t } = useTranslation();
   const { formatRecentTime } = useFormatters();
   const styles = useStyles();

@@ -17,7 +17,11 @@ export function openTarget({ refType, refId, sequence }: NotificationTarget): vo
     case 'timesheet':
       return navigationRef.navigate('TimesheetReview', { timesheetId: refId });
     case 'timer':
-      return navigationRef.navigate('Home', { screen: 'Projects', params: { segment: 'timesheet' } }, { pop: true });
+      return navigationRef.navigate(
+        'Home',
+        { screen: 'Projects', params: { segment: 'timesheet' } },
+        { pop: true },
+      );
     default:
       // A newer server can send a type that this version of the app does not know.
       return navigationRef.navigate('Home', { screen: 'Activity' }, { pop: true });

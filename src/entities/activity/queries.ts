@@ -69,7 +69,9 @@ export function useAnnouncement(announcementId: string): UseQueryResult<Announce
     queryFn: () => unwrapData(getAnnouncement({ path: { announcement_id: announcementId } })),
     initialData: () =>
       queryClient
-        .getQueriesData<InfiniteData<PageAnnouncement>>({ queryKey: [...ACTIVITY_QUERY_KEY, 'announcements'] })
+        .getQueriesData<InfiniteData<PageAnnouncement>>({
+          queryKey: [...ACTIVITY_QUERY_KEY, 'announcements'],
+        })
         .flatMap(([, data]) => data?.pages.flatMap(page => page.items) ?? [])
         .find(announcement => announcement.id === announcementId),
     initialDataUpdatedAt: 0,

@@ -50,7 +50,7 @@ class Notifier {
     return this.enqueue(() => this.notifications.cancel(id));
   }
 
-  /** Makes `schedule` the complete list of future notifications in `channel`. Past times are skipped. */
+  /** Makes `schedule` the complete list for `channel`: others are cancelled, and past times are not added. */
   replaceScheduled(channel: NotificationChannel, schedule: ScheduledNotification[]): Promise<void> {
     this.schedules.set(channel, schedule);
     return this.enqueue(() => this.applySchedule(channel));
@@ -85,15 +85,19 @@ class Notifier {
   private async applySchedule(channel: NotificationChannel): Promise<void> {
     const now = Date.now();
     const log = this.loadLog();
-    const upcoming = (isChannelEnabled(channel) ? (this.schedules.get(channel) ?? []) : [])
+    const schedule = isChannelEnabled(channel) ? (this.schedules.get(channel) ?? []) : [];
+    const upcoming = schedule
       .filter(({ id, time }) => time.getTime() > now && !log[id]?.isPushed)
       .sort((first, second) => first.time.getTime() - second.time.getTime())
       .slice(0, MAX_SCHEDULED_COUNT);
-    // An entry whose time has passed stays, because an inexact alarm can be late.
-    const obsoleteIds = Object.entries(log)
-      .filter(([, entry]) => entry.channel === channel && entry.timeMs > now && !entry.isPushed)
-      .map(([id]) => id)
-      .filter(id => !upcoming.some(notification => notification.id === id));
+    // A listed notification stays after its time, because an inexact alarm can be late.
+    const kept = [
+      ...upcoming,
+      ...schedule.filter(({ id, time }) => time.getTime() <= now || log[id]?.isPushed),
+    ];
+    const obsoleteIds = Object.keys(log).filter(
+      id => log[id]?.channel === channel && !kept.some(notification => notification.id === id),
+    );
     for (const id of obsoleteIds) {
       await this.notifications.cancel(id);
       delete log[id];

@@ -7,7 +7,11 @@ import { createThemedStyles, GUTTER, RADIUS } from '@/shared/theme';
 import { Button, Icon, Text } from '@/shared/ui';
 
 /** Explains the permission before the system asks. `showsDenial` also shows the way back after a refusal. */
-export function NotificationPermissionNotice({ showsDenial }: { showsDenial?: boolean }): ReactElement | null {
+export function NotificationPermissionNotice({
+  showsDenial,
+}: {
+  showsDenial?: boolean;
+}): ReactElement | null {
   const { t } = useTranslation();
   const styles = useStyles();
   const { notifications } = useServices();

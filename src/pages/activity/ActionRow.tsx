@@ -2,16 +2,35 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ActivitySummary } from '@/entities/activity';
+import { useApproveDocument, zApprovalTarget } from '@/features/approve-document';
 import type { ActivityItem } from '@/shared/api';
 import { Button } from '@/shared/ui';
 import { getItemIcon, openItem } from './items';
 
-export function ActionRow({ item }: { item: ActivityItem }): ReactElement {
+type ItemProps = { item: ActivityItem };
+
+function ApproveButton({ isBusy, onPress }: { isBusy: boolean; onPress: () => void }): ReactElement {
+  const { t } = useTranslation();
+  return <Button isCompact icon="check" label={t('activity.approve')} isBusy={isBusy} onPress={onPress} />;
+}
+
+function DocumentApproval({ item }: ItemProps): ReactElement {
+  const approval = useApproveDocument();
+  return (
+    <ApproveButton
+      isBusy={approval.isPending}
+      onPress={() => approval.mutate(zApprovalTarget.parse(item.parameters))}
+    />
+  );
+}
+
+export function ActionRow({ item }: ItemProps): ReactElement {
   const { t } = useTranslation();
   return (
     <View testID={`action-${item.kind}`}>
       <ActivitySummary icon={getItemIcon(item)} title={item.title} body={item.body} time={item.createdAt}>
         <View style={styles.buttons}>
+          {item.kind === 'document_approval' && <DocumentApproval item={item} />}
           <Button isCompact variant="outline" label={t('activity.open')} onPress={() => openItem(item)} />
         </View>
       </ActivitySummary>

@@ -3,7 +3,13 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { ACTIVITY_QUERY_KEY, useActivityCounts, useActivityItems, useMarkAllRead, useMarkRead } from '@/entities/activity';
+import {
+  ACTIVITY_QUERY_KEY,
+  useActivityCounts,
+  useActivityItems,
+  useMarkAllRead,
+  useMarkRead,
+} from '@/entities/activity';
 import { NotificationPermissionNotice } from '@/features/allow-notifications';
 import { getPageItems, type ActivityItem } from '@/shared/api';
 import { isAppVisible, useDeviceStore } from '@/shared/lib';
@@ -60,7 +66,8 @@ export function ActivityScreen({ route, navigation }: TabProps<'Activity'>): Rea
   const items = useMemo(() => getPageItems(query.data), [query.data]);
   useMarkActionsSeen(items);
 
-  const pendingLabel = openActions > 0 ? t('activity.pendingCount', { total: openActions }) : t('activity.pending');
+  const pendingLabel =
+    openActions > 0 ? t('activity.pendingCount', { total: openActions }) : t('activity.pending');
   const header = (
     <>
       <PinnedAnnouncements />

@@ -16,7 +16,13 @@ export function NotificationRow({ item }: { item: ActivityItem }): ReactElement 
 
   return (
     <Touchable onPress={open}>
-      <ActivitySummary icon={getItemIcon(item)} title={item.title} body={item.body} time={item.createdAt} isRead={item.read} />
+      <ActivitySummary
+        icon={getItemIcon(item)}
+        title={item.title}
+        body={item.body}
+        time={item.createdAt}
+        isRead={item.read}
+      />
     </Touchable>
   );
 }

@@ -50,12 +50,20 @@ export function AnnouncementScreen({ route }: ScreenProps<'Announcement'>): Reac
   const query = useAnnouncement(route.params.announcementId);
   return (
     <Screen layout="scroll" header={<ScreenHeader title={t('activity.announcements.single')} />}>
-      <QueryView query={query}>{announcement => <AnnouncementContent announcement={announcement} />}</QueryView>
+      <QueryView query={query}>
+        {announcement => <AnnouncementContent announcement={announcement} />}
+      </QueryView>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
   card: { marginHorizontal: GUTTER, marginTop: 6, marginBottom: 16 },
-  details: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 12, paddingHorizontal: GUTTER },
+  details: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: 12,
+    paddingHorizontal: GUTTER,
+  },
 });

@@ -41,7 +41,9 @@ export function AnnouncementsScreen(): ReactElement {
         )}
         empty={
           <EmptyState
-            illustration={searchQuery ? 'interface-essential-search-1' : 'interface-essential-speaker-announce'}
+            illustration={
+              searchQuery ? 'interface-essential-search-1' : 'interface-essential-speaker-announce'
+            }
             title={t(`activity.announcements.${emptyKey}Title`)}
             message={t(`activity.announcements.${emptyKey}Message`)}
           />

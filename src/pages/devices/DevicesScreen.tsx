@@ -5,12 +5,27 @@ import { StyleSheet } from 'react-native';
 import { listDevices, signOutDevice, signOutOtherDevices, unwrapData, type Device } from '@/shared/api';
 import { useFormatters } from '@/shared/i18n';
 import { GUTTER } from '@/shared/theme';
-import { Button, confirmAction, IconButton, ListRow, QueryList, Screen, ScreenHeader, showToast, Text, Tile } from '@/shared/ui';
+import {
+  Button,
+  confirmAction,
+  IconButton,
+  ListRow,
+  QueryList,
+  Screen,
+  ScreenHeader,
+  showToast,
+  Text,
+  Tile,
+} from '@/shared/ui';
 
 export function DevicesScreen(): ReactElement {
   const { t } = useTranslation();
   const { formatRecentTime } = useFormatters();
-  const query = useQuery({ queryKey: ['account', 'devices'], queryFn: () => unwrapData(listDevices()), staleTime: 0 });
+  const query = useQuery({
+    queryKey: ['account', 'devices'],
+    queryFn: () => unwrapData(listDevices()),
+    staleTime: 0,
+  });
   const revocation = useMutation({
     mutationFn: (device: Device | null) =>
       device ? signOutDevice({ path: { device_id: device.id } }) : signOutOtherDevices(),
@@ -19,13 +34,17 @@ export function DevicesScreen(): ReactElement {
       showToast(t('settings.devices.signedOut'));
     },
   });
-  const devices = [...(query.data?.items ?? [])].sort((first, second) => Number(second.isCurrent) - Number(first.isCurrent));
+  const devices = [...(query.data?.items ?? [])].sort(
+    (first, second) => Number(second.isCurrent) - Number(first.isCurrent),
+  );
   const getName = (device: Device): string => device.name || t('settings.devices.unnamed');
 
   /** `null` stands for every other device. */
   async function confirmSignOut(device: Device | null): Promise<void> {
     const isConfirmed = await confirmAction({
-      title: device ? t('settings.devices.confirmOne', { name: getName(device) }) : t('settings.devices.confirmAll'),
+      title: device
+        ? t('settings.devices.confirmOne', { name: getName(device) })
+        : t('settings.devices.confirmAll'),
       message: t('settings.devices.consequence'),
       confirmLabel: t('settings.signOut.action'),
       isDestructive: true,

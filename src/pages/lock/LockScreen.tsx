@@ -65,10 +65,7 @@ export function LockScreen(): ReactElement {
   }, [hasNoMethod, isForeground, isIdle, methods, unlock]);
 
   return (
-    <Screen
-      layout="form"
-      header={<WeaveBand />}
-    >
+    <Screen layout="form" header={<WeaveBand />}>
       <EmptyState
         illustration="interface-essential-lock"
         title={t('lock.title')}

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useProfile } from '@/entities/account';
-import { Avatar } from '@/entities/user';
 import { useFormatters } from '@/shared/i18n';
 import { GUTTER } from '@/shared/theme';
 import { Card, Text } from '@/shared/ui';
+import { ProfilePhoto } from './ProfilePhoto';
 
 export function ProfileCard(): ReactElement {
   const profile = useProfile();
@@ -12,7 +12,7 @@ export function ProfileCard(): ReactElement {
   return (
     <Card style={styles.card}>
       <View style={styles.row}>
-        <Avatar user={profile} size={64} />
+        <ProfilePhoto />
         <View style={styles.texts}>
           <Text variant="heading">{profile.displayName}</Text>
           <Text variant="secondary">{joinParts(profile.title, profile.department)}</Text>

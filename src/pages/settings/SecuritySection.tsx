@@ -80,8 +80,16 @@ export function SecuritySection(): ReactElement {
       <SectionLabel>{t('settings.security')}</SectionLabel>
       <AppLockRow />
       {appLock && <LockTimeoutRow />}
-      <LinkRow icon="key" title={t('settings.password.change')} onPress={() => navigation.navigate('ChangePassword')} />
-      <LinkRow icon="smartphone" title={t('settings.devices.title')} onPress={() => navigation.navigate('Devices')} />
+      <LinkRow
+        icon="key"
+        title={t('settings.password.change')}
+        onPress={() => navigation.navigate('ChangePassword')}
+      />
+      <LinkRow
+        icon="smartphone"
+        title={t('settings.devices.title')}
+        onPress={() => navigation.navigate('Devices')}
+      />
     </>
   );
 }

@@ -23,8 +23,16 @@ export function SettingsScreen(): ReactElement {
       <NotificationSection />
       <SecuritySection />
       <SectionLabel>{t('settings.about')}</SectionLabel>
-      <ListRow icon="circle-info" title={t('settings.version')} trailing={<Text color="textSecondary">{appVersion}</Text>} />
-      <LinkRow icon="file-text" title={t('settings.licenses.title')} onPress={() => navigation.navigate('Licenses')} />
+      <ListRow
+        icon="circle-info"
+        title={t('settings.version')}
+        trailing={<Text color="textSecondary">{appVersion}</Text>}
+      />
+      <LinkRow
+        icon="file-text"
+        title={t('settings.licenses.title')}
+        onPress={() => navigation.navigate('Licenses')}
+      />
       <ListRow icon="logout" title={t('settings.signOut.action')} isDanger onPress={signOut} />
     </Screen>
   );

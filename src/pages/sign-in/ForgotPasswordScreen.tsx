@@ -20,7 +20,11 @@ export function ForgotPasswordScreen({ route, navigation }: SignInProps<'ForgotP
   const submit = form.handleSubmit(body => !mutation.isPending && mutation.mutate(body));
 
   return (
-    <Screen layout="form" header={<ScreenHeader title={t('signIn.reset.title')} />} offlineMessage={t('signIn.offline')}>
+    <Screen
+      layout="form"
+      header={<ScreenHeader title={t('signIn.reset.title')} />}
+      offlineMessage={t('signIn.offline')}
+    >
       <Text color="textSecondary">{t('signIn.reset.message')}</Text>
       <FormField
         control={form.control}

@@ -2,9 +2,26 @@ import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { getErrorCode, requestPasswordReset, resetPassword, zPasswordReset, type PasswordReset } from '@/shared/api';
+import {
+  getErrorCode,
+  requestPasswordReset,
+  resetPassword,
+  zPasswordReset,
+  type PasswordReset,
+} from '@/shared/api';
 import { translateError } from '@/shared/i18n';
-import { Button, CODE_LENGTH, CodeField, createFormResolver, ErrorMessage, FormField, Screen, ScreenHeader, showToast, Text } from '@/shared/ui';
+import {
+  Button,
+  CODE_LENGTH,
+  CodeField,
+  createFormResolver,
+  ErrorMessage,
+  FormField,
+  Screen,
+  ScreenHeader,
+  showToast,
+  Text,
+} from '@/shared/ui';
 import type { SignInProps } from './routes';
 
 const resolver = createFormResolver(zPasswordReset);
@@ -47,7 +64,11 @@ export function ResetPasswordScreen({ route, navigation }: SignInProps<'ResetPas
   }
 
   return (
-    <Screen layout="form" header={<ScreenHeader title={t('signIn.reset.title')} />} offlineMessage={t('signIn.offline')}>
+    <Screen
+      layout="form"
+      header={<ScreenHeader title={t('signIn.reset.title')} />}
+      offlineMessage={t('signIn.offline')}
+    >
       <Text color="textSecondary">{t('signIn.reset.codeMessage', { username })}</Text>
       <CodeField value={code.field.value} onChangeText={changeCode} isInvalid={code.fieldState.invalid} />
       {code.fieldState.error?.message && <ErrorMessage message={code.fieldState.error.message} />}
@@ -62,7 +83,12 @@ export function ResetPasswordScreen({ route, navigation }: SignInProps<'ResetPas
         onSubmitEditing={() => submit()}
       />
       <Button label={t('settings.password.save')} isBusy={reset.isPending} onPress={() => submit()} />
-      <Button variant="plain" label={t('signIn.code.resend')} isBusy={resending.isPending} onPress={() => resending.mutate()} />
+      <Button
+        variant="plain"
+        label={t('signIn.code.resend')}
+        isBusy={resending.isPending}
+        onPress={() => resending.mutate()}
+      />
     </Screen>
   );
 }

@@ -17,7 +17,8 @@ export function SignInFlow(): ReactElement {
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="SignIn" component={SignInScreen} />
         <Stack.Screen name="OneTimeCode" component={OneTimeCodeScreen} />
-<Stack.Screen name="ForgotPassword" component={ForgotPasswordScreen} /><Stack.Screen name="ResetPassword" component={ResetPasswordScreen} />
+        <Stack.Screen name="ForgotPassword" component={ForgotPasswordScreen} />
+        <Stack.Screen name="ResetPassword" component={ResetPasswordScreen} />
       </Stack.Navigator>
     </QueryClientProvider>
   );

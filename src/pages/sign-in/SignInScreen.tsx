@@ -57,11 +57,7 @@ export function SignInScreen({ route, navigation }: SignInProps<'SignIn'>): Reac
   const error = mutation.isIdle && endCode ? new ApiError(endCode) : mutation.error;
 
   return (
-    <Screen
-      layout="form"
-      header={<WeaveBand />}
-      offlineMessage={t('signIn.offline')}
-    >
+    <Screen layout="form" header={<WeaveBand />} offlineMessage={t('signIn.offline')}>
       <View style={styles.brand}>
         <Logo />
         <Text
@@ -77,7 +73,7 @@ export function SignInScreen({ route, navigation }: SignInProps<'SignIn'>): Reac
         control={form.control}
         name="username"
         label={t('signIn.username')}
-{...USERNAME_INPUT_PROPS}
+        {...USERNAME_INPUT_PROPS}
         returnKeyType="next"
         submitBehavior="submit"
         onSubmitEditing={() => form.setFocus('password')}
@@ -101,7 +97,12 @@ export function SignInScreen({ route, navigation }: SignInProps<'SignIn'>): Reac
         style={styles.submit}
         testID="sign-in"
       />
-<Button isCompact variant="plain" label={t('signIn.forgotPassword')} onPress={() => navigation.navigate('ForgotPassword', { username: form.getValues('username') })} />
+      <Button
+        isCompact
+        variant="plain"
+        label={t('signIn.forgotPassword')}
+        onPress={() => navigation.navigate('ForgotPassword', { username: form.getValues('username') })}
+      />
       <View style={styles.footer}>
         <Text variant="secondary" align="center">
           {t('signIn.accountsNote')}

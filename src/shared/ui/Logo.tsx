@@ -39,5 +39,11 @@ export function WeaveBand(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  band: { marginVertical: 12, flexDirection: 'row', justifyContent: 'center', overflow: 'hidden', opacity: 0.2 },
+  band: {
+    marginVertical: 12,
+    flexDirection: 'row',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    opacity: 0.2,
+  },
 });
