@@ -1,0 +1,16 @@
+export { CellSheet } from './CellSheet';
+export {
+  usePendingTimesheets,
+  useRefetchTimesheets,
+  useTimeConflicts,
+  useTimesheet,
+  useWeekTimesheet,
+} from './queries';
+export { RejectionCard } from './RejectionCard';
+export { ReviewList } from './ReviewList';
+export { StateChip } from './StateChip';
+export { formatWeek, getCalendarWeek, isDayInWeek } from './week';
+export { WeekGrid } from './WeekGrid';
+export type { GridCell } from './WeekGrid';
+export { WeekNavigator } from './WeekNavigator';
+export { WeekTotal } from './WeekTotal';

@@ -1,0 +1,1 @@
+export { useApproveTimesheet } from './use-approve-timesheet';

@@ -1,0 +1,2 @@
+export { TimerButton } from './TimerButton';
+export { useTimerControls } from './use-timer-controls';

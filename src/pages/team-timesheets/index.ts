@@ -1,0 +1,1 @@
+export { TeamTimesheetsScreen } from './TeamTimesheetsScreen';

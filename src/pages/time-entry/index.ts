@@ -1,0 +1,1 @@
+export { TimeEntryScreen } from './TimeEntryScreen';

@@ -1,0 +1,2 @@
+export { TimesheetRejectionScreen } from './TimesheetRejectionScreen';
+export { TimesheetReviewScreen } from './TimesheetReviewScreen';
