@@ -1,3 +1,4 @@
+export { createCoalescingQueue } from './coalescing-queue';
 export { isAppVisible, useDeviceStore, useIsOnline } from './device-store';
 export { getBackoffDelay, useDebouncedValue, useNow } from './timing';
 export { getTextDirection, hasArabicScript, isolateText, toArabicDigits, toLatinDigits } from './text';

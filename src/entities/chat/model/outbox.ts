@@ -1,0 +1,122 @@
+import { v4 as createUuid } from 'uuid';
+import { createStore } from 'zustand';
+import { getErrorCode, isTransientError, type RealtimeSocket } from '@/shared/api';
+import { getBackoffDelay } from '@/shared/lib';
+import type { OutboxItem, OutboxStore, OutgoingMessage } from './outbox-store';
+
+const MAX_ATTEMPTS = 3;
+const MAX_CONCURRENT_UPLOADS = 3;
+
+type Upload = NonNullable<OutgoingMessage['upload']>;
+
+export type Uploader = {
+  /** Resolves to the attachment's id. */
+  uploadFile: (item: OutboxItem, upload: Upload, signal: AbortSignal, onProgress: (progress: number) => void) => Promise<string>;
+  releaseFile: (upload: Upload) => void;
+};
+
+/** Sends each conversation's messages one at a time, in order. Failed and uploading ones are passed over. */
+export class Outbox {
+  /** From 0 to 1, by item id. */
+  readonly uploadProgress = createStore<Record<string, number>>(() => ({}));
+  private readonly activeAttempts = new Map<string, AbortController>();
+  private readonly retryTimers = new Map<string, ReturnType<typeof setTimeout>>();
+  private isStopped = false;
+
+  constructor(
+    readonly store: OutboxStore,
+    private readonly socket: RealtimeSocket,
+    private readonly uploader: Uploader,
+  ) {}
+
+  enqueueMessage(message: OutgoingMessage): void {
+    this.store.addItem({ ...message, id: createUuid(), createdAt: new Date().toISOString(), status: 'sending', failureCount: 0 });
+    this.flush();
+  }
+
+  retryItem(id: string): void {
+    this.store.updateItem(id, { status: 'sending', failureCount: 0, errorCode: undefined });
+    this.flush();
+  }
+
+  /** After the server's copy is stored, or when the user discards the message or cancels its upload. */
+  removeItem(id: string): void {
+    const item = this.store.getItem(id);
+    if (item) {
+      this.activeAttempts.get(id)?.abort();
+      this.store.deleteItem(id);
+      if (item.upload) {
+        this.uploader.releaseFile(item.upload);
+      }
+      this.flush();
+    }
+  }
+
+  /** Starts whatever can start now. No attempt is made, or counted, without a connection. */
+  flush(): void {
+    if (!this.socket.isReady || this.isStopped) {
+      return;
+    }
+    const busyConversationIds = new Set<string>();
+    let uploadCount = 0;
+    for (const item of this.store.listItems().filter(({ status }) => status === 'sending')) {
+      const { upload } = item;
+      if (upload && !item.attachmentId) {
+        if (++uploadCount <= MAX_CONCURRENT_UPLOADS) {
+          void this.runAttempt(item, signal => this.uploadAttachment(item, upload, signal));
+        }
+      } else if (!busyConversationIds.has(item.conversationId)) {
+        busyConversationIds.add(item.conversationId);
+        void this.runAttempt(item, () => this.sendFrame(item));
+      }
+    }
+  }
+
+  stop(): void {
+    this.isStopped = true;
+    this.activeAttempts.forEach(attempt => attempt.abort());
+    this.retryTimers.forEach(timer => clearTimeout(timer));
+  }
+
+  private async runAttempt(item: OutboxItem, run: (signal: AbortSignal) => Promise<Partial<OutboxItem>>): Promise<void> {
+    if (this.activeAttempts.has(item.id) || this.retryTimers.has(item.id)) {
+      return;
+    }
+    const attempt = new AbortController();
+    this.activeAttempts.set(item.id, attempt);
+    const changes = await run(attempt.signal).catch(error => (attempt.signal.aborted ? {} : this.handleFailure(item, error)));
+    this.activeAttempts.delete(item.id);
+    if (!attempt.signal.aborted) {
+      this.store.updateItem(item.id, changes);
+      this.flush();
+    }
+  }
+
+  private async uploadAttachment(item: OutboxItem, upload: Upload, signal: AbortSignal): Promise<Partial<OutboxItem>> {
+    const attachmentId = await this.uploader.uploadFile(item, upload, signal, progress => this.uploadProgress.setState({ [item.id]: progress }));
+    return { attachmentId, failureCount: 0 };
+  }
+
+  private async sendFrame({ id, conversationId, kind, text, attachmentId, replyTo }: OutboxItem): Promise<Partial<OutboxItem>> {
+    await this.socket.request({ type: 'message.send', clientMessageId: id, conversationId, kind, text, attachmentId, replyToId: replyTo?.id });
+    return { status: 'sent' };
+  }
+
+  private handleFailure(item: OutboxItem, error: unknown): Partial<OutboxItem> {
+    const errorCode = getErrorCode(error);
+    if (errorCode === 'offline' && !this.socket.isReady) {
+      return {};
+    }
+    const failureCount = item.failureCount + 1;
+    if (failureCount >= MAX_ATTEMPTS || !isTransientError(error)) {
+      // The server deletes unused uploads, so a refused attachment is uploaded again on Retry.
+      return { status: 'failed', failureCount, errorCode, attachmentId: isTransientError(error) ? item.attachmentId : undefined };
+    }
+    const timer = setTimeout(() => {
+      this.retryTimers.delete(item.id);
+      this.flush();
+    }, getBackoffDelay(failureCount));
+    this.retryTimers.set(item.id, timer);
+    return { failureCount };
+  }
+}
