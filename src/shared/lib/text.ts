@@ -32,3 +32,9 @@ export function toArabicDigits(text: string): string {
 export function toLatinDigits(text: string): string {
   return text.replace(/[٠-٩۰-۹]/g, digit => String(digit.charCodeAt(0) % 16)).replace(/٫/g, '.');
 }
+
+/** For filtering short local lists of names: ignores case, spaces, diacritics and hamza forms. */
+export function foldText(text: string): string {
+  const baseLetters = text.normalize('NFKD').replace(/[\s\u0300-\u036f\u0640\u064b-\u065f]/g, '');
+  return toLatinDigits(baseLetters).toLowerCase().replace(/ة/g, 'ه').replace(/ى/g, 'ي');
+}

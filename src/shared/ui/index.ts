@@ -18,6 +18,7 @@ export { ListRow, SectionLabel, SwitchRow } from './ListRow';
 export { Logo, WeaveBand } from './Logo';
 export { confirmAction, PromptHost, showMenu } from './overlays/prompts';
 export type { MenuAction } from './overlays/prompts';
+export { Overlay } from './overlays/Overlay';
 export { Sheet } from './overlays/Sheet';
 export { showToast, ToastHost } from './overlays/toast';
 export { ProgressBar } from './ProgressBar';

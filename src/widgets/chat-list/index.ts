@@ -1,1 +1,2 @@
 export { ChatList } from './ChatList';
+export { UnreadChatsBadge } from './UnreadChatsBadge';

@@ -81,11 +81,7 @@ export class Chat {
   private async receiveNewMessage(message: Message): Promise<void> {
     this.presence.endTyping(message.conversationId, message.senderId);
     await this.sync.receiveMessage(message);
-    if (message.senderId === this.account.userId) {
-      this.outbox.removeItem(message.clientMessageId);
-    } else {
-      this.receipts.markDelivered(message.conversationId);
-    }
+    this.receipts.markDelivered(message.conversationId);
   }
 
   private removeStoredOutboxItems({ messages = [] }: ConversationUpdate): void {

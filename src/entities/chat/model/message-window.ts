@@ -16,7 +16,7 @@ type WindowState = {
 
 /** The part of a conversation that a screen shows: one page at first, extended in both directions. */
 export class MessageWindow {
-  readonly state = createStore<WindowState>(() => ({ messages: [], isAtLatest: true, isLoading: false, isPending: true, error: null }));
+  readonly state = createStore<WindowState>(() => ({ messages: [], isAtLatest: false, isLoading: false, isPending: true, error: null }));
   private firstSequence: number;
   private lastSequence: number;
 
@@ -113,7 +113,7 @@ export class MessageWindow {
   /** Drops the rows before a gap, which the store has only because they changed. */
   private publishMessages(messages: Message[], state?: Partial<WindowState>): void {
     const consecutiveMessages = messages.filter((message, index) => this.lastSequence - message.sequence === messages.length - 1 - index);
-    const isAtLatest = this.lastSequence >= this.getNewestSequence();
+    const isAtLatest = this.state.getState().isAtLatest || this.lastSequence >= this.getNewestSequence();
     this.state.setState({ messages: consecutiveMessages, isAtLatest, ...state });
   }
 

@@ -1,0 +1,11 @@
+export { useChat, useConversation, useConversations, useDraft, useIsUserOnline, useOutboxItems, useTypist } from './hooks';
+export { getChat, chatModule } from './module';
+export { Chat } from './model/chat';
+export { getConversationTitle, getMessageStatus } from './model/conversation';
+export type { LocalConversation } from './model/conversation';
+export type { MessageWindow } from './model/message-window';
+export type { OutboxItem, OutgoingMessage } from './model/outbox-store';
+export { useConversationMembers, useIsStarred, useStarMutation } from './queries';
+export { ConversationAvatar } from './ui/ConversationAvatar';
+export { getMessagePreview, STATUS_ICONS } from './ui/message-preview';
+export { MessageText } from './ui/MessageText';

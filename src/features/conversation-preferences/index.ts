@@ -1,0 +1,1 @@
+export { useConversationMenu } from './use-conversation-menu';

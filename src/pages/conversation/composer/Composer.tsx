@@ -1,0 +1,92 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useChat, type OutgoingMessage } from '@/entities/chat';
+import type { Message, MessageQuote } from '@/shared/api';
+import { useServices } from '@/shared/services';
+import { GUTTER } from '@/shared/theme';
+import { IconButton } from '@/shared/ui';
+import { Quote } from '../message/Quote';
+import { useSendFrame } from '../use-send-frame';
+import { useViewState, useViewStore } from '../view-state';
+import { PromptField } from './PromptField';
+import { useDraftText } from './use-draft-text';
+
+function buildQuote({ id, sequence, sender, kind, text, deleted }: Message): MessageQuote {
+  return { id, sequence, sender, kind, text, deleted };
+}
+
+function TargetBar({ message, label }: { message: Message; label: string }): ReactElement {
+  const { t } = useTranslation();
+  const viewStore = useViewStore();
+  return (
+    <View style={styles.targetBar}>
+      <Quote quote={buildQuote(message)} label={label} />
+      <IconButton icon="close" label={t('common.cancel')} onPress={() => viewStore.setState({ replyTarget: undefined, editTarget: undefined })} />
+    </View>
+  );
+}
+
+/** The draft is kept aside during an edit. A refused edit keeps its text. */
+function EditPrompt({ message }: { message: Message }): ReactElement {
+  const { t } = useTranslation();
+  const viewStore = useViewStore();
+  const sendFrame = useSendFrame();
+  const [text, setText] = useState(message.text ?? '');
+
+  async function saveEdit(): Promise<void> {
+    if (text === message.text || (await sendFrame({ type: 'message.edit', messageId: message.id, text }))) {
+      viewStore.setState({ editTarget: undefined });
+    }
+  }
+
+  return (
+    <>
+      <TargetBar message={message} label={t('chat.composer.editing')} />
+      <PromptField conversationId={message.conversationId} text={text} onChangeText={setText} submitButton={{ icon: 'check', label: t('common.save'), onPress: saveEdit }} focusKey={message.id} />
+    </>
+  );
+}
+
+function DraftPrompt({ conversationId }: { conversationId: string }): ReactElement {
+  const { t } = useTranslation();
+  const { haptics } = useServices();
+  const chat = useChat();
+  const viewStore = useViewStore();
+  const replyTarget = useViewState(state => state.replyTarget);
+  const [text, setText] = useDraftText(conversationId);
+
+  function sendMessage(content: Pick<OutgoingMessage, 'kind' | 'text' | 'upload'>): void {
+    chat.sendMessage({ ...content, conversationId, replyTo: replyTarget && buildQuote(replyTarget) });
+    viewStore.setState({ replyTarget: undefined });
+    haptics.trigger('light');
+  }
+
+  function sendText(): void {
+    sendMessage({ kind: 'text', text: text.trim() });
+    setText('');
+  }
+
+  function changeText(newText: string): void {
+    setText(newText);
+    if (newText) {
+      chat.presence.sendTyping(conversationId);
+    }
+  }
+
+  return (
+    <>
+      {replyTarget && <TargetBar message={replyTarget} label={t('chat.composer.replyingTo', { name: replyTarget.sender.displayName })} />}
+      <PromptField conversationId={conversationId} text={text} onChangeText={changeText} submitButton={{ icon: 'send', label: t('chat.composer.send'), onPress: sendText }} focusKey={replyTarget?.id} />
+    </>
+  );
+}
+
+export function Composer({ conversationId }: { conversationId: string }): ReactElement {
+  const editTarget = useViewState(state => state.editTarget);
+  return editTarget ? <EditPrompt key={editTarget.id} message={editTarget} /> : <DraftPrompt conversationId={conversationId} />;
+}
+
+const styles = StyleSheet.create({
+  targetBar: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', paddingStart: GUTTER, paddingEnd: 16, paddingTop: 6 },
+});

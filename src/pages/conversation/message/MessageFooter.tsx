@@ -1,0 +1,56 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { getMessageStatus, useConversation, useConversationMembers } from '@/entities/chat';
+import type { Message } from '@/shared/api';
+import { Icon, Text, Touchable } from '@/shared/ui';
+import { useViewStore } from '../view-state';
+import { StatusLabel } from './StatusLabel';
+
+const READERS_HIT_SLOP = { top: 14, bottom: 14 };
+
+function ReaderCount({ message }: { message: Message }): ReactElement {
+  const { t } = useTranslation();
+  const viewStore = useViewStore();
+  const count = useConversationMembers(
+    message.conversationId,
+    members => members.filter(({ id, readSequence }) => id !== message.senderId && readSequence >= message.sequence).length,
+  ).data;
+  return (
+    <Touchable hitSlop={READERS_HIT_SLOP} onPress={() => viewStore.setState({ readersTarget: message })}>
+      <StatusLabel status="read" label={count ? t('chat.readBy', { count }) : undefined} />
+    </Touchable>
+  );
+}
+
+function Receipt({ message }: { message: Message }): ReactElement {
+  const [status, isGroup] = useConversation(message.conversationId, conversation =>
+    conversation ? ([getMessageStatus(conversation, message.sequence), conversation.type === 'group'] as const) : (['sent', false] as const),
+  );
+  return isGroup && status === 'read' ? <ReaderCount message={message} /> : <StatusLabel status={status} />;
+}
+
+type MessageFooterProps = { message: Message; isOwn: boolean; isStarred: boolean };
+
+export function MessageFooter({ message, isOwn, isStarred }: MessageFooterProps): ReactElement | null {
+  const { t } = useTranslation();
+  const hasReceipt = isOwn && !message.call;
+  if (!hasReceipt && !isStarred && !message.editedAt) {
+    return null;
+  }
+  return (
+    <View style={styles.footer}>
+      {isStarred && (
+        <View accessible role="img" aria-label={t('chat.starredMessage')}>
+          <Icon name="star" size={16} />
+        </View>
+      )}
+      {message.editedAt && <Text variant="secondary">{t('chat.edited')}</Text>}
+      {hasReceipt && <Receipt message={message} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  footer: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 10 },
+});

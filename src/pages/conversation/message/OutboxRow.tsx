@@ -1,0 +1,42 @@
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { MessageText, useChat, type OutboxItem } from '@/entities/chat';
+import { ApiError } from '@/shared/api';
+import { translateError, useFormatters } from '@/shared/i18n';
+import { Button, confirmAction } from '@/shared/ui';
+import { LogLine } from './LogLine';
+import { Quote } from './Quote';
+import { StatusLabel } from './StatusLabel';
+
+type OutboxRowProps = { item: OutboxItem; showsSender: boolean };
+
+export const OutboxRow = memo(function OutboxRowContent({ item, showsSender }: OutboxRowProps): ReactElement {
+  const { t } = useTranslation();
+  const { joinParts } = useFormatters();
+  const { outbox } = useChat();
+
+  async function discardMessage(): Promise<void> {
+    if (await confirmAction({ title: t('chat.discardUnsent'), confirmLabel: t('common.discard.confirm'), isDestructive: true })) {
+      outbox.removeItem(item.id);
+    }
+  }
+
+  return (
+    <LogLine sentAt={item.createdAt} senderName={showsSender ? t('common.you') : undefined} isOwn>
+      {item.replyTo && <Quote quote={item.replyTo} />}
+      {item.text ? <MessageText text={item.text} /> : null}
+      <StatusLabel status={item.status} label={item.errorCode && joinParts(t('chat.status.failed'), translateError(new ApiError(item.errorCode)))} />
+      {item.status === 'failed' && (
+        <View style={styles.actions}>
+          <Button isCompact variant="danger" icon="reload" label={t('common.retry')} onPress={() => outbox.retryItem(item.id)} />
+          <Button isCompact variant="plain" label={t('common.discard.confirm')} onPress={discardMessage} />
+        </View>
+      )}
+    </LogLine>
+  );
+});
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: 4, paddingVertical: 4 },
+});

@@ -1,0 +1,1 @@
+export { NewChatScreen } from './NewChatScreen';
