@@ -6,7 +6,10 @@ export class FakeSocketServer {
 
   isReachable = true;
   frames = [];
-  handlers = new Map([['auth', () => this.emit({ type: 'ready' })]]);
+  handlers = new Map([
+    ['auth', () => this.emit({ type: 'ready', serverTime: new Date() })],
+    ['ping', () => this.emit({ type: 'pong', serverTime: new Date() })],
+  ]);
   client = null;
 
   openSocket = (_url, client) => {

@@ -13,8 +13,14 @@ export function useChat(): Chat {
 }
 
 /** Re-renders only when the selected value changes. `select` gets undefined for an unknown conversation. */
-export function useConversation<Value>(conversationId: string, select: (conversation: LocalConversation | undefined) => Value): Value {
-  return useStore(useChat().store.conversations, useShallow(conversations => select(conversations[conversationId])));
+export function useConversation<Value>(
+  conversationId: string,
+  select: (conversation: LocalConversation | undefined) => Value,
+): Value {
+  return useStore(
+    useChat().store.conversations,
+    useShallow(conversations => select(conversations[conversationId])),
+  );
 }
 
 /** Pinned ones first, then by latest message. */
@@ -23,14 +29,19 @@ export function useConversations(): LocalConversation[] {
   return useMemo(
     () =>
       Object.values(conversations).sort(
-        (left, right) => Number(right.isPinned) - Number(left.isPinned) || (right.lastMessageAt > left.lastMessageAt ? 1 : -1),
+        (left, right) =>
+          Number(right.isPinned) - Number(left.isPinned) ||
+          (right.lastMessageAt > left.lastMessageAt ? 1 : -1),
       ),
     [conversations],
   );
 }
 
 export function useOutboxItems(conversationId: string): OutboxItem[] {
-  return useStore(useChat().outbox.store.state, useShallow(({ items }) => items.filter(item => item.conversationId === conversationId)));
+  return useStore(
+    useChat().outbox.store.state,
+    useShallow(({ items }) => items.filter(item => item.conversationId === conversationId)),
+  );
 }
 
 export function useDraft(conversationId: string): string {

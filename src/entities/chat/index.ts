@@ -1,4 +1,12 @@
-export { useChat, useConversation, useConversations, useDraft, useIsUserOnline, useOutboxItems, useTypist } from './hooks';
+export {
+  useChat,
+  useConversation,
+  useConversations,
+  useDraft,
+  useIsUserOnline,
+  useOutboxItems,
+  useTypist,
+} from './hooks';
 export { getChat, chatModule } from './module';
 export { Chat } from './model/chat';
 export { getConversationTitle, getMessageStatus } from './model/conversation';

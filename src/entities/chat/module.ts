@@ -1,9 +1,9 @@
 import { createAccountStore, type AccountModule } from '@/entities/account';
 import { Chat } from './model/chat';
-import { createUploader } from './model/uploader';
+import { createChatFiles } from './model/chat-files';
 import { followMemberEvents } from './queries';
 
-export const getChat = createAccountStore(account => new Chat(account, createUploader(account)));
+export const getChat = createAccountStore(account => new Chat(account, createChatFiles(account)));
 
 export const chatModule: AccountModule = {
   start(account) {
@@ -14,5 +14,8 @@ export const chatModule: AccountModule = {
       stopFollowingMembers();
     };
   },
-  countUnsent: account => getChat(account).outbox.store.listItems().filter(({ status }) => status !== 'sent').length,
+  countUnsent: account =>
+    getChat(account)
+      .outbox.store.listItems()
+      .filter(({ status }) => status !== 'sent').length,
 };

@@ -1,4 +1,10 @@
-import { useMutation, useQuery, useQueryClient, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
+import {
+  useMutation,
+  useQuery,
+  useQueryClient,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 import type { Account } from '@/entities/account';
 import {
   listConversationMembers,
@@ -26,7 +32,8 @@ export function useConversationMembers<Value = ConversationMember[]>(
 ): UseQueryResult<Value> {
   return useQuery({
     queryKey: getMembersKey(conversationId),
-    queryFn: async () => (await unwrapData(listConversationMembers({ path: { conversation_id: conversationId } }))).items,
+    queryFn: async () =>
+      (await unwrapData(listConversationMembers({ path: { conversation_id: conversationId } }))).items,
     select,
   });
 }
@@ -46,10 +53,16 @@ export function followMemberEvents({ socket, queryClient }: Account): () => void
   const unsubscribers = [
     socket.subscribe('receipt', receipt => {
       const queryKey = getMembersKey(receipt.conversationId);
-      queryClient.setQueryData<ConversationMember[]>(queryKey, members => members?.map(member => applyReceipt(member, receipt)));
+      queryClient.setQueryData<ConversationMember[]>(queryKey, members =>
+        members?.map(member => applyReceipt(member, receipt)),
+      );
     }),
-    socket.subscribe('conversation.changed', ({ conversationId }) => queryClient.invalidateQueries({ queryKey: getMembersKey(conversationId) })),
-    socket.subscribe('conversation.removed', ({ conversationId }) => queryClient.removeQueries({ queryKey: getMembersKey(conversationId) })),
+    socket.subscribe('conversation.changed', ({ conversationId }) =>
+      queryClient.invalidateQueries({ queryKey: getMembersKey(conversationId) }),
+    ),
+    socket.subscribe('conversation.removed', ({ conversationId }) =>
+      queryClient.removeQueries({ queryKey: getMembersKey(conversationId) }),
+    ),
   ];
   return () => unsubscribers.forEach(unsubscribe => unsubscribe());
 }
@@ -57,7 +70,8 @@ export function followMemberEvents({ socket, queryClient }: Account): () => void
 export function useIsStarred({ id, conversationId }: Message): boolean {
   const query = useQuery({
     queryKey: getStarredIdsKey(conversationId),
-    queryFn: async () => (await unwrapData(listStarredMessageIds({ path: { conversation_id: conversationId } }))).items,
+    queryFn: async () =>
+      (await unwrapData(listStarredMessageIds({ path: { conversation_id: conversationId } }))).items,
     select: ids => ids.includes(id),
   });
   return query.data ?? false;
@@ -76,7 +90,8 @@ export function useStarMutation(): UseMutationResult<unknown, Error, StarChange>
   }
 
   return useMutation({
-    mutationFn: ({ message, isStarred }) => (isStarred ? starMessage : unstarMessage)({ path: { message_id: message.id } }),
+    mutationFn: ({ message, isStarred }) =>
+      (isStarred ? starMessage : unstarMessage)({ path: { message_id: message.id } }),
     onMutate: showStar,
     onError: (_error, change) => showStar({ ...change, isStarred: !change.isStarred }),
     onSuccess: () => queryClient.invalidateQueries({ queryKey: ['stars'] }),

@@ -1,6 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { getConversationTitle, useChat } from '@/entities/chat';
-import { unwrapData, updateConversationPreferences, type Conversation, type ConversationPreferences } from '@/shared/api';
+import {
+  unwrapData,
+  updateConversationPreferences,
+  type Conversation,
+  type ConversationPreferences,
+} from '@/shared/api';
 import { translateError } from '@/shared/i18n';
 import { useServices } from '@/shared/services';
 import { showMenu, showToast, type MenuAction } from '@/shared/ui';
@@ -13,7 +18,9 @@ export function useConversationMenu(): (conversation: Conversation, leadingActio
 
   async function savePreferences(conversationId: string, body: ConversationPreferences): Promise<void> {
     try {
-      await sync.receiveSnapshot(await unwrapData(updateConversationPreferences({ path: { conversation_id: conversationId }, body })));
+      await sync.receiveSnapshot(
+        await unwrapData(updateConversationPreferences({ path: { conversation_id: conversationId }, body })),
+      );
     } catch (error) {
       showToast(translateError(error), 'error');
     }
@@ -25,8 +32,16 @@ export function useConversationMenu(): (conversation: Conversation, leadingActio
     showMenu(
       [
         ...leadingActions,
-        { icon: 'pin', label: t(isPinned ? 'chat.unpin' : 'chat.pin'), onPress: () => savePreferences(id, { isPinned: !isPinned }) },
-        { icon: isMuted ? 'bell' : 'bell-off', label: t(isMuted ? 'chat.unmute' : 'chat.mute'), onPress: () => savePreferences(id, { isMuted: !isMuted }) },
+        {
+          icon: 'pin',
+          label: t(isPinned ? 'chat.unpin' : 'chat.pin'),
+          onPress: () => savePreferences(id, { isPinned: !isPinned }),
+        },
+        {
+          icon: isMuted ? 'bell' : 'bell-off',
+          label: t(isMuted ? 'chat.unmute' : 'chat.mute'),
+          onPress: () => savePreferences(id, { isMuted: !isMuted }),
+        },
       ],
       getConversationTitle(conversation),
     );

@@ -2,7 +2,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { useAccount } from '@/entities/account';
-import { ConversationAvatar, getConversationTitle, useChat, useConversation, useTypist, type LocalConversation } from '@/entities/chat';
+import {
+  ConversationAvatar,
+  getConversationTitle,
+  useChat,
+  useConversation,
+  useTypist,
+  type LocalConversation,
+} from '@/entities/chat';
 import { useConversationMenu } from '@/features/conversation-preferences';
 import { useFormatters } from '@/shared/i18n';
 import { useAppNavigation } from '@/shared/navigation';
@@ -13,14 +20,20 @@ function useSubtitle({ id, peer, memberIds, memberCount }: LocalConversation): s
   const { joinParts } = useFormatters();
   const { userId } = useAccount();
   const typist = useTypist(id);
-  const onlineCount = useStore(useChat().presence.online, online => memberIds.filter(memberId => memberId !== userId && online[memberId]).length);
+  const onlineCount = useStore(
+    useChat().presence.online,
+    online => memberIds.filter(memberId => memberId !== userId && online[memberId]).length,
+  );
   if (typist) {
     return peer ? t('chat.typing') : t('chat.userTyping', { name: typist.displayName });
   }
   if (peer) {
     return onlineCount > 0 ? t('chat.online') : peer.title;
   }
-  return joinParts(t('chat.memberCount', { count: memberCount }), onlineCount > 0 && t('chat.onlineCount', { count: onlineCount }));
+  return joinParts(
+    t('chat.memberCount', { count: memberCount }),
+    onlineCount > 0 && t('chat.onlineCount', { count: onlineCount }),
+  );
 }
 
 function StoredConversationHeader({ conversation }: { conversation: LocalConversation }): ReactElement {
@@ -29,11 +42,18 @@ function StoredConversationHeader({ conversation }: { conversation: LocalConvers
   const showConversationMenu = useConversationMenu();
   const { id: conversationId, peer } = conversation;
   const openSearch = (): void => navigation.navigate('MessageSearch', { conversationId });
-  const openDetails = (): void => (peer ? navigation.navigate('Colleague', { userId: peer.id }) : navigation.navigate('GroupDetails', { conversationId }));
+  const openDetails = (): void =>
+    peer
+      ? navigation.navigate('Colleague', { userId: peer.id })
+      : navigation.navigate('GroupDetails', { conversationId });
   const openMenu = (): void =>
     showConversationMenu(conversation, [
       { icon: 'search', label: t('chat.searchInChat'), onPress: openSearch },
-      { icon: peer ? 'user' : 'users', label: t(peer ? 'chat.viewProfile' : 'chat.groupDetails'), onPress: openDetails },
+      {
+        icon: peer ? 'user' : 'users',
+        label: t(peer ? 'chat.viewProfile' : 'chat.groupDetails'),
+        onPress: openDetails,
+      },
     ]);
   return (
     <ScreenHeader

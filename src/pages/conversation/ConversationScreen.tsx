@@ -28,7 +28,10 @@ function ConversationView({ conversationId, sequence }: ConversationViewProps): 
 
   return (
     <ViewContext value={viewStore}>
-      <Screen header={<ConversationHeader conversationId={conversationId} />} offlineMessage={t('chat.offline')}>
+      <Screen
+        header={<ConversationHeader conversationId={conversationId} />}
+        offlineMessage={t('chat.offline')}
+      >
         <Timeline key={sequence} conversationId={conversationId} />
         <Composer conversationId={conversationId} />
       </Screen>
@@ -39,7 +42,13 @@ function ConversationView({ conversationId, sequence }: ConversationViewProps): 
 }
 
 /** A notification or a link can name a conversation that is not stored yet, or that the user has left. */
-function MissingConversation({ conversationId, onClose }: { conversationId: string; onClose: () => void }): ReactElement {
+function MissingConversation({
+  conversationId,
+  onClose,
+}: {
+  conversationId: string;
+  onClose: () => void;
+}): ReactElement {
   const { t } = useTranslation();
   const { sync } = useChat();
   const isSettled = useStore(sync.status, ({ hasListed, error }) => hasListed || error !== null);
@@ -47,7 +56,12 @@ function MissingConversation({ conversationId, onClose }: { conversationId: stri
   return (
     <Screen header={<ScreenHeader title={t('common.segments.chats')} />}>
       {isSettled ? (
-        <EmptyState illustration="interface-essential-message" title={t('chat.missing.title')} message={t('chat.missing.message')} action={{ label: t('chat.missing.action'), onPress: onClose }} />
+        <EmptyState
+          illustration="interface-essential-message"
+          title={t('chat.missing.title')}
+          message={t('chat.missing.message')}
+          action={{ label: t('chat.missing.action'), onPress: onClose }}
+        />
       ) : (
         <SkeletonRows />
       )}

@@ -13,7 +13,10 @@ export function ForwardPicker(): ReactElement | null {
   const message = useViewState(state => state.forwardTarget);
   const forwarding = useMutation({
     mutationFn: ({ messageId, conversationId }: { messageId: string; conversationId: string }) =>
-      forwardMessage({ path: { message_id: messageId }, body: { conversationId, clientMessageId: createUuid() } }),
+      forwardMessage({
+        path: { message_id: messageId },
+        body: { conversationId, clientMessageId: createUuid() },
+      }),
     onSuccess: () => showToast(t('chat.forwardedToast')),
   });
   if (!message) {

@@ -6,7 +6,13 @@ import type { ConversationMember, Message } from '@/shared/api';
 import { ListRow, QueryView, SectionLabel, Sheet } from '@/shared/ui';
 import { useViewState, useViewStore } from './view-state';
 
-function MemberSection({ label, members }: { label: string; members: ConversationMember[] }): ReactElement | null {
+function MemberSection({
+  label,
+  members,
+}: {
+  label: string;
+  members: ConversationMember[];
+}): ReactElement | null {
   if (members.length === 0) {
     return null;
   }
@@ -14,7 +20,12 @@ function MemberSection({ label, members }: { label: string; members: Conversatio
     <>
       <SectionLabel>{label}</SectionLabel>
       {members.map(member => (
-        <ListRow key={member.id} title={member.displayName} subtitle={member.title} leading={<Avatar user={member} />} />
+        <ListRow
+          key={member.id}
+          title={member.displayName}
+          subtitle={member.title}
+          leading={<Avatar user={member} />}
+        />
       ))}
     </>
   );
@@ -22,13 +33,21 @@ function MemberSection({ label, members }: { label: string; members: Conversatio
 
 function Readers({ message }: { message: Message }): ReactElement {
   const { t } = useTranslation();
-  const query = useConversationMembers(message.conversationId, members => members.filter(({ id }) => id !== message.senderId));
+  const query = useConversationMembers(message.conversationId, members =>
+    members.filter(({ id }) => id !== message.senderId),
+  );
   return (
     <QueryView query={query}>
       {members => (
         <>
-          <MemberSection label={t('chat.readers.read')} members={members.filter(member => member.readSequence >= message.sequence)} />
-          <MemberSection label={t('chat.readers.unread')} members={members.filter(member => member.readSequence < message.sequence)} />
+          <MemberSection
+            label={t('chat.readers.read')}
+            members={members.filter(member => member.readSequence >= message.sequence)}
+          />
+          <MemberSection
+            label={t('chat.readers.unread')}
+            members={members.filter(member => member.readSequence < message.sequence)}
+          />
         </>
       )}
     </QueryView>

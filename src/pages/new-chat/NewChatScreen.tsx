@@ -62,7 +62,11 @@ export function NewChatScreen({ navigation }: ScreenProps<'NewChat'>): ReactElem
               error={isTitleMissing && !title.trim() ? t('common.required') : undefined}
             />
           )}
-          <Button label={t(isGroup ? 'chat.new.createGroup' : 'chat.new.startChat')} isBusy={creation.isPending} onPress={submit} />
+          <Button
+            label={t(isGroup ? 'chat.new.createGroup' : 'chat.new.startChat')}
+            isBusy={creation.isPending}
+            onPress={submit}
+          />
         </View>
       )}
     </Screen>

@@ -22,6 +22,7 @@ export class RealtimeSocket {
   private requestCount = 0;
   private failureCount = 0;
   private sentAccessToken = '';
+  private serverClockOffsetMs = 0;
   /** The next reconnection, the handshake's timeout, or the next heartbeat. */
   private timer: Timer | undefined;
 
@@ -66,6 +67,11 @@ export class RealtimeSocket {
     }
   }
 
+  /** In milliseconds. The phone's own clock can be wrong. */
+  getServerTime(): number {
+    return Date.now() + this.serverClockOffsetMs;
+  }
+
   /** Sends without confirmation. The frame is dropped while there is no connection. */
   send(frame: ClientFrame): void {
     if (this.isReady) {
@@ -106,6 +112,9 @@ export class RealtimeSocket {
   }
 
   private receiveEvent(event: ServerEvent): void {
+    if (event.type === 'ready' || event.type === 'pong') {
+      this.serverClockOffsetMs = Date.parse(event.serverTime) - Date.now();
+    }
     if (event.type === 'ready') {
       this.isReady = true;
       this.failureCount = 0;

@@ -1,6 +1,13 @@
 export { createCoalescingQueue } from './coalescing-queue';
 export { isAppVisible, useDeviceStore, useIsOnline } from './device-store';
 export { getBackoffDelay, useDebouncedValue, useNow } from './timing';
-export { foldText, getTextDirection, hasArabicScript, isolateText, toArabicDigits, toLatinDigits } from './text';
+export {
+  foldText,
+  getTextDirection,
+  hasArabicScript,
+  isolateText,
+  toArabicDigits,
+  toLatinDigits,
+} from './text';
 export type { Direction } from './text';
 export { useRequiredContext } from './use-required-context';

@@ -7,7 +7,15 @@ import { ApiError } from '@/shared/api';
 import { useIsOnline } from '@/shared/lib';
 import { useAppNavigation } from '@/shared/navigation';
 import { createThemedStyles, GUTTER, RADIUS, TOUCH_TARGET } from '@/shared/theme';
-import { EmptyState, FLOATING_BUTTON_CLEARANCE, FloatingButton, Icon, QueryList, Text, Touchable } from '@/shared/ui';
+import {
+  EmptyState,
+  FLOATING_BUTTON_CLEARANCE,
+  FloatingButton,
+  Icon,
+  QueryList,
+  Text,
+  Touchable,
+} from '@/shared/ui';
 import { ConversationRow } from './ConversationRow';
 
 function renderRow({ item }: { item: LocalConversation }): ReactElement {
@@ -20,7 +28,10 @@ function Shortcuts(): ReactElement {
   const navigation = useAppNavigation();
   return (
     <View style={styles.shortcuts}>
-      <Touchable onPress={() => navigation.navigate('MessageSearch')} style={[styles.shortcut, styles.search]}>
+      <Touchable
+        onPress={() => navigation.navigate('MessageSearch')}
+        style={[styles.shortcut, styles.search]}
+      >
         <Icon name="search" color="textSecondary" />
         <Text color="textSecondary" numberOfLines={1} style={styles.search}>
           {t('chat.searchMessages')}
@@ -49,7 +60,11 @@ export function ChatList(): ReactElement {
     <View style={styles.container}>
       {hasConversations && <Shortcuts />}
       <QueryList
-        query={hasListed || hasConversations ? { data: conversations, error: null, refetch } : { data: undefined, error: error ?? offlineError, refetch }}
+        query={
+          hasListed || hasConversations
+            ? { data: conversations, error: null, refetch }
+            : { data: undefined, error: error ?? offlineError, refetch }
+        }
         items={conversations}
         keyExtractor={conversation => conversation.id}
         renderItem={renderRow}
@@ -72,6 +87,14 @@ const useStyles = createThemedStyles(colors => ({
   container: { flex: 1 },
   list: { paddingBottom: FLOATING_BUTTON_CLEARANCE },
   shortcuts: { flexDirection: 'row', gap: 8, paddingHorizontal: GUTTER, paddingBottom: 6 },
-  shortcut: { minHeight: TOUCH_TARGET, flexDirection: 'row', alignItems: 'center', gap: 8, paddingHorizontal: 12, borderRadius: RADIUS.control, backgroundColor: colors.fillSubtle },
+  shortcut: {
+    minHeight: TOUCH_TARGET,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 8,
+    paddingHorizontal: 12,
+    borderRadius: RADIUS.control,
+    backgroundColor: colors.fillSubtle,
+  },
   search: { flex: 1 },
 }));

@@ -36,7 +36,9 @@ function usePreview(conversation: LocalConversation): Preview {
   const { lastMessage, peer } = conversation;
 
   if (typist) {
-    return { text: peer ? t('chat.typing') : t('chat.userTyping', { name: getFirstName(typist.displayName) }) };
+    return {
+      text: peer ? t('chat.typing') : t('chat.userTyping', { name: getFirstName(typist.displayName) }),
+    };
   }
   if (outboxItem) {
     return { prefix: t('common.you'), text: getMessagePreview(outboxItem), status: outboxItem.status };
@@ -57,7 +59,9 @@ function usePreview(conversation: LocalConversation): Preview {
   return { prefix: peer ? undefined : getFirstName(lastMessage.sender.displayName), text };
 }
 
-export const ConversationRow = memo(function ConversationRowContent({ conversation }: ConversationRowProps): ReactElement {
+export const ConversationRow = memo(function ConversationRowContent({
+  conversation,
+}: ConversationRowProps): ReactElement {
   const { t } = useTranslation();
   const { formatRecentTime, joinParts } = useFormatters();
   const styles = useStyles();
@@ -96,21 +100,36 @@ export const ConversationRow = memo(function ConversationRowContent({ conversati
         <View style={styles.line}>
           {preview.prefix && (
             <View style={styles.prefix}>
-              <Text variant="secondary" color={preview.isDraft ? 'danger' : undefined} numberOfLines={1} style={styles.prefixName}>
+              <Text
+                variant="secondary"
+                color={preview.isDraft ? 'danger' : undefined}
+                numberOfLines={1}
+                style={styles.prefixName}
+              >
                 {preview.prefix}
               </Text>
-              <Text variant="secondary" color={preview.isDraft ? 'danger' : undefined}>:</Text>
+              <Text variant="secondary" color={preview.isDraft ? 'danger' : undefined}>
+                :
+              </Text>
             </View>
           )}
           <Text variant="secondary" numberOfLines={1} style={styles.flexible}>
             {preview.text}
           </Text>
-          {preview.status && <Icon name={STATUS_ICONS[preview.status]} size={18} color={preview.status === 'failed' ? 'danger' : 'foreground'} />}
+          {preview.status && (
+            <Icon
+              name={STATUS_ICONS[preview.status]}
+              size={18}
+              color={preview.status === 'failed' ? 'danger' : 'foreground'}
+            />
+          )}
           {isMuted && <Icon name="bell-off" size={16} color="textSecondary" />}
           {isPinned && <Icon name="pin" size={16} color="textSecondary" />}
           {hasUnreadMention && (
             <View style={styles.mention}>
-              <Text variant="label" color="foreground" align="center" allowFontScaling={false}>@</Text>
+              <Text variant="label" color="foreground" align="center" allowFontScaling={false}>
+                @
+              </Text>
             </View>
           )}
           <Badge count={unreadCount} />
@@ -121,10 +140,23 @@ export const ConversationRow = memo(function ConversationRowContent({ conversati
 });
 
 const useStyles = createThemedStyles(colors => ({
-  row: { minHeight: 64, flexDirection: 'row', alignItems: 'center', gap: 12, paddingHorizontal: GUTTER, paddingVertical: 8 },
+  row: {
+    minHeight: 64,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    paddingHorizontal: GUTTER,
+    paddingVertical: 8,
+  },
   line: { minHeight: 21, flexDirection: 'row', alignItems: 'center', gap: 6 },
   flexible: { flex: 1 },
   prefix: { maxWidth: '40%', flexDirection: 'row', alignItems: 'center' },
   prefixName: { flexShrink: 1 },
-  mention: { width: 20, height: 20, justifyContent: 'center', borderRadius: 8, backgroundColor: colors.fillStrong },
+  mention: {
+    width: 20,
+    height: 20,
+    justifyContent: 'center',
+    borderRadius: 8,
+    backgroundColor: colors.fillStrong,
+  },
 }));

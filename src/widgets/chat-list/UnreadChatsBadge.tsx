@@ -7,7 +7,10 @@ import { Badge } from '@/shared/ui';
 export function UnreadChatsBadge(): ReactElement {
   const count = useStore(
     useChat().store.conversations,
-    conversations => Object.values(conversations).filter(({ unreadCount, isMuted, hasUnreadMention }) => (isMuted ? hasUnreadMention : unreadCount > 0)).length,
+    conversations =>
+      Object.values(conversations).filter(({ unreadCount, isMuted, hasUnreadMention }) =>
+        isMuted ? hasUnreadMention : unreadCount > 0,
+      ).length,
   );
   return <Badge count={count} />;
 }

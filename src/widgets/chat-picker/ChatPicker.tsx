@@ -4,7 +4,17 @@ import { StyleSheet } from 'react-native';
 import { ConversationAvatar, getConversationTitle, useConversations } from '@/entities/chat';
 import { foldText } from '@/shared/lib';
 import { GUTTER } from '@/shared/theme';
-import { EmptyState, Icon, ListRow, Overlay, QueryList, Screen, ScreenHeader, SearchField, Text } from '@/shared/ui';
+import {
+  EmptyState,
+  Icon,
+  ListRow,
+  Overlay,
+  QueryList,
+  Screen,
+  ScreenHeader,
+  SearchField,
+  Text,
+} from '@/shared/ui';
 
 type ChatPickerProps = {
   title: string;
@@ -19,7 +29,9 @@ type ChatPickerProps = {
 export function ChatPicker({ title, note, onPick, onClose }: ChatPickerProps): ReactElement {
   const { t } = useTranslation();
   const [searchText, setSearchText] = useState('');
-  const conversations = useConversations().filter(conversation => foldText(getConversationTitle(conversation)).includes(foldText(searchText)));
+  const conversations = useConversations().filter(conversation =>
+    foldText(getConversationTitle(conversation)).includes(foldText(searchText)),
+  );
   return (
     <Overlay onClose={onClose}>
       <Screen header={<ScreenHeader title={title} onBack={onClose} />}>
@@ -28,7 +40,12 @@ export function ChatPicker({ title, note, onPick, onClose }: ChatPickerProps): R
             {note}
           </Text>
         ) : null}
-        <SearchField value={searchText} onChangeText={setSearchText} placeholder={t('chat.picker.search')} style={styles.inset} />
+        <SearchField
+          value={searchText}
+          onChangeText={setSearchText}
+          placeholder={t('chat.picker.search')}
+          style={styles.inset}
+        />
         <QueryList
           query={{ data: conversations, error: null, refetch: () => undefined }}
           refreshControl={undefined}
@@ -46,7 +63,13 @@ export function ChatPicker({ title, note, onPick, onClose }: ChatPickerProps): R
               }}
             />
           )}
-          empty={<EmptyState illustration="interface-essential-message" title={t('chat.picker.emptyTitle')} message={t('chat.picker.emptyMessage')} />}
+          empty={
+            <EmptyState
+              illustration="interface-essential-message"
+              title={t('chat.picker.emptyTitle')}
+              message={t('chat.picker.emptyMessage')}
+            />
+          }
         />
       </Screen>
     </Overlay>

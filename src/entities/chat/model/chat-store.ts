@@ -2,6 +2,7 @@ import { replaceEqualDeep } from '@tanstack/react-query';
 import { createStore, type StoreApi } from 'zustand';
 import type { Message } from '@/shared/api';
 import type { Database } from '@/shared/database';
+import type { ChatFiles } from './chat-files';
 import type { LocalConversation } from './conversation';
 
 export type ConversationUpdate = {
@@ -19,9 +20,14 @@ export class ChatStore {
   readonly conversations: StoreApi<Conversations>;
   private readonly listeners = new Set<(update: ConversationUpdate) => void>();
 
-  constructor(private readonly database: Database) {
+  constructor(
+    private readonly database: Database,
+    private readonly files: ChatFiles,
+  ) {
     const rows = database.execute<JsonRow & { id: string }>('SELECT id, json FROM conversations');
-    this.conversations = createStore(() => Object.fromEntries(rows.map(row => [row.id, JSON.parse(row.json)])));
+    this.conversations = createStore(() =>
+      Object.fromEntries(rows.map(row => [row.id, JSON.parse(row.json)])),
+    );
   }
 
   getConversation(conversationId: string): LocalConversation | undefined {
@@ -53,7 +59,11 @@ export class ChatStore {
         const conversation = replaceEqualDeep(previous, update.conversation);
         if (conversation !== previous) {
           changedConversations[conversation.id] = conversation;
-          this.database.execute('INSERT OR REPLACE INTO conversations VALUES (?, ?)', conversation.id, JSON.stringify(conversation));
+          this.database.execute(
+            'INSERT OR REPLACE INTO conversations VALUES (?, ?)',
+            conversation.id,
+            JSON.stringify(conversation),
+          );
         }
         this.writeMessages(update);
       }
@@ -64,7 +74,10 @@ export class ChatStore {
     updates.forEach(update => this.listeners.forEach(listener => listener(update)));
   }
 
-  updateConversation(conversationId: string, change: (conversation: LocalConversation) => LocalConversation): void {
+  updateConversation(
+    conversationId: string,
+    change: (conversation: LocalConversation) => LocalConversation,
+  ): void {
     const conversation = this.getConversation(conversationId);
     if (conversation) {
       this.saveUpdates([{ conversation: change(conversation) }]);
@@ -74,7 +87,7 @@ export class ChatStore {
   eraseConversation(conversationId: string): void {
     this.database.runTransaction(() => {
       this.database.execute('DELETE FROM conversations WHERE id = ?', conversationId);
-      this.database.execute('DELETE FROM messages WHERE conversation_id = ?', conversationId);
+      this.deleteMessages(conversationId);
       this.database.execute('DELETE FROM drafts WHERE conversation_id = ?', conversationId);
     });
     const conversations = { ...this.conversations.getState() };
@@ -87,11 +100,30 @@ export class ChatStore {
     return () => this.listeners.delete(listener);
   }
 
+  private deleteMessages(conversationId: string): void {
+    this.deleteDownloads(conversationId, 1, Number.MAX_SAFE_INTEGER);
+    this.database.execute('DELETE FROM messages WHERE conversation_id = ?', conversationId);
+  }
+
+  private deleteDownloads(conversationId: string, firstSequence: number, lastSequence: number): void {
+    const rows = this.database.execute<{ attachment: string }>(
+      `SELECT json_extract(json, '$.attachment') AS attachment FROM messages
+      WHERE conversation_id = ? AND sequence BETWEEN ? AND ? AND attachment IS NOT NULL`,
+      conversationId,
+      firstSequence,
+      lastSequence,
+    );
+    rows.forEach(row => this.files.deleteDownloads(JSON.parse(row.attachment)));
+  }
+
   private writeMessages({ conversation, messages = [], isReset }: ConversationUpdate): void {
     if (isReset) {
-      this.database.execute('DELETE FROM messages WHERE conversation_id = ?', conversation.id);
+      this.deleteMessages(conversation.id);
     }
     for (const message of messages) {
+      if (message.deleted) {
+        this.deleteDownloads(conversation.id, message.sequence, message.sequence);
+      }
       this.database.execute(
         `INSERT INTO messages VALUES (?, ?, ?, ?) ON CONFLICT (conversation_id, sequence)
         DO UPDATE SET version = excluded.version, json = excluded.json WHERE excluded.version > version`,

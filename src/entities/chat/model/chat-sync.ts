@@ -13,7 +13,14 @@ import {
 } from '@/shared/api';
 import { createCoalescingQueue } from '@/shared/lib';
 import type { ChatStore, ConversationUpdate } from './chat-store';
-import { advanceOthersReceipts, advanceReadSequence, applyMessage, isBehind, isUnreadMessage, mergeSnapshot } from './conversation';
+import {
+  advanceOthersReceipts,
+  advanceReadSequence,
+  applyMessage,
+  isBehind,
+  isUnreadMessage,
+  mergeSnapshot,
+} from './conversation';
 
 export const PAGE_SIZE = 50;
 /** Further behind than this, the newest page replaces the stored history. */
@@ -30,7 +37,10 @@ type SyncDependencies = {
 
 /** Keeps the store equal to the server, by one version cursor per conversation. See docs/chat.md. */
 export class ChatSync {
-  readonly status = createStore<{ hasListed: boolean; error: unknown }>(() => ({ hasListed: false, error: null }));
+  readonly status = createStore<{ hasListed: boolean; error: unknown }>(() => ({
+    hasListed: false,
+    error: null,
+  }));
   private readonly abortController = new AbortController();
   private readonly runCoalesced = createCoalescingQueue();
   private readonly resetCounts = new Map<string, number>();
@@ -86,7 +96,8 @@ export class ChatSync {
     } else if (message.version === local.cursor + 1) {
       this.store.saveUpdates([{ conversation: applyMessage(local, message, userId), messages: [message] }]);
       // Only the server can recount after an unread message was edited or deleted.
-      const isUnreadChange = message.sequence <= local.lastSequence && isUnreadMessage(local, message, userId);
+      const isUnreadChange =
+        message.sequence <= local.lastSequence && isUnreadMessage(local, message, userId);
       if (isUnreadChange && (message.deleted || message.editedAt)) {
         await this.pullChanges(message.conversationId);
       }
@@ -114,12 +125,19 @@ export class ChatSync {
   /** Stores the page of history that ends at `lastSequence`, unless all of it is stored. */
   async loadPage(conversationId: string, lastSequence: number): Promise<void> {
     const firstSequence = Math.max(lastSequence - PAGE_SIZE + 1, 1);
-    if (this.store.readMessages(conversationId, firstSequence, lastSequence).length > lastSequence - firstSequence) {
+    if (
+      this.store.readMessages(conversationId, firstSequence, lastSequence).length >
+      lastSequence - firstSequence
+    ) {
       return;
     }
     const resetCount = this.resetCounts.get(conversationId);
     const { items } = await unwrapData(
-      listMessages({ ...this.requestOptions, path: { conversation_id: conversationId }, query: { before: lastSequence + 1 } }),
+      listMessages({
+        ...this.requestOptions,
+        path: { conversation_id: conversationId },
+        query: { before: lastSequence + 1 },
+      }),
     );
     const conversation = this.store.getConversation(conversationId);
     if (resetCount !== this.resetCounts.get(conversationId)) {
@@ -135,7 +153,9 @@ export class ChatSync {
     const knownConversations = this.store.listConversations();
     const { items } = await unwrapData(listConversations(this.requestOptions));
     const listedIds = new Set(items.map(({ id }) => id));
-    knownConversations.filter(({ id }) => !listedIds.has(id)).forEach(({ id }) => this.store.eraseConversation(id));
+    knownConversations
+      .filter(({ id }) => !listedIds.has(id))
+      .forEach(({ id }) => this.store.eraseConversation(id));
     this.saveSnapshots(items);
     this.status.setState({ hasListed: true, error: null });
     await Promise.all(items.map(snapshot => this.pullIfBehind(snapshot)));
@@ -153,13 +173,22 @@ export class ChatSync {
   private async fetchChanges(conversationId: string): Promise<void> {
     const afterVersion = this.store.getConversation(conversationId)?.cursor ?? 0;
     const changes = await unwrapData(
-      listConversationChanges({ ...this.requestOptions, path: { conversation_id: conversationId }, query: { afterVersion } }),
+      listConversationChanges({
+        ...this.requestOptions,
+        path: { conversation_id: conversationId },
+        query: { afterVersion },
+      }),
     );
     const local = this.store.getConversation(conversationId);
     if (changes.hasMore || (local?.cursor ?? 0) < afterVersion) {
       this.store.saveUpdates([this.buildReset(changes.conversation)]);
     } else if (changes.version >= (local?.cursor ?? 0)) {
-      this.store.saveUpdates([{ conversation: mergeSnapshot(local, changes.conversation, changes.version), messages: changes.items }]);
+      this.store.saveUpdates([
+        {
+          conversation: mergeSnapshot(local, changes.conversation, changes.version),
+          messages: changes.items,
+        },
+      ]);
     } else {
       // Live events overtook the reply, so its rows and its unread count can be outdated.
       return this.fetchChanges(conversationId);

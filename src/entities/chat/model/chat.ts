@@ -1,10 +1,11 @@
 import type { Account } from '@/entities/account';
 import type { Message } from '@/shared/api';
+import type { ChatFiles } from './chat-files';
 import { ChatStore, type ConversationUpdate } from './chat-store';
 import { ChatSync } from './chat-sync';
 import { Drafts } from './drafts';
 import { MessageWindow } from './message-window';
-import { Outbox, type Uploader } from './outbox';
+import { Outbox } from './outbox';
 import { OutboxStore, type OutgoingMessage } from './outbox-store';
 import { Presence } from './presence';
 import { ReceiptReporter } from './receipt-reporter';
@@ -24,21 +25,27 @@ export class Chat {
 
   constructor(
     private readonly account: ChatAccount,
-    uploader: Uploader,
+    files: ChatFiles,
   ) {
     const { database, socket, userId, apiClient } = account;
-    this.store = new ChatStore(database);
-    this.outbox = new Outbox(new OutboxStore(database), socket, uploader);
+    this.store = new ChatStore(database, files);
+    this.outbox = new Outbox(new OutboxStore(database), socket, files);
     this.drafts = new Drafts(database);
     this.presence = new Presence(socket);
     this.receipts = new ReceiptReporter(this.store, socket);
-    this.sync = new ChatSync({ store: this.store, client: apiClient, userId, onSnapshot: snapshot => this.receipts.reconcileSnapshot(snapshot) });
+    this.sync = new ChatSync({
+      store: this.store,
+      client: apiClient,
+      userId,
+      onSnapshot: snapshot => this.receipts.reconcileSnapshot(snapshot),
+    });
   }
 
   start(): () => void {
     const { socket, userId } = this.account;
     const unsubscribers = [
       this.store.subscribe(update => this.removeStoredOutboxItems(update)),
+      this.store.conversations.subscribe(() => this.removeOrphanedOutboxItems()),
       socket.subscribe('ready', () => {
         this.outbox.flush();
         void this.reconcile(() => this.sync.catchUp());
@@ -51,7 +58,9 @@ export class Chat {
       socket.subscribe('message.deleted', ({ message }) => this.sync.receiveMessage(message)),
       socket.subscribe('receipt', receipt => this.sync.receiveReceipt(receipt)),
       socket.subscribe('conversation.changed', ({ conversationId }) => this.sync.pullChanges(conversationId)),
-      socket.subscribe('conversation.removed', ({ conversationId }) => this.store.eraseConversation(conversationId)),
+      socket.subscribe('conversation.removed', ({ conversationId }) =>
+        this.store.eraseConversation(conversationId),
+      ),
       socket.subscribe('presence', event => this.presence.receivePresence(event)),
       socket.subscribe('typing', event => event.userId !== userId && this.presence.receiveTyping(event)),
     ];
@@ -85,7 +94,17 @@ export class Chat {
   }
 
   private removeStoredOutboxItems({ messages = [] }: ConversationUpdate): void {
-    messages.filter(({ senderId }) => senderId === this.account.userId).forEach(({ clientMessageId }) => this.outbox.removeItem(clientMessageId));
+    messages
+      .filter(({ senderId }) => senderId === this.account.userId)
+      .forEach(({ clientMessageId }) => this.outbox.removeItem(clientMessageId));
+  }
+
+  /** The user has left the conversation, so these can be neither sent nor shown. */
+  private removeOrphanedOutboxItems(): void {
+    const orphanedItems = this.outbox.store
+      .listItems()
+      .filter(item => !this.store.getConversation(item.conversationId));
+    orphanedItems.forEach(({ id }) => this.outbox.removeItem(id));
   }
 
   /** A synchronization that starts after an acknowledgement covers that message, even if its event was lost. */

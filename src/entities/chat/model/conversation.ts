@@ -23,8 +23,16 @@ export function getMessageStatus(conversation: ConversationVersion, sequence: nu
 
 export function advanceReadSequence(conversation: LocalConversation, sequence: number): LocalConversation {
   const readSequence = Math.max(conversation.readSequence, sequence);
-  const unreadCount = Math.min(conversation.unreadCount, Math.max(conversation.lastSequence - readSequence, 0));
-  return { ...conversation, readSequence, unreadCount, hasUnreadMention: conversation.hasUnreadMention && unreadCount > 0 };
+  const unreadCount = Math.min(
+    conversation.unreadCount,
+    Math.max(conversation.lastSequence - readSequence, 0),
+  );
+  return {
+    ...conversation,
+    readSequence,
+    unreadCount,
+    hasUnreadMention: conversation.hasUnreadMention && unreadCount > 0,
+  };
 }
 
 export function advanceOthersReceipts(
@@ -39,7 +47,11 @@ export function advanceOthersReceipts(
 }
 
 /** A snapshot can be older than the live events that were applied while it was in transit. */
-export function mergeSnapshot(local: LocalConversation | undefined, snapshot: Conversation, cursor: number): LocalConversation {
+export function mergeSnapshot(
+  local: LocalConversation | undefined,
+  snapshot: Conversation,
+  cursor: number,
+): LocalConversation {
   if (!local) {
     return { ...snapshot, cursor, deliveredSequence: 0 };
   }
@@ -57,7 +69,11 @@ export function mergeSnapshot(local: LocalConversation | undefined, snapshot: Co
 }
 
 /** Applies the change at `cursor + 1`. */
-export function applyMessage(conversation: LocalConversation, message: Message, userId: string): LocalConversation {
+export function applyMessage(
+  conversation: LocalConversation,
+  message: Message,
+  userId: string,
+): LocalConversation {
   if (message.version <= conversation.version) {
     return { ...conversation, cursor: message.version };
   }

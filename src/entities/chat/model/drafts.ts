@@ -5,7 +5,9 @@ export class Drafts {
   readonly texts: StoreApi<Record<string, string>>;
 
   constructor(private readonly database: Database) {
-    const rows = database.execute<{ id: string; text: string }>('SELECT conversation_id AS id, text FROM drafts');
+    const rows = database.execute<{ id: string; text: string }>(
+      'SELECT conversation_id AS id, text FROM drafts',
+    );
     this.texts = createStore(() => Object.fromEntries(rows.map(({ id, text }) => [id, text])));
   }
 

@@ -16,7 +16,13 @@ type WindowState = {
 
 /** The part of a conversation that a screen shows: one page at first, extended in both directions. */
 export class MessageWindow {
-  readonly state = createStore<WindowState>(() => ({ messages: [], isAtLatest: false, isLoading: false, isPending: true, error: null }));
+  readonly state = createStore<WindowState>(() => ({
+    messages: [],
+    isAtLatest: false,
+    isLoading: false,
+    isPending: true,
+    error: null,
+  }));
   private firstSequence: number;
   private lastSequence: number;
 
@@ -27,7 +33,10 @@ export class MessageWindow {
     private readonly conversationId: string,
     anchorSequence = Infinity,
   ) {
-    this.lastSequence = Math.min(Math.max(anchorSequence + PAGE_SIZE / 2, PAGE_SIZE), this.getNewestSequence());
+    this.lastSequence = Math.min(
+      Math.max(anchorSequence + PAGE_SIZE / 2, PAGE_SIZE),
+      this.getNewestSequence(),
+    );
     this.firstSequence = Math.max(this.lastSequence - PAGE_SIZE + 1, 1);
     const messages = this.readMessages(this.firstSequence, this.lastSequence);
     this.publishMessages(messages, { isPending: messages.length <= this.lastSequence - this.firstSequence });
@@ -35,7 +44,9 @@ export class MessageWindow {
 
   /** Follows the store until the result is called. */
   open(): () => void {
-    const unsubscribe = this.store.subscribe(update => update.conversation.id === this.conversationId && this.applyUpdate(update));
+    const unsubscribe = this.store.subscribe(
+      update => update.conversation.id === this.conversationId && this.applyUpdate(update),
+    );
     this.applyStoredMessages();
     if (this.state.getState().isPending) {
       void this.loadRange(this.firstSequence, this.lastSequence);
@@ -52,7 +63,10 @@ export class MessageWindow {
 
   async loadNewer(): Promise<void> {
     if (!this.state.getState().isAtLatest) {
-      await this.loadRange(this.lastSequence + 1, Math.min(this.lastSequence + PAGE_SIZE, this.getNewestSequence()));
+      await this.loadRange(
+        this.lastSequence + 1,
+        Math.min(this.lastSequence + PAGE_SIZE, this.getNewestSequence()),
+      );
     }
   }
 
@@ -70,7 +84,10 @@ export class MessageWindow {
       await this.sync.loadPage(this.conversationId, lastSequence);
       this.firstSequence = Math.min(this.firstSequence, firstSequence);
       this.lastSequence = Math.max(this.lastSequence, lastSequence);
-      this.mergeMessages(this.readMessages(firstSequence, lastSequence), { isLoading: false, isPending: false });
+      this.mergeMessages(this.readMessages(firstSequence, lastSequence), {
+        isLoading: false,
+        isPending: false,
+      });
     } catch (error) {
       this.state.setState({ isLoading: false, isPending: false, error });
     }
@@ -80,7 +97,10 @@ export class MessageWindow {
   private applyStoredMessages(): void {
     const conversation = this.store.getConversation(this.conversationId);
     if (conversation && conversation.lastSequence > this.lastSequence && this.state.getState().isAtLatest) {
-      this.applyUpdate({ conversation, messages: this.readMessages(this.lastSequence + 1, conversation.lastSequence) });
+      this.applyUpdate({
+        conversation,
+        messages: this.readMessages(this.lastSequence + 1, conversation.lastSequence),
+      });
     }
   }
 
@@ -100,19 +120,26 @@ export class MessageWindow {
   }
 
   private mergeMessages(newMessages: Message[], state?: Partial<WindowState>): void {
-    const messagesBySequence = new Map(this.state.getState().messages.map(message => [message.sequence, message]));
+    const messagesBySequence = new Map(
+      this.state.getState().messages.map(message => [message.sequence, message]),
+    );
     for (const message of newMessages) {
       const isInWindow = message.sequence >= this.firstSequence && message.sequence <= this.lastSequence;
       if (isInWindow && message.version > (messagesBySequence.get(message.sequence)?.version ?? 0)) {
         messagesBySequence.set(message.sequence, message);
       }
     }
-    this.publishMessages([...messagesBySequence.values()].sort((left, right) => left.sequence - right.sequence), state);
+    this.publishMessages(
+      [...messagesBySequence.values()].sort((left, right) => left.sequence - right.sequence),
+      state,
+    );
   }
 
   /** Drops the rows before a gap, which the store has only because they changed. */
   private publishMessages(messages: Message[], state?: Partial<WindowState>): void {
-    const consecutiveMessages = messages.filter((message, index) => this.lastSequence - message.sequence === messages.length - 1 - index);
+    const consecutiveMessages = messages.filter(
+      (message, index) => this.lastSequence - message.sequence === messages.length - 1 - index,
+    );
     const isAtLatest = this.state.getState().isAtLatest || this.lastSequence >= this.getNewestSequence();
     this.state.setState({ messages: consecutiveMessages, isAtLatest, ...state });
   }

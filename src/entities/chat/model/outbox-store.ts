@@ -1,7 +1,7 @@
 import { createStore, type StoreApi } from 'zustand';
+import type { PendingAttachment } from '@/entities/attachment';
 import type { MessageQuote, MessageSendFrame } from '@/shared/api';
 import type { Database } from '@/shared/database';
-import type { LocalFile } from '@/shared/services';
 
 export type OutgoingMessage = {
   conversationId: string;
@@ -9,7 +9,7 @@ export type OutgoingMessage = {
   text?: string;
   replyTo?: MessageQuote;
   /** The outbox owns the file from now on, and deletes it when the message leaves the outbox. */
-  upload?: { file: LocalFile; durationSec?: number; waveform?: number[] };
+  upload?: PendingAttachment;
 };
 
 export type OutboxItem = OutgoingMessage & {

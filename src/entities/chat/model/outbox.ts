@@ -1,19 +1,13 @@
 import { v4 as createUuid } from 'uuid';
 import { createStore } from 'zustand';
+import type { PendingAttachment } from '@/entities/attachment';
 import { getErrorCode, isTransientError, type RealtimeSocket } from '@/shared/api';
 import { getBackoffDelay } from '@/shared/lib';
+import type { ChatFiles } from './chat-files';
 import type { OutboxItem, OutboxStore, OutgoingMessage } from './outbox-store';
 
 const MAX_ATTEMPTS = 3;
 const MAX_CONCURRENT_UPLOADS = 3;
-
-type Upload = NonNullable<OutgoingMessage['upload']>;
-
-export type Uploader = {
-  /** Resolves to the attachment's id. */
-  uploadFile: (item: OutboxItem, upload: Upload, signal: AbortSignal, onProgress: (progress: number) => void) => Promise<string>;
-  releaseFile: (upload: Upload) => void;
-};
 
 /** Sends each conversation's messages one at a time, in order. Failed and uploading ones are passed over. */
 export class Outbox {
@@ -26,11 +20,17 @@ export class Outbox {
   constructor(
     readonly store: OutboxStore,
     private readonly socket: RealtimeSocket,
-    private readonly uploader: Uploader,
+    private readonly files: ChatFiles,
   ) {}
 
   enqueueMessage(message: OutgoingMessage): void {
-    this.store.addItem({ ...message, id: createUuid(), createdAt: new Date().toISOString(), status: 'sending', failureCount: 0 });
+    this.store.addItem({
+      ...message,
+      id: createUuid(),
+      createdAt: new Date().toISOString(),
+      status: 'sending',
+      failureCount: 0,
+    });
     this.flush();
   }
 
@@ -46,7 +46,7 @@ export class Outbox {
       this.activeAttempts.get(id)?.abort();
       this.store.deleteItem(id);
       if (item.upload) {
-        this.uploader.releaseFile(item.upload);
+        this.files.deleteUpload(item.upload);
       }
       this.flush();
     }
@@ -78,13 +78,18 @@ export class Outbox {
     this.retryTimers.forEach(timer => clearTimeout(timer));
   }
 
-  private async runAttempt(item: OutboxItem, run: (signal: AbortSignal) => Promise<Partial<OutboxItem>>): Promise<void> {
+  private async runAttempt(
+    item: OutboxItem,
+    run: (signal: AbortSignal) => Promise<Partial<OutboxItem>>,
+  ): Promise<void> {
     if (this.activeAttempts.has(item.id) || this.retryTimers.has(item.id)) {
       return;
     }
     const attempt = new AbortController();
     this.activeAttempts.set(item.id, attempt);
-    const changes = await run(attempt.signal).catch(error => (attempt.signal.aborted ? {} : this.handleFailure(item, error)));
+    const changes = await run(attempt.signal).catch(error =>
+      attempt.signal.aborted ? {} : this.handleFailure(item, error),
+    );
     this.activeAttempts.delete(item.id);
     if (!attempt.signal.aborted) {
       this.store.updateItem(item.id, changes);
@@ -92,13 +97,33 @@ export class Outbox {
     }
   }
 
-  private async uploadAttachment(item: OutboxItem, upload: Upload, signal: AbortSignal): Promise<Partial<OutboxItem>> {
-    const attachmentId = await this.uploader.uploadFile(item, upload, signal, progress => this.uploadProgress.setState({ [item.id]: progress }));
-    return { attachmentId, failureCount: 0 };
+  private async uploadAttachment(
+    item: OutboxItem,
+    upload: PendingAttachment,
+    signal: AbortSignal,
+  ): Promise<Partial<OutboxItem>> {
+    const onProgress = (progress: number): void => this.uploadProgress.setState({ [item.id]: progress });
+    const attachment = await this.files.uploadFile(upload, { signal, onProgress });
+    return { attachmentId: attachment.id, failureCount: 0 };
   }
 
-  private async sendFrame({ id, conversationId, kind, text, attachmentId, replyTo }: OutboxItem): Promise<Partial<OutboxItem>> {
-    await this.socket.request({ type: 'message.send', clientMessageId: id, conversationId, kind, text, attachmentId, replyToId: replyTo?.id });
+  private async sendFrame({
+    id,
+    conversationId,
+    kind,
+    text,
+    attachmentId,
+    replyTo,
+  }: OutboxItem): Promise<Partial<OutboxItem>> {
+    await this.socket.request({
+      type: 'message.send',
+      clientMessageId: id,
+      conversationId,
+      kind,
+      text,
+      attachmentId,
+      replyToId: replyTo?.id,
+    });
     return { status: 'sent' };
   }
 
@@ -110,7 +135,12 @@ export class Outbox {
     const failureCount = item.failureCount + 1;
     if (failureCount >= MAX_ATTEMPTS || !isTransientError(error)) {
       // The server deletes unused uploads, so a refused attachment is uploaded again on Retry.
-      return { status: 'failed', failureCount, errorCode, attachmentId: isTransientError(error) ? item.attachmentId : undefined };
+      return {
+        status: 'failed',
+        failureCount,
+        errorCode,
+        attachmentId: isTransientError(error) ? item.attachmentId : undefined,
+      };
     }
     const timer = setTimeout(() => {
       this.retryTimers.delete(item.id);

@@ -16,7 +16,10 @@ export class Presence {
   constructor(private readonly socket: RealtimeSocket) {}
 
   watchUsers(userIds: string[]): void {
-    this.socket.send({ type: 'presence.subscribe', userIds: [...new Set(userIds)].slice(0, MAX_WATCHED_USERS) });
+    this.socket.send({
+      type: 'presence.subscribe',
+      userIds: [...new Set(userIds)].slice(0, MAX_WATCHED_USERS),
+    });
   }
 
   receivePresence({ onlineUserIds, offlineUserIds }: PresenceEvent): void {
@@ -36,7 +39,10 @@ export class Presence {
   receiveTyping(event: TypingEvent): void {
     const { conversationId, userId } = event;
     clearTimeout(this.typingTimers.get(conversationId));
-    this.typingTimers.set(conversationId, setTimeout(() => this.endTyping(conversationId, userId), TYPING_LIFETIME_MS));
+    this.typingTimers.set(
+      conversationId,
+      setTimeout(() => this.endTyping(conversationId, userId), TYPING_LIFETIME_MS),
+    );
     this.typists.setState({ [conversationId]: event });
   }
 

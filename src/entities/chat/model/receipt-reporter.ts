@@ -61,7 +61,8 @@ export class ReceiptReporter {
     }
     const sequence = conversation.lastSequence;
     this.socket.request({ type: 'message.delivered', conversationId, sequence }).then(
-      () => this.store.updateConversation(conversationId, local => ({ ...local, deliveredSequence: sequence })),
+      () =>
+        this.store.updateConversation(conversationId, local => ({ ...local, deliveredSequence: sequence })),
       // The next snapshot repeats it.
       () => undefined,
     );

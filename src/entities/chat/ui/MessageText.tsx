@@ -22,7 +22,13 @@ export function MessageText({ text }: { text: string }): ReactElement {
         </Span>
       );
     }
-    return token.type === 'mention' ? <Span key={index} style={styles.mention}>{content}</Span> : token.text;
+    return token.type === 'mention' ? (
+      <Span key={index} style={styles.mention}>
+        {content}
+      </Span>
+    ) : (
+      token.text
+    );
   }
 
   return (

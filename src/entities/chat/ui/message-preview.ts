@@ -3,9 +3,16 @@ import { i18n } from '@/shared/i18n';
 
 const MAX_PREVIEW_LENGTH = 200;
 
-export const STATUS_ICONS = { sending: 'clock', sent: 'check', delivered: 'check', read: 'check-double', failed: 'square-alert' } as const;
+export const STATUS_ICONS = {
+  sending: 'clock',
+  sent: 'check',
+  delivered: 'check',
+  read: 'check-double',
+  failed: 'square-alert',
+} as const;
 
-type PreviewSource = Pick<Message, 'kind'> & Partial<Pick<Message, 'text' | 'deleted' | 'attachment' | 'call'>>;
+type PreviewSource = Pick<Message, 'kind'> &
+  Partial<Pick<Message, 'text' | 'deleted' | 'attachment' | 'call'>>;
 
 /** One line that stands for a message in a list, a quote or a notification. */
 export function getMessagePreview({ kind, text, deleted, attachment, call }: PreviewSource): string {

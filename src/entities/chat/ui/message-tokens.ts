@@ -1,6 +1,7 @@
 import { tokenize } from 'linkifyjs';
 
-export type MessageToken = { type: 'text' | 'mention'; text: string } | { type: 'link'; text: string; url: string };
+export type MessageToken =
+  { type: 'text' | 'mention'; text: string } | { type: 'link'; text: string; url: string };
 
 // Not inside an email address or a URL, and without the full stop that ends a sentence.
 const MENTION = /((?<![\w.@/-])@[\w.-]*\w)/;

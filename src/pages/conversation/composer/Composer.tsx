@@ -1,7 +1,10 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import type { PendingAttachment } from '@/entities/attachment';
 import { useChat, type OutgoingMessage } from '@/entities/chat';
+import { AttachButtons } from '@/features/attach-media';
+import { VoiceNoteButton } from '@/features/record-voice-note';
 import type { Message, MessageQuote } from '@/shared/api';
 import { useServices } from '@/shared/services';
 import { GUTTER } from '@/shared/theme';
@@ -22,7 +25,11 @@ function TargetBar({ message, label }: { message: Message; label: string }): Rea
   return (
     <View style={styles.targetBar}>
       <Quote quote={buildQuote(message)} label={label} />
-      <IconButton icon="close" label={t('common.cancel')} onPress={() => viewStore.setState({ replyTarget: undefined, editTarget: undefined })} />
+      <IconButton
+        icon="close"
+        label={t('common.cancel')}
+        onPress={() => viewStore.setState({ replyTarget: undefined, editTarget: undefined })}
+      />
     </View>
   );
 }
@@ -43,7 +50,13 @@ function EditPrompt({ message }: { message: Message }): ReactElement {
   return (
     <>
       <TargetBar message={message} label={t('chat.composer.editing')} />
-      <PromptField conversationId={message.conversationId} text={text} onChangeText={setText} submitButton={{ icon: 'check', label: t('common.save'), onPress: saveEdit }} focusKey={message.id} />
+      <PromptField
+        conversationId={message.conversationId}
+        text={text}
+        onChangeText={setText}
+        submitButton={{ icon: 'check', label: t('common.save'), onPress: saveEdit }}
+        focusKey={message.id}
+      />
     </>
   );
 }
@@ -67,6 +80,10 @@ function DraftPrompt({ conversationId }: { conversationId: string }): ReactEleme
     setText('');
   }
 
+  function sendAttachment(upload: PendingAttachment): void {
+    sendMessage({ kind: upload.kind, upload });
+  }
+
   function changeText(newText: string): void {
     setText(newText);
     if (newText) {
@@ -76,17 +93,45 @@ function DraftPrompt({ conversationId }: { conversationId: string }): ReactEleme
 
   return (
     <>
-      {replyTarget && <TargetBar message={replyTarget} label={t('chat.composer.replyingTo', { name: replyTarget.sender.displayName })} />}
-      <PromptField conversationId={conversationId} text={text} onChangeText={changeText} submitButton={{ icon: 'send', label: t('chat.composer.send'), onPress: sendText }} focusKey={replyTarget?.id} />
+      {replyTarget && (
+        <TargetBar
+          message={replyTarget}
+          label={t('chat.composer.replyingTo', { name: replyTarget.sender.displayName })}
+        />
+      )}
+      <PromptField
+        conversationId={conversationId}
+        text={text}
+        onChangeText={changeText}
+        submitButton={{ icon: 'send', label: t('chat.composer.send'), onPress: sendText }}
+        focusKey={replyTarget?.id}
+        emptyActions={
+          <>
+            <AttachButtons onAttach={uploads => uploads.forEach(sendAttachment)} />
+            <VoiceNoteButton conversationId={conversationId} onRecorded={sendAttachment} />
+          </>
+        }
+      />
     </>
   );
 }
 
 export function Composer({ conversationId }: { conversationId: string }): ReactElement {
   const editTarget = useViewState(state => state.editTarget);
-  return editTarget ? <EditPrompt key={editTarget.id} message={editTarget} /> : <DraftPrompt conversationId={conversationId} />;
+  return editTarget ? (
+    <EditPrompt key={editTarget.id} message={editTarget} />
+  ) : (
+    <DraftPrompt conversationId={conversationId} />
+  );
 }
 
 const styles = StyleSheet.create({
-  targetBar: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', paddingStart: GUTTER, paddingEnd: 16, paddingTop: 6 },
+  targetBar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    paddingStart: GUTTER,
+    paddingEnd: 16,
+    paddingTop: 6,
+  },
 });

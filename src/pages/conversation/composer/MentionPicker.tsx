@@ -11,11 +11,18 @@ const MAX_SUGGESTIONS = 20;
 
 type MentionPickerProps = { conversationId: string; searchText: string; onPick: (username: string) => void };
 
-export function MentionPicker({ conversationId, searchText, onPick }: MentionPickerProps): ReactElement | null {
+export function MentionPicker({
+  conversationId,
+  searchText,
+  onPick,
+}: MentionPickerProps): ReactElement | null {
   const styles = useStyles();
   const { userId } = useAccount();
   const members = (useConversationMembers(conversationId).data ?? [])
-    .filter(({ id, displayName, username }) => id !== userId && foldText(`${displayName}/${username}`).includes(foldText(searchText)))
+    .filter(
+      ({ id, displayName, username }) =>
+        id !== userId && foldText(`${displayName}/${username}`).includes(foldText(searchText)),
+    )
     .slice(0, MAX_SUGGESTIONS);
   if (members.length === 0) {
     return null;
@@ -23,7 +30,14 @@ export function MentionPicker({ conversationId, searchText, onPick }: MentionPic
   return (
     <ScrollView keyboardShouldPersistTaps="always" style={styles.list}>
       {members.map(member => (
-        <ListRow key={member.id} title={member.displayName} subtitle={isolateText(`@${member.username}`)} leading={<Avatar user={member} size={34} />} onPress={() => onPick(member.username)} style={styles.row} />
+        <ListRow
+          key={member.id}
+          title={member.displayName}
+          subtitle={isolateText(`@${member.username}`)}
+          leading={<Avatar user={member} size={34} />}
+          onPress={() => onPick(member.username)}
+          style={styles.row}
+        />
       ))}
     </ScrollView>
   );

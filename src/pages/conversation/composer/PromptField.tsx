@@ -20,7 +20,14 @@ type PromptFieldProps = {
 };
 
 /** The `>` prompt, with its mention picker and length limit. */
-export function PromptField({ conversationId, text, onChangeText, submitButton, emptyActions, focusKey }: PromptFieldProps): ReactElement {
+export function PromptField({
+  conversationId,
+  text,
+  onChangeText,
+  submitButton,
+  emptyActions,
+  focusKey,
+}: PromptFieldProps): ReactElement {
   const { t } = useTranslation();
   const inputRef = useRef<TextInput>(null);
   const [lengthAfterCaret, setLengthAfterCaret] = useState(0);
@@ -43,7 +50,9 @@ export function PromptField({ conversationId, text, onChangeText, submitButton, 
 
   return (
     <>
-      {mentionText !== undefined && <MentionPicker conversationId={conversationId} searchText={mentionText} onPick={insertMention} />}
+      {mentionText !== undefined && (
+        <MentionPicker conversationId={conversationId} searchText={mentionText} onPick={insertMention} />
+      )}
       {isTooLong && (
         <View style={styles.error}>
           <ErrorMessage message={t('common.tooLong', { max: MAX_MESSAGE_LENGTH })} />
@@ -60,18 +69,30 @@ export function PromptField({ conversationId, text, onChangeText, submitButton, 
           placeholder={t('chat.composer.placeholder')}
           value={text}
           onChangeText={onChangeText}
-          onSelectionChange={({ nativeEvent }) => setLengthAfterCaret(Math.max(text.length - nativeEvent.selection.end, 0))}
+          onSelectionChange={({ nativeEvent }) =>
+            setLengthAfterCaret(Math.max(text.length - nativeEvent.selection.end, 0))
+          }
           style={styles.input}
           testID="composer"
         />
-        {isEmpty && emptyActions ? emptyActions : <IconButton variant="filled" isDisabled={isEmpty || isTooLong} {...submitButton} />}
+        {isEmpty && emptyActions ? (
+          emptyActions
+        ) : (
+          <IconButton variant="filled" isDisabled={isEmpty || isTooLong} {...submitButton} />
+        )}
       </View>
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'flex-end', paddingStart: GUTTER, paddingEnd: 16, paddingVertical: 8 },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    paddingStart: GUTTER,
+    paddingEnd: 16,
+    paddingVertical: 8,
+  },
   prompt: { height: TOUCH_TARGET, justifyContent: 'center', alignSelf: 'flex-start' },
   input: { maxHeight: 132, marginHorizontal: 10, paddingTop: 12 },
   error: { paddingHorizontal: GUTTER, paddingTop: 8 },

@@ -26,10 +26,27 @@ export function InlineActions({ message }: { message: Message }): ReactElement {
         <ReactionButtons message={message} onDone={() => setState({ selectedId: undefined })} />
       ) : (
         <>
-          <IconButton variant="outline" icon="reply" label={t('chat.actions.reply')} onPress={() => setState({ selectedId: undefined, editTarget: undefined, replyTarget: message })} />
-          <IconButton variant="outline" icon="smile" label={t('chat.actions.react')} onPress={() => setIsReacting(true)} />
-          <IconButton variant="outline" icon="forward" label={t('chat.actions.forward')} onPress={() => setState({ selectedId: undefined, forwardTarget: message })} />
-          {text ? <IconButton variant="outline" icon="copy" label={t('chat.actions.copy')} onPress={copyText} /> : null}
+          <IconButton
+            variant="outline"
+            icon="reply"
+            label={t('chat.actions.reply')}
+            onPress={() => setState({ selectedId: undefined, editTarget: undefined, replyTarget: message })}
+          />
+          <IconButton
+            variant="outline"
+            icon="smile"
+            label={t('chat.actions.react')}
+            onPress={() => setIsReacting(true)}
+          />
+          <IconButton
+            variant="outline"
+            icon="forward"
+            label={t('chat.actions.forward')}
+            onPress={() => setState({ selectedId: undefined, forwardTarget: message })}
+          />
+          {text ? (
+            <IconButton variant="outline" icon="copy" label={t('chat.actions.copy')} onPress={copyText} />
+          ) : null}
         </>
       )}
     </View>

@@ -16,18 +16,35 @@ type LogLineProps = {
 };
 
 /** The layout of a message: its time in the margin, and its sender and content beside it. */
-export function LogLine({ sentAt, senderName, onPressSender, isOwn, isHighlighted, children }: LogLineProps): ReactElement {
+export function LogLine({
+  sentAt,
+  senderName,
+  onPressSender,
+  isOwn,
+  isHighlighted,
+  children,
+}: LogLineProps): ReactElement {
   const { formatTime } = useFormatters();
   const styles = useStyles();
   const isArabic = useLanguage() === 'ar';
   return (
     <View style={[styles.line, isOwn && styles.own, isHighlighted && styles.highlighted]}>
-      <Text variant="caption" maxFontSizeMultiplier={1.3} style={isArabic ? styles.arabicTime : styles.latinTime}>
+      <Text
+        variant="caption"
+        maxFontSizeMultiplier={1.3}
+        style={isArabic ? styles.arabicTime : styles.latinTime}
+      >
         {`[${formatTime(sentAt)}]`}
       </Text>
       <View style={styles.content}>
         {senderName !== undefined && (
-          <Text variant="title" numberOfLines={1} onPress={onPressSender} suppressHighlighting style={styles.sender}>
+          <Text
+            variant="title"
+            numberOfLines={1}
+            onPress={onPressSender}
+            suppressHighlighting
+            style={styles.sender}
+          >
             {senderName}
           </Text>
         )}

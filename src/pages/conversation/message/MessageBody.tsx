@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { AttachmentView } from '@/entities/attachment';
 import { getMessagePreview, MessageText } from '@/entities/chat';
 import type { Message, MessageCall } from '@/shared/api';
 import { useFormatters } from '@/shared/i18n';
@@ -15,16 +16,21 @@ function CallEntry({ call }: { call: MessageCall }): ReactElement {
     <View style={styles.note}>
       <Icon name={call.outcome === 'ended' ? mediaIcon : 'missed-call'} size={18} />
       <Text style={styles.noteText}>
-        {joinParts(getMessagePreview({ kind: 'call', call }), call.durationSec !== null && formatSeconds(call.durationSec))}
+        {joinParts(
+          getMessagePreview({ kind: 'call', call }),
+          call.durationSec !== null && formatSeconds(call.durationSec),
+        )}
       </Text>
     </View>
   );
 }
 
-export function MessageBody({ message }: { message: Message }): ReactElement {
+type MessageBodyProps = { message: Message; onLongPress: () => void };
+
+export function MessageBody({ message, onLongPress }: MessageBodyProps): ReactElement {
   const { t } = useTranslation();
   const viewStore = useViewStore();
-  const { replyTo, call, text } = message;
+  const { replyTo, call, attachment, text } = message;
   if (message.deleted) {
     return <Text color="textSecondary">{t('chat.deleted')}</Text>;
   }
@@ -37,11 +43,22 @@ export function MessageBody({ message }: { message: Message }): ReactElement {
         </View>
       )}
       {replyTo && (
-        <Touchable onPress={() => viewStore.setState({ jump: { sequence: replyTo.sequence } })} style={styles.quoteTarget}>
+        <Touchable
+          onPress={() => viewStore.setState({ jump: { sequence: replyTo.sequence } })}
+          style={styles.quoteTarget}
+        >
           <Quote quote={replyTo} />
         </Touchable>
       )}
       {call && <CallEntry call={call} />}
+      {attachment && (
+        <AttachmentView
+          key={attachment.id}
+          attachment={attachment}
+          isChart={message.kind === 'chart'}
+          onLongPress={onLongPress}
+        />
+      )}
       {text ? <MessageText text={text} /> : null}
     </>
   );

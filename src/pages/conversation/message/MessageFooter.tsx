@@ -14,7 +14,9 @@ function ReaderCount({ message }: { message: Message }): ReactElement {
   const viewStore = useViewStore();
   const count = useConversationMembers(
     message.conversationId,
-    members => members.filter(({ id, readSequence }) => id !== message.senderId && readSequence >= message.sequence).length,
+    members =>
+      members.filter(({ id, readSequence }) => id !== message.senderId && readSequence >= message.sequence)
+        .length,
   ).data;
   return (
     <Touchable hitSlop={READERS_HIT_SLOP} onPress={() => viewStore.setState({ readersTarget: message })}>
@@ -25,7 +27,9 @@ function ReaderCount({ message }: { message: Message }): ReactElement {
 
 function Receipt({ message }: { message: Message }): ReactElement {
   const [status, isGroup] = useConversation(message.conversationId, conversation =>
-    conversation ? ([getMessageStatus(conversation, message.sequence), conversation.type === 'group'] as const) : (['sent', false] as const),
+    conversation
+      ? ([getMessageStatus(conversation, message.sequence), conversation.type === 'group'] as const)
+      : (['sent', false] as const),
   );
   return isGroup && status === 'read' ? <ReaderCount message={message} /> : <StatusLabel status={status} />;
 }

@@ -16,7 +16,10 @@ import { useMessageMenu } from './use-message-menu';
 
 type MessageRowProps = { message: Message; showsSender: boolean };
 
-export const MessageRow = memo(function MessageRowContent({ message, showsSender }: MessageRowProps): ReactElement {
+export const MessageRow = memo(function MessageRowContent({
+  message,
+  showsSender,
+}: MessageRowProps): ReactElement {
   const { t } = useTranslation();
   const { userId, services } = useAccount();
   const navigation = useAppNavigation();
@@ -52,11 +55,13 @@ export const MessageRow = memo(function MessageRowContent({ message, showsSender
         <LogLine
           sentAt={message.sentAt}
           senderName={showsSender ? senderName : undefined}
-          onPressSender={isOwn ? undefined : () => navigation.navigate('Colleague', { userId: message.senderId })}
+          onPressSender={
+            isOwn ? undefined : () => navigation.navigate('Colleague', { userId: message.senderId })
+          }
           isOwn={isOwn}
           isHighlighted={isJumpTarget}
         >
-          <MessageBody message={message} />
+          <MessageBody message={message} onLongPress={openMenu} />
           {message.reactions.length > 0 && <Reactions message={message} />}
           {!message.deleted && <MessageFooter message={message} isOwn={isOwn} isStarred={isStarred} />}
           {isSelected && hasActions && <InlineActions message={message} />}
@@ -68,7 +73,9 @@ export const MessageRow = memo(function MessageRowContent({ message, showsSender
           role="button"
           aria-label={t('chat.actions.label')}
           accessibilityActions={[{ name: 'activate' }, { name: 'longpress', label: t('chat.actions.more') }]}
-          onAccessibilityAction={({ nativeEvent }) => (nativeEvent.actionName === 'activate' ? toggleActions() : openMenu())}
+          onAccessibilityAction={({ nativeEvent }) =>
+            nativeEvent.actionName === 'activate' ? toggleActions() : openMenu()
+          }
           style={styles.screenReaderTarget}
         />
       )}

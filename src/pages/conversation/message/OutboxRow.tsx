@@ -1,6 +1,8 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+import { AttachmentView } from '@/entities/attachment';
 import { MessageText, useChat, type OutboxItem } from '@/entities/chat';
 import { ApiError } from '@/shared/api';
 import { translateError, useFormatters } from '@/shared/i18n';
@@ -15,9 +17,17 @@ export const OutboxRow = memo(function OutboxRowContent({ item, showsSender }: O
   const { t } = useTranslation();
   const { joinParts } = useFormatters();
   const { outbox } = useChat();
+  const progress = useStore(outbox.uploadProgress, progressById => progressById[item.id]);
+  const isUploading = item.status === 'sending' && !item.attachmentId;
 
   async function discardMessage(): Promise<void> {
-    if (await confirmAction({ title: t('chat.discardUnsent'), confirmLabel: t('common.discard.confirm'), isDestructive: true })) {
+    if (
+      await confirmAction({
+        title: t('chat.discardUnsent'),
+        confirmLabel: t('common.discard.confirm'),
+        isDestructive: true,
+      })
+    ) {
       outbox.removeItem(item.id);
     }
   }
@@ -25,11 +35,31 @@ export const OutboxRow = memo(function OutboxRowContent({ item, showsSender }: O
   return (
     <LogLine sentAt={item.createdAt} senderName={showsSender ? t('common.you') : undefined} isOwn>
       {item.replyTo && <Quote quote={item.replyTo} />}
+      {item.upload && (
+        <AttachmentView
+          key={item.id}
+          attachment={item.upload}
+          isChart={item.kind === 'chart'}
+          progress={progress}
+          onCancelUpload={isUploading ? discardMessage : undefined}
+        />
+      )}
       {item.text ? <MessageText text={item.text} /> : null}
-      <StatusLabel status={item.status} label={item.errorCode && joinParts(t('chat.status.failed'), translateError(new ApiError(item.errorCode)))} />
+      <StatusLabel
+        status={item.status}
+        label={
+          item.errorCode && joinParts(t('chat.status.failed'), translateError(new ApiError(item.errorCode)))
+        }
+      />
       {item.status === 'failed' && (
         <View style={styles.actions}>
-          <Button isCompact variant="danger" icon="reload" label={t('common.retry')} onPress={() => outbox.retryItem(item.id)} />
+          <Button
+            isCompact
+            variant="danger"
+            icon="reload"
+            label={t('common.retry')}
+            onPress={() => outbox.retryItem(item.id)}
+          />
           <Button isCompact variant="plain" label={t('common.discard.confirm')} onPress={discardMessage} />
         </View>
       )}

@@ -20,5 +20,11 @@ export function Quote({ quote, label }: { quote: MessageQuote; label?: string })
 }
 
 const useStyles = createThemedStyles(colors => ({
-  quote: { flexShrink: 1, marginVertical: 4, paddingStart: 8, borderStartWidth: 2, borderColor: colors.foreground },
+  quote: {
+    flexShrink: 1,
+    marginVertical: 4,
+    paddingStart: 8,
+    borderStartWidth: 2,
+    borderColor: colors.foreground,
+  },
 }));

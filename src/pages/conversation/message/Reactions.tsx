@@ -9,13 +9,22 @@ import { useSendFrame } from '../use-send-frame';
 
 type ReactionName = MessageReaction['name'];
 
-const REACTION_ICONS: Record<ReactionName, IconName> = { like: 'thumbs-up', heart: 'heart', check: 'check', laugh: 'laugh', sad: 'frown', eyes: 'eye' };
+const REACTION_ICONS: Record<ReactionName, IconName> = {
+  like: 'thumbs-up',
+  heart: 'heart',
+  check: 'check',
+  laugh: 'laugh',
+  sad: 'frown',
+  eyes: 'eye',
+};
 
 function useToggleReaction(message: Message): (name: ReactionName) => void {
   const { userId } = useAccount();
   const sendFrame = useSendFrame();
   return name => {
-    const isActive = !message.reactions.some(reaction => reaction.name === name && reaction.userIds.includes(userId));
+    const isActive = !message.reactions.some(
+      reaction => reaction.name === name && reaction.userIds.includes(userId),
+    );
     void sendFrame({ type: 'message.react', messageId: message.id, name, isActive });
   };
 }
@@ -41,7 +50,13 @@ export function Reactions({ message }: { message: Message }): ReactElement {
   );
 }
 
-export function ReactionButtons({ message, onDone }: { message: Message; onDone: () => void }): ReactElement[] {
+export function ReactionButtons({
+  message,
+  onDone,
+}: {
+  message: Message;
+  onDone: () => void;
+}): ReactElement[] {
   const { t } = useTranslation();
   const toggleReaction = useToggleReaction(message);
   return (Object.keys(REACTION_ICONS) as ReactionName[]).map(name => (

@@ -43,5 +43,13 @@ export function SwipeToReply({ isEnabled, onReply, children }: SwipeToReplyProps
 }
 
 const styles = StyleSheet.create({
-  icon: { position: 'absolute', top: 0, bottom: 0, start: -REPLY_DISTANCE, width: REPLY_DISTANCE, alignItems: 'center', justifyContent: 'center' },
+  icon: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    start: -REPLY_DISTANCE,
+    width: REPLY_DISTANCE,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
 });

@@ -32,11 +32,24 @@ export function useMessageMenu(message: Message, isStarred: boolean): () => void
     const isOwn = message.senderId === userId;
     const actions: MenuAction[] = [];
     if (isOwn && message.text && socket.getServerTime() - Date.parse(message.sentAt) <= EDIT_WINDOW_MS) {
-      actions.push({ icon: 'pencil', label: t('chat.actions.edit'), onPress: () => viewStore.setState({ editTarget: message, replyTarget: undefined }) });
+      actions.push({
+        icon: 'pencil',
+        label: t('chat.actions.edit'),
+        onPress: () => viewStore.setState({ editTarget: message, replyTarget: undefined }),
+      });
     }
-    actions.push({ icon: 'star', label: t(isStarred ? 'chat.actions.unstar' : 'chat.actions.star'), onPress: () => starMutation.mutate({ message, isStarred: !isStarred }) });
+    actions.push({
+      icon: 'star',
+      label: t(isStarred ? 'chat.actions.unstar' : 'chat.actions.star'),
+      onPress: () => starMutation.mutate({ message, isStarred: !isStarred }),
+    });
     if (isOwn) {
-      actions.push({ icon: 'trash', label: t('chat.actions.delete'), isDestructive: true, onPress: deleteMessage });
+      actions.push({
+        icon: 'trash',
+        label: t('chat.actions.delete'),
+        isDestructive: true,
+        onPress: deleteMessage,
+      });
     }
     services.haptics.trigger('medium');
     showMenu(actions);

@@ -28,7 +28,14 @@ export function UnreadMarker(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  marker: { flexDirection: 'row', alignItems: 'center', gap: 8, paddingHorizontal: GUTTER, paddingTop: 14, paddingBottom: 8 },
+  marker: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 8,
+    paddingHorizontal: GUTTER,
+    paddingTop: 14,
+    paddingBottom: 8,
+  },
   rule: { width: 14, height: 1 },
   label: { flexShrink: 1, textTransform: 'uppercase' },
 });

@@ -23,7 +23,14 @@ function WindowView({ conversationId, anchorSequence, firstUnreadSequence }: Win
   useEffect(() => messageWindow.open(), [messageWindow]);
 
   const items = useMemo(
-    () => buildTimelineItems({ messages, outboxItems: isAtLatest ? outboxItems : [], userId, firstUnreadSequence, getCalendarDay }),
+    () =>
+      buildTimelineItems({
+        messages,
+        outboxItems: isAtLatest ? outboxItems : [],
+        userId,
+        firstUnreadSequence,
+        getCalendarDay,
+      }),
     [messages, isAtLatest, outboxItems, userId, firstUnreadSequence, getCalendarDay],
   );
 
@@ -33,12 +40,24 @@ function WindowView({ conversationId, anchorSequence, firstUnreadSequence }: Win
   }
   if (items.length > 0) {
     // The list positions itself once, so it starts again when a partial first page is completed.
-    return <TimelineList key={String(isPending)} conversationId={conversationId} messageWindow={messageWindow} items={items} anchorSequence={anchorSequence} />;
+    return (
+      <TimelineList
+        key={String(isPending)}
+        conversationId={conversationId}
+        messageWindow={messageWindow}
+        items={items}
+        anchorSequence={anchorSequence}
+      />
+    );
   }
   return error ? (
     <ErrorState error={error} onRetry={() => messageWindow.retryLoading()} />
   ) : (
-    <EmptyState illustration="interface-essential-message" title={t('chat.noMessages.title')} message={t('chat.noMessages.message')} />
+    <EmptyState
+      illustration="interface-essential-message"
+      title={t('chat.noMessages.title')}
+      message={t('chat.noMessages.message')}
+    />
   );
 }
 

@@ -21,7 +21,12 @@ const FOLLOWING_POSITION = { startRenderingFromBottom: true, autoscrollToBottomT
 // While newer pages load at the end, following the end would skip through all of them.
 const FIXED_POSITION = { startRenderingFromBottom: true };
 
-type TimelineListProps = { conversationId: string; messageWindow: MessageWindow; items: TimelineItem[]; anchorSequence?: number };
+type TimelineListProps = {
+  conversationId: string;
+  messageWindow: MessageWindow;
+  items: TimelineItem[];
+  anchorSequence?: number;
+};
 
 function renderItem({ item }: { item: TimelineItem }): ReactElement {
   switch (item.type) {
@@ -44,7 +49,13 @@ function getItemType(item: TimelineItem): string {
   return item.type === 'message' ? item.message.kind : item.type;
 }
 
-function JumpToLatestButton({ conversationId, onPress }: { conversationId: string; onPress: () => void }): ReactElement {
+function JumpToLatestButton({
+  conversationId,
+  onPress,
+}: {
+  conversationId: string;
+  onPress: () => void;
+}): ReactElement {
   const { t } = useTranslation();
   const unreadCount = useConversation(conversationId, conversation => conversation?.unreadCount ?? 0);
   return (
@@ -57,7 +68,12 @@ function JumpToLatestButton({ conversationId, onPress }: { conversationId: strin
   );
 }
 
-export function TimelineList({ conversationId, messageWindow, items, anchorSequence }: TimelineListProps): ReactElement {
+export function TimelineList({
+  conversationId,
+  messageWindow,
+  items,
+  anchorSequence,
+}: TimelineListProps): ReactElement {
   const { t } = useTranslation();
   const { socket } = useAccount();
   const { outbox } = useChat();
@@ -66,7 +82,9 @@ export function TimelineList({ conversationId, messageWindow, items, anchorSeque
   const isAtLatest = useStore(messageWindow.state, state => state.isAtLatest);
   const hasError = useStore(messageWindow.state, state => state.error !== null);
   const [isNearEnd, setIsNearEnd] = useState(true);
-  const [anchorIndex] = useState(() => items.findIndex(item => item.type === 'message' && item.message.sequence === anchorSequence));
+  const [anchorIndex] = useState(() =>
+    items.findIndex(item => item.type === 'message' && item.message.sequence === anchorSequence),
+  );
   const reportViewableItems = useReadReporting(conversationId);
 
   function jumpToLatest(): void {
@@ -84,16 +102,30 @@ export function TimelineList({ conversationId, messageWindow, items, anchorSeque
   // Sending shows the sent message, wherever the list was.
   useEffect(() =>
     outbox.store.state.subscribe((state, previous) => {
-      if (state.items.length > previous.items.length && state.items.at(-1)?.conversationId === conversationId) {
+      if (
+        state.items.length > previous.items.length &&
+        state.items.at(-1)?.conversationId === conversationId
+      ) {
         jumpToLatest();
       }
     }),
   );
-  useEffect(() => (hasError ? socket.subscribe('ready', () => messageWindow.retryLoading()) : undefined), [hasError, socket, messageWindow]);
+  useEffect(
+    () => (hasError ? socket.subscribe('ready', () => messageWindow.retryLoading()) : undefined),
+    [hasError, socket, messageWindow],
+  );
 
   return (
     <View style={styles.container}>
-      {hasError && <Button isCompact variant="plain" icon="reload" label={t('chat.loadMoreFailed')} onPress={() => messageWindow.retryLoading()} />}
+      {hasError && (
+        <Button
+          isCompact
+          variant="plain"
+          icon="reload"
+          label={t('chat.loadMoreFailed')}
+          onPress={() => messageWindow.retryLoading()}
+        />
+      )}
       <FlashList
         ref={listRef}
         data={items}
@@ -116,7 +148,9 @@ export function TimelineList({ conversationId, messageWindow, items, anchorSeque
         viewabilityConfig={VIEWABILITY}
         testID="timeline"
       />
-      {!(isAtLatest && isNearEnd) && <JumpToLatestButton conversationId={conversationId} onPress={jumpToLatest} />}
+      {!(isAtLatest && isNearEnd) && (
+        <JumpToLatestButton conversationId={conversationId} onPress={jumpToLatest} />
+      )}
     </View>
   );
 }

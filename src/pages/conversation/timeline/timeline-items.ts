@@ -45,7 +45,12 @@ export function buildTimelineItems(source: TimelineSource): TimelineItem[] {
       items.push({ type: 'unread', key: 'unread' });
       markerSequence = Infinity;
     }
-    items.push({ type: 'message', key, message, showsSender: !message.deleted && (startsRun || isFirstUnread) });
+    items.push({
+      type: 'message',
+      key,
+      message,
+      showsSender: !message.deleted && (startsRun || isFirstUnread),
+    });
   }
   for (const item of source.outboxItems) {
     const showsSender = startLine(source.userId, item.createdAt, item.id);

@@ -26,7 +26,9 @@ export function useReadReporting(conversationId: string): (change: ViewabilityCh
 
   return useCallback(
     ({ viewableItems }) => {
-      const sequences = viewableItems.map(({ item }) => (item?.type === 'message' ? item.message.sequence : 0));
+      const sequences = viewableItems.map(({ item }) =>
+        item?.type === 'message' ? item.message.sequence : 0,
+      );
       viewport.current.lastSequence = Math.max(0, ...sequences);
       reportRead();
     },

@@ -1,0 +1,113 @@
+import { captureScreen } from '../support/capture';
+import { getMessage, openChat, pressMessage, sendText } from '../support/chat';
+import { expect, getButton, getText, test } from '../support/fixtures';
+
+test('chats list', async ({ openApp }) => {
+  const page = await openApp('sara');
+  await openChat(page, 'Omar Haddad');
+  await page.getByTestId('composer').fill('About the Q1 budget');
+  await getButton(page, 'Back').click();
+  await captureScreen(page, 'chats');
+
+  await getButton(page, /^Mobile Banking/).click({ delay: 700 });
+  await captureScreen(page, 'chats-menu');
+  await getButton(page, 'Pin to top').click();
+
+  await getButton(page, 'New chat').click();
+  await page.getByRole('checkbox', { name: /Layla/ }).click();
+  await page.getByRole('checkbox', { name: /Omar/ }).click();
+  await getButton(page, 'Create group').click();
+  await captureScreen(page, 'chats-new-group');
+  await page.getByLabel('Group name').fill('Release planning');
+  await getButton(page, 'Create group').click();
+  await expect(getText(page, 'Write the first one')).toBeVisible();
+  await captureScreen(page, 'conversation-empty');
+});
+
+test('chats list without data', async ({ openApp }) => {
+  const page = await openApp('majed');
+  await expect(getText(page, 'No conversations yet')).toBeVisible();
+  await page.context().setOffline(true);
+  await captureScreen(page, 'chats-empty-offline');
+});
+
+test('chats list while loading and after an error', async ({ openApp }) => {
+  const requests = [];
+  const page = await openApp('sara', {
+    prepare: newPage => newPage.route('**/conversations', route => requests.push(route)),
+  });
+  await captureScreen(page, 'chats-loading');
+  await requests[0].abort();
+  await expect(getButton(page, 'Retry')).toBeVisible();
+  await captureScreen(page, 'chats-error');
+});
+
+test('group conversation', async ({ openApp }) => {
+  const page = await openApp('sara');
+  await openChat(page, 'Mobile Banking');
+  await expect(getMessage(page, 'review the build')).toBeVisible();
+  await captureScreen(page, 'conversation-group');
+
+  await pressMessage(page, 'review the build');
+  await captureScreen(page, 'conversation-actions');
+  await getButton(page, 'React').click();
+  await captureScreen(page, 'conversation-reactions');
+  await getButton(page, 'Like').click();
+
+  await getButton(page, /^read by/).click();
+  await captureScreen(page, 'conversation-readers');
+  await page.mouse.click(100, 20);
+
+  await pressMessage(page, 'review the build');
+  await getButton(page, 'Forward').click();
+  await captureScreen(page, 'conversation-forward');
+  await getButton(page, 'Back').last().click();
+
+  await pressMessage(page, 'review the build');
+  await getButton(page, 'Reply').click();
+  await page.getByTestId('composer').pressSequentially('On it, with @');
+  await captureScreen(page, 'conversation-mention');
+});
+
+test('direct conversation', async ({ openApp }) => {
+  const page = await openApp('noura');
+  await openChat(page, 'فهد');
+  await sendText(page, 'راجعته، وبقي توقيع الإدارة المالية.');
+  await expect(getMessage(page, 'راجعته')).toBeVisible();
+  await pressMessage(page, 'راجعته', { isLong: true });
+  await captureScreen(page, 'conversation-menu');
+  await getButton(page, 'Edit').click();
+  await captureScreen(page, 'conversation-edit');
+  await getButton(page, 'Cancel').click();
+
+  await page.context().setOffline(true);
+  await sendText(page, '@fahad راجع ملف Q3 على https://files.example.com/q3');
+  await captureScreen(page, 'conversation-offline');
+});
+
+test('failed message', async ({ openApp }) => {
+  const refuseSends = newPage =>
+    newPage.routeWebSocket('**/ws', socket => {
+      const server = socket.connectToServer();
+      socket.onMessage(data => {
+        const { type, id } = JSON.parse(data);
+        const refusal = JSON.stringify({ type: 'error', id, code: 'service_unavailable', message: '' });
+        return type === 'message.send' ? socket.send(refusal) : server.send(data);
+      });
+    });
+  const page = await openApp('sara', { prepare: refuseSends });
+  await openChat(page, 'Omar Haddad');
+  await sendText(page, 'Can you check the build?');
+  await expect(getButton(page, 'Retry')).toBeVisible();
+  await captureScreen(page, 'conversation-failed');
+});
+
+test('long history', async ({ openApp }) => {
+  const page = await openApp('sara');
+  await openChat(page, 'Riyadh Data Center');
+  await captureScreen(page, 'conversation-photo');
+  await page.mouse.move(200, 400);
+  await page.mouse.wheel(0, -1500);
+  await expect(getButton(page, 'Jump to latest')).toBeVisible();
+  await captureScreen(page, 'conversation-history');
+});
