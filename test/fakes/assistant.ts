@@ -1,3 +1,6 @@
+const ONE_PIXEL_PNG =
+  'iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAYAAAAfFcSJAAAADUlEQVR42mNk+M9QDwADhgGAWjR9awAAAABJRU5ErkJggg==';
+
 export function createFakeAssistantServices() {
-  return {};
+  return { viewCapture: { capturePng: jest.fn(async () => ONE_PIXEL_PNG) } };
 }

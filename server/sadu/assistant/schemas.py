@@ -30,7 +30,9 @@ class AssistantSource(Schema):
     id: str
     title: str
     page: int | None = None
+    # The position of a message.
     conversation_id: uuid.UUID | None = None
+    sequence: int | None = None
 
 
 class AssistantChartPoint(Schema):

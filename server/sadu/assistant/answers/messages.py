@@ -48,7 +48,11 @@ async def answer_message_search(context: AnswerContext) -> AssistantAnswer:
         title = writer.join_details(isolate_text(group_title or sender_name), time)
         sources.append(
             AssistantSource(
-                type="message", id=str(message.id), title=title, conversation_id=message.conversation_id
+                type="message",
+                id=str(message.id),
+                title=title,
+                conversation_id=message.conversation_id,
+                sequence=message.sequence,
             )
         )
     return AssistantAnswer(
