@@ -4,7 +4,7 @@ import uuid
 from dataclasses import dataclass
 from datetime import timedelta
 
-from sqlalchemy import ColumnElement, select, update
+from sqlalchemy import ColumnElement, bindparam, select, update
 
 from sadu.audit.service import record_audit_entry
 from sadu.auth.errors import (
@@ -22,6 +22,8 @@ from sadu.users.models import User
 
 LOGIN_IDLE_LIFETIME = timedelta(days=30)
 ROTATION_GRACE_PERIOD = timedelta(minutes=2)
+# Built once, because every request runs it.
+SELECT_IDENTITY = select(Login, User).join(User).where(Login.id == bindparam("login_id"))
 
 
 @dataclass(frozen=True)
@@ -62,7 +64,7 @@ async def authenticate_token(transaction: Transaction, access_token: str) -> Ide
 
 
 async def load_identity(transaction: Transaction, login_id: uuid.UUID) -> Identity:
-    result = await transaction.session.execute(select(Login, User).join(User).where(Login.id == login_id))
+    result = await transaction.session.execute(SELECT_IDENTITY, {"login_id": login_id})
     row = result.one_or_none()
     if row is None:
         raise InvalidTokenError(f"Login {login_id} not found")

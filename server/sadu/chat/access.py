@@ -14,9 +14,9 @@ UNREAD_AFTER_SEQUENCE = func.greatest(Member.read_sequence, Member.joined_sequen
 # Bounds the work for a conversation that a member has ignored for years.
 UNREAD_WINDOW = 1000
 
-MESSAGE_ROWS = select(Message.__table__, User.display_name.label("sender_name")).join_from(
-    Message, User, User.id == Message.sender_id
-)
+RENDERED_COLUMNS = [column for column in Message.__table__.c if column.name != "search_text"]
+SENDER_NAME = select(User.display_name).where(User.id == Message.sender_id).scalar_subquery()
+MESSAGE_ROWS = select(*RENDERED_COLUMNS, SENDER_NAME.label("sender_name"))
 
 
 def select_conversations(user: User) -> Select[Conversation]:
@@ -29,7 +29,7 @@ def build_visible_condition(user: User) -> ColumnElement[bool]:
 
 
 def select_message_rows(user: User) -> Select[*tuple[Any, ...]]:
-    """The messages that `user` may see, as rows for `build_messages`."""
+    """The messages that `user` may see, as rows for `render_messages`."""
     return MESSAGE_ROWS.where(build_visible_condition(user))
 
 

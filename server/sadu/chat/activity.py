@@ -7,6 +7,7 @@ from sadu.core.schemas import Language
 class MentionContent(ActivityContent):
     kind = "chat.mention"
     ref_type = "conversation"
+    is_pushed = False
 
     message_id: uuid.UUID
     sender_name: str

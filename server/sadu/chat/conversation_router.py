@@ -1,7 +1,7 @@
 import uuid
 from typing import Annotated
 
-from fastapi import APIRouter, Query
+from fastapi import APIRouter, Query, Response
 
 from sadu.auth.dependencies import CurrentUser
 from sadu.chat import conversations, history, listing, schemas, stars
@@ -93,7 +93,7 @@ async def remove_conversation_member(
     await conversations.remove_member(transaction, user, conversation_id, user_id)
 
 
-@router.get("/{conversation_id}/messages")
+@router.get("/{conversation_id}/messages", response_model=Page[schemas.Message])
 async def list_messages(
     conversation_id: uuid.UUID,
     transaction: CurrentTransaction,
@@ -102,12 +102,13 @@ async def list_messages(
     before: SequenceQuery = None,
     after: SequenceQuery = None,
     around: SequenceQuery = None,
-) -> Page[schemas.Message]:
+) -> Response:
     """Newest first. `before` and `after` exclude their sequence; `nextCursor` leads to older messages."""
     before = history.decode_sequence(cursor) if cursor else before
-    return await history.list_messages(
+    page = await history.render_message_page(
         transaction, user, conversation_id, before=before, after=after, around=around
     )
+    return Response(page, media_type="application/json")
 
 
 @router.get("/{conversation_id}/changes")

@@ -42,7 +42,7 @@ async def handle_read(runtime: Runtime, connection: Connection, frame: frames.Me
 
 async def handle_typing(runtime: Runtime, connection: Connection, frame: frames.TypingFrame) -> None:
     user = connection.user
-    async with runtime.begin(autocommit=True) as transaction:
+    async with runtime.begin_autocommit() as transaction:
         conversation = await access.get_conversation(transaction, user, frame.conversation_id)
         event = frames.TypingEvent(
             conversation_id=conversation.id, user_id=user.id, display_name=user.display_name

@@ -1,15 +1,16 @@
 """Pages of a conversation's messages."""
 
 import uuid
+from collections.abc import Sequence
 from typing import Annotated, Literal
 
 from pydantic import Field, TypeAdapter
+from sqlalchemy import Integer, bindparam, func, select
 
 from sadu.chat import access, schemas
 from sadu.chat.listing import load_conversation
-from sadu.chat.models import Message, MessageKind
-from sadu.chat.receipts import derive_statuses
-from sadu.chat.serialization import load_messages
+from sadu.chat.models import Conversation, Member, Message, MessageKind
+from sadu.chat.serialization import MessageJson, encode_json, load_messages, render_messages
 from sadu.core.pagination import PAGE_SIZE, Page, decode_cursor, encode_cursor, split_page
 from sadu.core.runtime import Transaction
 from sadu.users.models import User
@@ -21,25 +22,41 @@ SharedCategory = Literal["media", "files"]
 KINDS_BY_CATEGORY: dict[SharedCategory, list[MessageKind]] = {"media": ["image", "chart"], "files": ["file"]}
 
 
+# NULL for a non-member, which matches no message.
+newest_sequence = (
+    select(func.least(bindparam("max_sequence", type_=Integer), Conversation.last_sequence))
+    .join(Member)
+    .where(Conversation.id == bindparam("conversation_id"), Member.user_id == bindparam("user_id"))
+    .scalar_subquery()
+)
+# Sequences have no gaps, so a page is a range of them.
+PAGE_ROWS = access.MESSAGE_ROWS.where(
+    Message.conversation_id == bindparam("conversation_id"),
+    Message.sequence > func.greatest(bindparam("after", type_=Integer), newest_sequence - PAGE_SIZE),
+    Message.sequence <= newest_sequence,
+).order_by(Message.sequence.desc())
+OTHER_RECEIPTS = select(Member.user_id, Member.read_sequence, Member.delivered_sequence).where(
+    Member.conversation_id == bindparam("conversation_id"),
+    Member.user_id != bindparam("user_id"),
+    Member.delivered_sequence >= bindparam("min_sequence"),
+)
+
+
 def decode_sequence(cursor: str) -> int:
     return decode_cursor(cursor, SEQUENCE_KEY_ADAPTER)[0]
 
 
-def find_sequence_range(
-    last_sequence: int, before: int | None, after: int | None, around: int | None
-) -> tuple[int, int]:
-    """Return the inclusive bounds of a page. Sequences have no gaps, so no row has to be counted."""
+def find_max_sequence(before: int | None, after: int | None, around: int | None) -> int:
     if after is not None:
-        return after + 1, after + PAGE_SIZE
-    newest_sequence = last_sequence
+        return after + PAGE_SIZE
     if before is not None:
-        newest_sequence = min(before - 1, last_sequence)
-    elif around is not None:
-        newest_sequence = min(max(around + PAGE_SIZE // 2, PAGE_SIZE), last_sequence)
-    return max(newest_sequence - PAGE_SIZE + 1, 1), newest_sequence
+        return before - 1
+    if around is not None:
+        return max(around + PAGE_SIZE // 2, PAGE_SIZE)
+    return schemas.MAX_SEQUENCE
 
 
-async def list_messages(
+async def render_message_page(
     transaction: Transaction,
     user: User,
     conversation_id: uuid.UUID,
@@ -47,19 +64,41 @@ async def list_messages(
     before: int | None = None,
     after: int | None = None,
     around: int | None = None,
-) -> Page[schemas.Message]:
-    conversation = await access.get_conversation(transaction, user, conversation_id)
-    oldest_sequence, newest_sequence = find_sequence_range(conversation.last_sequence, before, after, around)
-    messages = await load_messages(
-        transaction,
-        access.MESSAGE_ROWS.where(
-            Message.conversation_id == conversation_id,
-            Message.sequence.between(oldest_sequence, newest_sequence),
-        ).order_by(Message.sequence.desc()),
+) -> bytes:
+    """Return a Page of Message as JSON."""
+    rows = await transaction.fetch_rows(
+        PAGE_ROWS,
+        conversation_id=conversation_id,
+        user_id=user.id,
+        after=after or 0,
+        max_sequence=find_max_sequence(before, after, around),
     )
-    await derive_statuses(transaction, user, messages)
-    has_older = bool(messages) and oldest_sequence > 1
-    return Page(items=messages, next_cursor=encode_cursor((oldest_sequence,)) if has_older else None)
+    if not rows:
+        # Tells an empty page from a conversation that the user may not see.
+        await access.get_conversation(transaction, user, conversation_id)
+    messages = await render_messages(transaction, rows)
+    await derive_statuses(
+        transaction, user, [message for message in messages if message["senderId"] == user.id]
+    )
+    next_cursor = encode_cursor((rows[-1].sequence,)) if rows and rows[-1].sequence > 1 else None
+    return encode_json({"items": messages, "nextCursor": next_cursor})
+
+
+async def derive_statuses(transaction: Transaction, user: User, own_messages: Sequence[MessageJson]) -> None:
+    """Set `status` and `readBy` on the user's messages of one conversation."""
+    if not own_messages:
+        return
+    receipts = await transaction.fetch_rows(
+        OTHER_RECEIPTS,
+        conversation_id=own_messages[0]["conversationId"],
+        user_id=user.id,
+        min_sequence=min(message["sequence"] for message in own_messages),
+    )
+    delivered_sequence = max((delivered for _, _, delivered in receipts), default=0)
+    for message in own_messages:
+        message["readBy"] = [user_id for user_id, read, _ in receipts if read >= message["sequence"]]
+        if message["sequence"] <= delivered_sequence:
+            message["status"] = "read" if message["readBy"] else "delivered"
 
 
 async def list_changes(

@@ -6,14 +6,13 @@ from dataclasses import dataclass, fields
 from datetime import datetime
 from typing import Any
 
-import orjson
 from sqlalchemy import ARRAY, Text, Uuid, any_, bindparam, cast, column, func, insert, select, update
 from sqlalchemy.dialects.postgresql import JSON
 
-from sadu.chat import schemas
-from sadu.chat.frames import MessageNewEvent
+from sadu.chat.access import RENDERED_COLUMNS
 from sadu.chat.models import Conversation, Message, MessageKind
-from sadu.chat.serialization import build_messages
+from sadu.chat.serialization import MessageJson, encode_json, render_messages
+from sadu.core.events import Delivery
 from sadu.core.runtime import Transaction
 from sadu.users.models import User
 
@@ -62,7 +61,7 @@ accepted = (
 inserted = (
     insert(Message)
     .from_select([*COLUMN_NAMES, "sequence", "version"], accepted)
-    .returning(*Message.__table__.c)
+    .returning(*RENDERED_COLUMNS)
     .cte("inserted")
 )
 latest = (
@@ -90,21 +89,15 @@ INSERT_MESSAGES = (
 )
 
 
-async def insert_messages(
-    transaction: Transaction, new_messages: Sequence[NewMessage]
-) -> list[schemas.Message]:
+async def insert_messages(transaction: Transaction, new_messages: Sequence[NewMessage]) -> list[MessageJson]:
     """Insert and publish `new_messages`, except duplicates and those whose sender is not a member."""
-    connection = await transaction.session.connection()
-    result = await connection.execute(
+    rows = await transaction.fetch_rows(
         INSERT_MESSAGES,
-        {
-            # asyncpg returns a subclass of UUID, which orjson passes to `default`.
-            "messages": orjson.dumps(new_messages, default=str).decode(),
-            "conversation_ids": list({message.conversation_id for message in new_messages}),
-        },
+        messages=encode_json(new_messages).decode(),
+        conversation_ids=list({message.conversation_id for message in new_messages}),
     )
-    rows = result.all()
-    messages = await build_messages(transaction, rows)
+    messages = await render_messages(transaction, rows)
     for row, message in zip(rows, messages, strict=True):
-        transaction.publish_event(row.recipient_ids.split(","), MessageNewEvent(message=message))
+        frame = encode_json({"type": "message.new", "message": message}).decode()
+        transaction.deliveries.append(Delivery(row.recipient_ids.split(","), frame))
     return messages

@@ -17,6 +17,7 @@ from sadu.users.models import User
 
 # The lookbehind excludes email addresses. A trailing full stop ends the sentence, not the username.
 MENTION_PATTERN = re.compile(r"(?<![\w.@-])@([\w.-]*\w)", re.ASCII)
+ITEM_MESSAGE_ID = ActivityItem.parameters["messageId"].astext
 
 
 def list_mentioned_usernames(text: str | None) -> list[str]:
@@ -62,8 +63,8 @@ async def notify_mentioned_users(
         await add_activity_items(transaction, recipient_ids, content, conversation.id)
 
 
-def build_mention_item_condition(conversation: Conversation) -> ColumnElement[bool]:
-    return and_(ActivityItem.ref_id == conversation.id, ActivityItem.kind == MentionContent.kind)
+def build_mention_item_condition(conversation_id: uuid.UUID) -> ColumnElement[bool]:
+    return and_(ActivityItem.ref_id == conversation_id, ActivityItem.kind == MentionContent.kind)
 
 
 async def delete_mention_items(
@@ -71,7 +72,7 @@ async def delete_mention_items(
 ) -> None:
     user_ids = await transaction.session.scalars(
         delete(ActivityItem)
-        .where(build_mention_item_condition(conversation), *conditions)
+        .where(build_mention_item_condition(conversation.id), *conditions)
         .returning(ActivityItem.user_id)
     )
     transaction.publish_change(set(user_ids), "activity")
@@ -85,16 +86,31 @@ async def update_mention_items(
 ) -> None:
     """Make the items follow an edit or a deletion of `message`, without notifying anybody twice."""
     if previous_user_ids:
-        is_about_message = ActivityItem.parameters["messageId"].astext == str(message.id)
+        is_about_message = str(message.id) == ITEM_MESSAGE_ID
         await delete_mention_items(
             transaction, conversation, is_about_message, ActivityItem.user_id.not_in(message.mention_user_ids)
         )
         user_ids = await transaction.session.scalars(
             update(ActivityItem)
-            .where(build_mention_item_condition(conversation), is_about_message)
+            .where(build_mention_item_condition(conversation.id), is_about_message)
             .values(parameters=build_mention_content(conversation, message).model_dump(mode="json"))
             .returning(ActivityItem.user_id)
         )
         transaction.publish_change(set(user_ids), "activity")
     added_user_ids = set(message.mention_user_ids) - set(previous_user_ids)
     await notify_mentioned_users(transaction, conversation, message, added_user_ids)
+
+
+async def mark_mention_items_read(
+    transaction: Transaction,
+    conversation_id: uuid.UUID,
+    user_id: uuid.UUID,
+    message_ids: Collection[uuid.UUID],
+) -> None:
+    await transaction.session.execute(
+        update(ActivityItem)
+        .where(build_mention_item_condition(conversation_id), ActivityItem.user_id == user_id)
+        .where(ITEM_MESSAGE_ID.in_(map(str, message_ids)), ActivityItem.read_at.is_(None))
+        .values(read_at=transaction.now)
+    )
+    transaction.publish_change([user_id], "activity")

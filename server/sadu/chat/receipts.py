@@ -16,15 +16,15 @@ from sqlalchemy import (
     case,
     func,
     select,
+    true,
     update,
 )
 
-from sadu.chat import schemas
 from sadu.chat.frames import ReceiptEvent
+from sadu.chat.mentions import mark_mention_items_read
 from sadu.chat.models import Conversation, Member, Message
 from sadu.core.errors import NotFoundError
 from sadu.core.runtime import Runtime, Transaction
-from sadu.users.models import User
 
 MemberKey = tuple[uuid.UUID, uuid.UUID]
 
@@ -84,22 +84,30 @@ advanced = (
     .values(delivered_sequence=locked.c.delivered, read_sequence=locked.c.read)
     .cte("advanced")
 )
-covered_sender_ids = select(func.array_agg(Message.sender_id.distinct())).where(
-    Message.conversation_id == locked.c.conversation_id,
-    Message.sequence > case((has_read, locked.c.previous_read), else_=locked.c.previous_delivered),
-    Message.sequence <= locked.c.delivered,
-    (Message.sequence <= locked.c.read) | (Message.sequence > locked.c.previous_delivered),
-    Message.sender_id != locked.c.user_id,
-    Message.sender_id == any_(locked.c.member_ids),
+is_newly_read = (Message.sequence > locked.c.previous_read) & (Message.sequence <= locked.c.read)
+covered = (
+    select(
+        func.array_agg(Message.sender_id.distinct())
+        .filter(Message.sender_id != locked.c.user_id, Message.sender_id == any_(locked.c.member_ids))
+        .label("sender_ids"),
+        func.array_agg(Message.id)
+        .filter(is_newly_read, locked.c.user_id == any_(Message.mention_user_ids))
+        .label("mention_message_ids"),
+    )
+    .where(
+        Message.conversation_id == locked.c.conversation_id,
+        Message.sequence > case((has_read, locked.c.previous_read), else_=locked.c.previous_delivered),
+        Message.sequence <= locked.c.delivered,
+        is_newly_read | (Message.sequence > locked.c.previous_delivered),
+    )
+    .correlate(locked)
+    .lateral("covered")
 )
-ADVANCE_RECEIPTS = select(
-    locked.c.conversation_id,
-    locked.c.user_id,
-    locked.c.delivered,
-    locked.c.read,
-    has_read,
-    covered_sender_ids.scalar_subquery(),
-).add_cte(advanced)
+ADVANCE_RECEIPTS = (
+    select(locked.c.conversation_id, locked.c.user_id, locked.c.delivered, locked.c.read, has_read, covered)
+    .join_from(locked, covered, true())
+    .add_cte(advanced)
+)
 
 
 async def advance_receipts(transaction: Transaction, receipts: Sequence[Receipt]) -> set[MemberKey]:
@@ -109,28 +117,27 @@ async def advance_receipts(transaction: Transaction, receipts: Sequence[Receipt]
         key = (receipt.conversation_id, receipt.user_id)
         delivered, read = sequences.get(key, (0, 0))
         sequences[key] = (max(delivered, receipt.delivered_sequence), max(read, receipt.read_sequence))
-    connection = await transaction.session.connection()
-    rows = await connection.execute(
+    rows = await transaction.fetch_rows(
         ADVANCE_RECEIPTS,
-        {
-            "conversation_ids": [conversation_id for conversation_id, _ in sequences],
-            "user_ids": [user_id for _, user_id in sequences],
-            "delivered_sequences": [delivered for delivered, _ in sequences.values()],
-            "read_sequences": [read for _, read in sequences.values()],
-        },
+        conversation_ids=[conversation_id for conversation_id, _ in sequences],
+        user_ids=[user_id for _, user_id in sequences],
+        delivered_sequences=[delivered for delivered, _ in sequences.values()],
+        read_sequences=[read for _, read in sequences.values()],
     )
     member_keys = set()
-    for conversation_id, user_id, delivered, read, is_newly_read, sender_ids in rows:
+    for conversation_id, user_id, delivered, read, has_advanced_read, sender_ids, mention_message_ids in rows:
         member_keys.add((conversation_id, user_id))
         event = ReceiptEvent(
             conversation_id=conversation_id, user_id=user_id, delivered_sequence=delivered, read_sequence=read
         )
-        transaction.publish_event([*(sender_ids or ()), *([user_id] if is_newly_read else ())], event)
+        transaction.publish_event([*(sender_ids or ()), *([user_id] if has_advanced_read else ())], event)
+        if mention_message_ids:
+            await mark_mention_items_read(transaction, conversation_id, user_id, mention_message_ids)
     return member_keys
 
 
 async def advance_receipt_batch(runtime: Runtime, receipts: Sequence[Receipt]) -> set[MemberKey]:
-    async with runtime.begin(autocommit=True) as transaction:
+    async with runtime.begin_autocommit() as transaction:
         return await advance_receipts(transaction, receipts)
 
 
@@ -138,23 +145,3 @@ async def record_receipt(runtime: Runtime, receipt: Receipt) -> None:
     member_keys = await runtime.run_batched(advance_receipt_batch, receipt)
     if (receipt.conversation_id, receipt.user_id) not in member_keys:
         raise NotFoundError(f"Conversation {receipt.conversation_id} not found")
-
-
-async def derive_statuses(transaction: Transaction, user: User, messages: Sequence[schemas.Message]) -> None:
-    """Set `status` and `read_by` on the user's own messages among `messages` of one conversation."""
-    own_messages = [message for message in messages if message.sender_id == user.id]
-    if not own_messages:
-        return
-    result = await transaction.session.execute(
-        select(Member.user_id, Member.read_sequence, Member.delivered_sequence).where(
-            Member.conversation_id == own_messages[0].conversation_id,
-            Member.user_id != user.id,
-            Member.delivered_sequence >= min(message.sequence for message in own_messages),
-        )
-    )
-    receipts = result.all()
-    delivered_sequence = max((delivered for _, _, delivered in receipts), default=0)
-    for message in own_messages:
-        message.read_by = [user_id for user_id, read, _ in receipts if read >= message.sequence]
-        if message.sequence <= delivered_sequence:
-            message.status = "read" if message.read_by else "delivered"

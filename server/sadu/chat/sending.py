@@ -76,7 +76,7 @@ async def insert_message(transaction: Transaction, new_message: NewMessage) -> s
     messages = await insert_messages(transaction, [new_message])
     if not messages:
         raise InvalidRequestError(f"clientMessageId: {new_message.client_message_id} is already in use")
-    return messages[0]
+    return schemas.Message.model_validate(messages[0])
 
 
 async def send_message(
@@ -150,8 +150,8 @@ async def send_frame_message(runtime: Runtime, sender: User, frame: MessageSendF
 async def insert_plain_messages(runtime: Runtime, new_messages: Sequence[NewMessage]) -> set[uuid.UUID]:
     """Return the ids of the inserted messages."""
     try:
-        async with runtime.begin(autocommit=True) as transaction:
-            return {message.id for message in await insert_messages(transaction, new_messages)}
+        async with runtime.begin_autocommit() as transaction:
+            return {message["id"] for message in await insert_messages(transaction, new_messages)}
     except IntegrityError:
         # A message and its retry were in flight together, so the statement could see neither.
         return set()

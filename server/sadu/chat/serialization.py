@@ -1,27 +1,37 @@
-"""Turns rows of `MESSAGE_ROWS` into Message schemas."""
+"""Turns rows of `MESSAGE_ROWS` into messages of the API."""
 
 import uuid
-from collections.abc import Collection, Mapping, Sequence
+from collections.abc import Collection, Sequence
 from typing import Any
 
+import orjson
 from pydantic import TypeAdapter
-from sqlalchemy import Row, Select, func, select
+from sqlalchemy import Select, func, select
 
 from sadu.attachments.models import Attachment
+from sadu.attachments.schemas import Attachment as AttachmentSchema
 from sadu.chat import schemas
 from sadu.chat.access import MESSAGE_ROWS
 from sadu.chat.models import Message
-from sadu.core.runtime import Transaction
+from sadu.core.runtime import AnyRow, Transaction
 from sadu.users.models import User
 
 EXCERPT_LENGTH = 200
 MESSAGE_LIST_ADAPTER = TypeAdapter(list[schemas.Message])
 
-AnyRow = Row[*tuple[Any, ...]]
+# A Message as a dict with its JSON field names. A history page and `message.new` are encoded straight from
+# it, which is several times faster than validating and dumping the schema.
+MessageJson = dict[str, Any]
+
+
+def encode_json(value: object) -> bytes:
+    # asyncpg returns a subclass of UUID, which orjson passes to `default`.
+    return orjson.dumps(value, default=str, option=orjson.OPT_UTC_Z)
 
 
 async def load_messages(transaction: Transaction, query: Select[*tuple[Any, ...]]) -> list[schemas.Message]:
-    return await build_messages(transaction, (await transaction.session.execute(query)).all())
+    rows = (await transaction.session.execute(query)).all()
+    return MESSAGE_LIST_ADAPTER.validate_python(await render_messages(transaction, rows))
 
 
 async def load_messages_by_id(
@@ -32,46 +42,50 @@ async def load_messages_by_id(
     return await load_messages(transaction, query)
 
 
-async def build_messages(transaction: Transaction, rows: Sequence[AnyRow]) -> list[schemas.Message]:
+async def render_messages(transaction: Transaction, rows: Sequence[AnyRow]) -> list[MessageJson]:
     """Runs at most two statements, and none for plain text."""
-    names = rows[0]._fields if rows else ()
-    records = [dict(zip(names, row, strict=True)) for row in rows]
-    attachments = await load_attachments(transaction, collect_ids(records, "attachment_id"))
-    quotes = await load_quotes(transaction, collect_ids(records, "reply_to_id"))
-    for record in records:
-        reactions = record["reactions"]
-        record.update(
-            sender={"id": record["sender_id"], "display_name": record["sender_name"]},
-            attachment=attachments.get(record["attachment_id"]),
-            reply_to=quotes.get(record["reply_to_id"]),
-            reactions=[{"name": name, "user_ids": ids} for name, ids in reactions.items()]
-            if reactions
-            else [],
-            mention_user_ids=record["mention_user_ids"] or [],
-            status="sent",
-            read_by=[],
-        )
-    return MESSAGE_LIST_ADAPTER.validate_python(records)
-
-
-def collect_ids(records: Sequence[Mapping[str, Any]], column_name: str) -> set[uuid.UUID]:
-    return {record[column_name] for record in records if record[column_name] is not None}
+    attachments = await load_attachments(transaction, {row.attachment_id for row in rows} - {None})
+    quotes = await load_quotes(transaction, {row.reply_to_id for row in rows} - {None})
+    return [
+        {
+            "id": row.id,
+            "conversationId": row.conversation_id,
+            "clientMessageId": row.client_message_id,
+            "sequence": row.sequence,
+            "version": row.version,
+            "senderId": row.sender_id,
+            "sender": {"id": row.sender_id, "displayName": row.sender_name},
+            "kind": row.kind,
+            "text": row.text,
+            "attachmentId": row.attachment_id,
+            "attachment": attachments.get(row.attachment_id),
+            "replyTo": quotes.get(row.reply_to_id),
+            "reactions": [{"name": name, "userIds": ids} for name, ids in (row.reactions or {}).items()],
+            "mentionUserIds": row.mention_user_ids or [],
+            "call": row.call,
+            "isForwarded": row.is_forwarded,
+            "sentAt": row.sent_at,
+            "editedAt": row.edited_at,
+            "deleted": row.deleted,
+            "status": "sent",
+            "readBy": [],
+        }
+        for row in rows
+    ]
 
 
 async def load_attachments(
     transaction: Transaction, attachment_ids: set[uuid.UUID]
-) -> dict[uuid.UUID, Attachment]:
+) -> dict[uuid.UUID, dict[str, Any]]:
     if not attachment_ids:
         return {}
-    attachments = await transaction.session.scalars(
-        select(Attachment).where(Attachment.id.in_(attachment_ids))
-    )
-    return {attachment.id: attachment for attachment in attachments}
+    rows = await transaction.session.scalars(select(Attachment).where(Attachment.id.in_(attachment_ids)))
+    return {row.id: AttachmentSchema.model_validate(row).model_dump() for row in rows}
 
 
 async def load_quotes(
     transaction: Transaction, message_ids: set[uuid.UUID]
-) -> dict[uuid.UUID, schemas.MessageQuote]:
+) -> dict[uuid.UUID, dict[str, Any]]:
     if not message_ids:
         return {}
     file_name = select(Attachment.name).where(Attachment.id == Message.attachment_id, Message.kind == "file")
@@ -91,6 +105,6 @@ async def load_quotes(
             kind=kind,
             text=text,
             deleted=deleted,
-        )
+        ).model_dump()
         for message_id, sequence, kind, deleted, text, sender_id, sender_name in rows
     }

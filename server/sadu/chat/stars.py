@@ -7,7 +7,7 @@ from sadu.chat import access, schemas
 from sadu.chat.editing import check_not_deleted
 from sadu.chat.models import Message, Star
 from sadu.chat.search import TIME_KEY_ADAPTER
-from sadu.chat.serialization import build_messages
+from sadu.chat.serialization import render_messages
 from sadu.core.pagination import PAGE_SIZE, Page, decode_cursor, split_page
 from sadu.core.runtime import Transaction
 from sadu.users.models import User
@@ -49,8 +49,8 @@ async def list_starred_messages(
     result = await transaction.session.execute(query)
     rows, next_cursor = split_page(result.all(), lambda row: (row.starred_at, row.id))
     items = [
-        schemas.StarredMessage(**dict(message), starred_at=row.starred_at)
-        for row, message in zip(rows, await build_messages(transaction, rows), strict=True)
+        schemas.StarredMessage(**message, starred_at=row.starred_at)
+        for row, message in zip(rows, await render_messages(transaction, rows), strict=True)
     ]
     return Page(items=items, next_cursor=next_cursor)
 

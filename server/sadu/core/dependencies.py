@@ -15,8 +15,8 @@ async def get_runtime(connection: HTTPConnection) -> Runtime:
 CurrentRuntime = Annotated[Runtime, Depends(get_runtime)]
 
 
-async def begin_transaction(runtime: CurrentRuntime) -> AsyncIterator[Transaction]:
-    async with runtime.begin() as transaction:
+async def begin_transaction(connection: HTTPConnection) -> AsyncIterator[Transaction]:
+    async with (await get_runtime(connection)).begin() as transaction:
         yield transaction
 
 

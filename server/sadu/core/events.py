@@ -1,8 +1,7 @@
 """Server events, and their transport between processes through one Redis channel."""
 
-import uuid
 from collections.abc import Iterable, Iterator
-from typing import Literal
+from typing import Literal, NamedTuple
 
 from sadu.core.schemas import Schema
 
@@ -16,18 +15,23 @@ class ChangedEvent(Schema):
     topic: Topic
 
 
-def encode_delivery(recipient_ids: Iterable[uuid.UUID | str], event: Schema) -> str:
+class Delivery(NamedTuple):
     """A recipient is a user, a login or an organization: each socket subscribes to its three ids."""
-    return f"{','.join(map(str, recipient_ids))} {event.model_dump_json()}"
+
+    recipient_ids: list[str]
+    frame: str
 
 
-def join_deliveries(deliveries: Iterable[str]) -> str:
-    """Build one Redis message. Compact JSON contains no line feed."""
-    return "\n".join(deliveries)
+def encode_deliveries(process_id: str, deliveries: Iterable[Delivery]) -> str:
+    """Build one Redis message, with a line per delivery. Compact JSON contains no line feed."""
+    lines = (f"{','.join(recipient_ids)} {frame}" for recipient_ids, frame in deliveries)
+    return "\n".join([process_id, *lines])
 
 
-def decode_deliveries(payload: bytes) -> Iterator[tuple[list[str], str]]:
-    """Yield the recipient ids and the frame of each delivery in a Redis message."""
-    for delivery in payload.decode().split("\n"):
-        recipient_ids, _, frame = delivery.partition(" ")
-        yield recipient_ids.split(","), frame
+def decode_deliveries(process_id: str, payload: bytes) -> Iterator[Delivery]:
+    """Yield nothing for a message of `process_id` itself, which has already delivered it."""
+    if payload.startswith(process_id.encode()):
+        return
+    for line in payload.decode().split("\n")[1:]:
+        recipient_ids, _, frame = line.partition(" ")
+        yield Delivery(recipient_ids.split(","), frame)

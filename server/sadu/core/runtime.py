@@ -9,18 +9,21 @@ from typing import Any
 import structlog
 from redis.asyncio import BlockingConnectionPool, Redis
 from redis.exceptions import RedisError
-from sqlalchemy.ext.asyncio import AsyncSession, async_sessionmaker
+from sqlalchemy import Executable, Row
+from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession, async_sessionmaker
 
 from sadu.core.batching import Batcher, Item, Result
 from sadu.core.clock import Clock
 from sadu.core.database import create_engine
-from sadu.core.events import ChangedEvent, Topic, encode_delivery, join_deliveries
+from sadu.core.events import ChangedEvent, Delivery, Topic, encode_deliveries
 from sadu.core.mail import Mailer
 from sadu.core.schemas import Schema
 from sadu.core.settings import Settings
 from sadu.core.storage import FileStorage
 
 logger = structlog.get_logger()
+
+AnyRow = Row[*tuple[Any, ...]]
 
 
 class Runtime:
@@ -37,29 +40,40 @@ class Runtime:
         self.batchers: dict[object, Batcher[Any, Any]] = {}
         self.redis = Redis.from_pool(BlockingConnectionPool.from_url(settings.redis_url))
         self.event_channel = self.build_redis_key("events")
+        self.process_id = uuid.uuid4().hex
+        # The hub of an API process sets this, so that its own sockets do not wait for Redis.
+        self.deliver_locally: Callable[[Iterable[Delivery]], None] = lambda _deliveries: None
 
     def build_redis_key(self, *parts: object) -> str:
         return ":".join(map(str, (self.settings.redis_prefix, *parts)))
 
     @asynccontextmanager
-    async def begin(self, *, autocommit: bool = False) -> AsyncIterator["Transaction"]:
-        """Commit on success, then publish the events. An exception rolls back and publishes nothing.
-
-        `autocommit` saves the BEGIN and COMMIT round trips of work that writes with at most one statement.
-        """
-        engine = self.autocommit_engine if autocommit else self.engine
-        async with self.create_session(bind=engine) as session, session.begin():
+    async def begin(self) -> AsyncIterator["Transaction"]:
+        """Commit on success, then publish the events. An exception rolls back and publishes nothing."""
+        async with self.create_session() as session, session.begin():
             transaction = Transaction(self, session, self.clock.now())
             yield transaction
+        await self.finish_transaction(transaction)
+
+    @asynccontextmanager
+    async def begin_autocommit(self) -> AsyncIterator["Transaction"]:
+        """Like `begin`, without BEGIN and COMMIT: each statement commits itself, and nothing is flushed."""
+        async with self.autocommit_engine.connect() as connection:
+            transaction = Transaction(self, AsyncSession(connection), self.clock.now(), connection)
+            yield transaction
+        await self.finish_transaction(transaction)
+
+    async def finish_transaction(self, transaction: "Transaction") -> None:
         await self.publish_deliveries(transaction.deliveries)
         for callback in transaction.commit_callbacks:
             await callback()
 
-    async def publish_deliveries(self, deliveries: list[str]) -> None:
+    async def publish_deliveries(self, deliveries: list[Delivery]) -> None:
         if not deliveries:
             return
+        self.deliver_locally(deliveries)
         try:
-            await self.redis.publish(self.event_channel, join_deliveries(deliveries))
+            await self.redis.publish(self.event_channel, encode_deliveries(self.process_id, deliveries))
         except RedisError:
             # The change is committed, so the request succeeded. Clients catch up by version.
             logger.warning("event_publish_failed", delivery_count=len(deliveries))
@@ -85,13 +99,19 @@ class Transaction:
     runtime: Runtime
     session: AsyncSession
     now: datetime
-    deliveries: list[str] = field(default_factory=list)
+    connection: AsyncConnection | None = None
+    deliveries: list[Delivery] = field(default_factory=list)
     commit_callbacks: list[Callable[[], Awaitable[None]]] = field(default_factory=list)
 
-    def publish_event(self, recipient_ids: Iterable[uuid.UUID | str], event: Schema) -> None:
+    async def fetch_rows(self, statement: Executable, **parameters: object) -> Sequence[AnyRow]:
+        """Run a statement without the ORM's overhead. Pending changes of the session are not flushed."""
+        connection = self.connection or await self.session.connection()
+        return (await connection.execute(statement, parameters)).all()
+
+    def publish_event(self, recipient_ids: Iterable[uuid.UUID], event: Schema) -> None:
         """Send `event` after commit to the sockets of the given users, logins or organizations."""
-        if recipients := list(recipient_ids):
-            self.deliveries.append(encode_delivery(recipients, event))
+        if recipients := [str(recipient_id) for recipient_id in recipient_ids]:
+            self.deliveries.append(Delivery(recipients, event.model_dump_json()))
 
     def publish_change(self, recipient_ids: Iterable[uuid.UUID], topic: Topic) -> None:
         self.publish_event(recipient_ids, ChangedEvent(topic=topic))

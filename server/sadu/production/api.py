@@ -1,3 +1,4 @@
+import gc
 import os
 import tempfile
 
@@ -14,6 +15,7 @@ from sadu.production.logs import configure_logging
 from sadu.production.telemetry import TelemetryMiddleware, serve_metrics
 
 SHUTDOWN_TIMEOUT_SECONDS = 25
+YOUNG_COLLECTION_THRESHOLD = 20_000
 # A process that is still importing cannot answer the supervisor, which would restart it.
 HEALTH_CHECK_TIMEOUT_SECONDS = 60
 
@@ -22,7 +24,11 @@ def create_production_app() -> ASGIApp:
     """Uvicorn calls this in each API process."""
     settings = load_settings()
     configure_logging(settings.log_level)
-    return TelemetryMiddleware(create_app(settings, SystemClock(), SmtpMailer(settings)))
+    app = TelemetryMiddleware(create_app(settings, SystemClock(), SmtpMailer(settings)))
+    # A full collection would scan every imported object and stall all sockets for tens of milliseconds.
+    gc.freeze()
+    gc.set_threshold(YOUNG_COLLECTION_THRESHOLD)
+    return app
 
 
 def supervise_api_processes(settings: Settings, host: str, port: int, process_count: int) -> None:

@@ -1,5 +1,6 @@
 from collections.abc import Awaitable, Callable
 from dataclasses import dataclass
+from datetime import datetime
 from typing import Annotated, Any, Generic, Literal, TypeVar
 
 from sadu.core.runtime import Runtime
@@ -27,10 +28,12 @@ class PingFrame(ClientFrameBase):
 
 class ReadyEvent(Schema):
     type: Literal["ready"] = "ready"
+    server_time: datetime
 
 
 class PongEvent(Schema):
     type: Literal["pong"] = "pong"
+    server_time: datetime
 
 
 class AcknowledgementEvent(Schema):

@@ -1,6 +1,5 @@
 import asyncio
-import uuid
-from collections.abc import Collection, Sequence
+from collections.abc import Collection, Iterable, Sequence
 
 import structlog
 from redis.exceptions import RedisError
@@ -10,7 +9,7 @@ from sadu.auth.models import Login
 from sadu.auth.schemas import LoginEndedEvent
 from sadu.core.batching import Batcher
 from sadu.core.database import build_id_array
-from sadu.core.events import decode_deliveries
+from sadu.core.events import Delivery, decode_deliveries
 from sadu.core.runtime import Runtime
 from sadu.realtime.connection import Connection, ConnectionIndex
 from sadu.realtime.presence import build_presence_id, publish_presence, store_presence
@@ -27,7 +26,7 @@ class Hub:
 
     def __init__(self, runtime: Runtime) -> None:
         self.runtime = runtime
-        self.process_id = uuid.uuid4()
+        runtime.deliver_locally = self.deliver_frames
         self.connections: set[Connection] = set()
         self.connections_by_recipient: ConnectionIndex = {}
         self.subscribed = asyncio.Event()
@@ -69,13 +68,13 @@ class Hub:
                     self.subscribed.set()
                     await self.renew_connections()
                 else:
-                    for recipient_ids, frame in decode_deliveries(message["data"]):
-                        self.deliver_frame(recipient_ids, frame)
+                    self.deliver_frames(decode_deliveries(self.runtime.process_id, message["data"]))
 
-    def deliver_frame(self, recipient_ids: list[str], frame: str) -> None:
-        for recipient_id in recipient_ids:
-            for connection in self.connections_by_recipient.get(recipient_id, ()):
-                connection.send_frame(frame)
+    def deliver_frames(self, deliveries: Iterable[Delivery]) -> None:
+        for recipient_ids, frame in deliveries:
+            for recipient_id in recipient_ids:
+                for connection in self.connections_by_recipient.get(recipient_id, ()):
+                    connection.send_frame(frame)
 
     async def renew_periodically(self) -> None:
         while True:
@@ -94,7 +93,7 @@ class Hub:
 
     async def end_revoked_logins(self, connections: Collection[Connection]) -> None:
         login_ids = build_id_array(connection.login_id for connection in connections)
-        async with self.runtime.begin(autocommit=True) as transaction:
+        async with self.runtime.begin_autocommit() as transaction:
             rows = await transaction.session.execute(
                 select(Login.id, User.is_disabled)
                 .join(User)
@@ -102,7 +101,7 @@ class Hub:
             )
         for login_id, is_disabled in rows:
             event = LoginEndedEvent(code="account_disabled" if is_disabled else "login_revoked")
-            self.deliver_frame([str(login_id)], event.model_dump_json())
+            self.deliver_frames([Delivery([str(login_id)], event.model_dump_json())])
 
     async def update_presence(self, users: Sequence[User | None]) -> None:
         """Store and publish the state of `users`. A None among them requests a rewrite of the whole set."""
@@ -114,7 +113,7 @@ class Hub:
             online_ids = [build_presence_id(user.organization_id, user.id) for user in connected_users]
             offline_ids = None
         try:
-            await store_presence(self.runtime, self.process_id, online_ids, offline_ids)
+            await store_presence(self.runtime, online_ids, offline_ids)
             await publish_presence(self.runtime, user_ids)
         except RedisError:
             # The next renewal rewrites the set.

@@ -10,7 +10,7 @@ from typing import Annotated, Literal
 
 from pydantic import Field
 
-from sadu.core.events import encode_delivery
+from sadu.core.events import Delivery
 from sadu.core.runtime import Runtime
 from sadu.core.schemas import Schema
 from sadu.realtime.connection import Connection
@@ -39,10 +39,11 @@ def build_presence_id(organization_id: uuid.UUID, user_id: uuid.UUID) -> str:
 
 
 async def store_presence(
-    runtime: Runtime, process_id: uuid.UUID, online_ids: Sequence[str], offline_ids: Sequence[str] | None
+    runtime: Runtime, online_ids: Sequence[str], offline_ids: Sequence[str] | None
 ) -> None:
-    """Update the set of one process. With `offline_ids` None, `online_ids` replace the set."""
-    index_key, set_key = runtime.build_redis_key("presence"), runtime.build_redis_key("presence", process_id)
+    """Update the set of this process. With `offline_ids` None, `online_ids` replace the set."""
+    index_key = runtime.build_redis_key("presence")
+    set_key = runtime.build_redis_key("presence", runtime.process_id)
     pipeline = runtime.redis.pipeline()
     if offline_ids is None:
         pipeline.delete(set_key)
@@ -92,7 +93,7 @@ async def publish_presence(runtime: Runtime, user_id_by_presence_id: dict[str, u
     online_user_ids = {user_id_by_presence_id[presence_id] for presence_id in online_ids}
     await runtime.publish_deliveries(
         [
-            encode_delivery([presence_id], build_presence_event([user_id], online_user_ids))
+            Delivery([presence_id], build_presence_event([user_id], online_user_ids).model_dump_json())
             for presence_id, user_id in user_id_by_presence_id.items()
         ]
     )

@@ -39,8 +39,8 @@ def read_frame_id(text: str) -> str | None:
         return None
 
 
-async def handle_ping(_runtime: Runtime, connection: Connection, _frame: PingFrame) -> None:
-    connection.send_event(PongEvent())
+async def handle_ping(runtime: Runtime, connection: Connection, _frame: PingFrame) -> None:
+    connection.send_event(PongEvent(server_time=runtime.clock.now()))
 
 
 class SocketServer:
@@ -78,7 +78,7 @@ class SocketServer:
     async def serve_connection(self, websocket: WebSocket, connection: Connection) -> None:
         try:
             await self.hub.add_connection(connection)
-            connection.send_event(ReadyEvent())
+            connection.send_event(ReadyEvent(server_time=self.runtime.clock.now()))
             if not connection.closing.is_set():
                 await self.exchange_frames(websocket, connection)
         except Exception as exception:

@@ -1,5 +1,7 @@
 import pytest
 
+from sadu.chat import schemas
+from sadu.core.pagination import Page
 from tests.support.chat import (
     create_direct_chat,
     insert_history,
@@ -7,6 +9,8 @@ from tests.support.chat import (
     list_messages,
     send_file,
     send_message,
+    send_receipt,
+    set_reaction,
 )
 
 
@@ -139,3 +143,15 @@ async def test_statement_count_does_not_grow_with_rows(
 
     assert item_counts[1] > item_counts[0]
     assert statement_counts[1] == statement_counts[0]
+
+
+async def test_page_equals_the_dump_of_its_schema(sara, omar, direct_id, clock):
+    clock.advance(microseconds=1500)
+    original = await send_file(sara, direct_id, text="@omar review")
+    await send_message(omar, direct_id, replyToId=original["id"])
+    await set_reaction(omar, original)
+    await send_receipt(omar, original)
+
+    page = (await sara.get(f"/conversations/{direct_id}/messages")).json()
+
+    assert page == Page[schemas.Message].model_validate(page).model_dump(mode="json")

@@ -3,7 +3,14 @@ from sqlalchemy import select
 
 from sadu.activity.models import ActivityItem
 from sadu.chat.unread import select_unread_messages
-from tests.support.chat import delete_message, edit_message, get_conversation, send_message, send_receipt
+from tests.support.chat import (
+    delete_message,
+    edit_message,
+    get_conversation,
+    list_items,
+    send_message,
+    send_receipt,
+)
 
 
 async def list_notifications(runtime):
@@ -67,3 +74,13 @@ async def test_unread_selection_holds_direct_messages_and_mentions(sara, omar, d
         (omar.id, "Direct"),
         (omar.id, "@omar Mention"),
     }
+
+
+async def test_reading_a_mention_marks_its_notification_read(sara, omar, group_id):
+    first = await send_message(sara, group_id, "@omar first")
+    await send_message(sara, group_id, "@omar second")
+
+    await send_receipt(omar, first)
+
+    items = await list_items(omar, "/activity", type="notification")
+    assert {item["body"]: item["read"] for item in items} == {"@omar first": True, "@omar second": False}

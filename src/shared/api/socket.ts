@@ -10,6 +10,7 @@ const REPLY_TIMEOUT_MS = 10_000;
 type AnyEvent = ServerEvent | { type: 'disconnected' };
 export type SocketEvent<Type extends AnyEvent['type']> = Extract<AnyEvent, { type: Type }>;
 
+type ServerFrame = ServerEvent | { type: 'batch'; events: ServerEvent[] };
 type Timer = ReturnType<typeof setTimeout>;
 type PendingRequest = { resolve: () => void; reject: (error: ApiError) => void; timer: Timer };
 
@@ -99,8 +100,8 @@ export class RealtimeSocket {
     this.sentAccessToken = accessToken;
     this.scheduleTimer(() => this.reconnectLater(), REPLY_TIMEOUT_MS);
     const transport = this.services.openSocket(`${this.services.serverUrl.replace(/^http/, 'ws')}/ws`, {
-      onOpen: () => transport.send(JSON.stringify({ type: 'auth', accessToken })),
-      onMessage: data => this.transport === transport && this.receiveEvent(JSON.parse(data)),
+      onOpen: () => transport.send(JSON.stringify({ type: 'auth', accessToken, acceptsBatches: true })),
+      onMessage: data => this.transport === transport && this.receiveFrame(JSON.parse(data)),
       onClose: () => this.transport === transport && this.reconnectLater(),
     });
     this.transport = transport;
@@ -109,6 +110,10 @@ export class RealtimeSocket {
   private reconnectLater(): void {
     this.disconnect();
     this.scheduleTimer(() => this.connect(), getBackoffDelay(++this.failureCount));
+  }
+
+  private receiveFrame(frame: ServerFrame): void {
+    (frame.type === 'batch' ? frame.events : [frame]).forEach(event => this.receiveEvent(event));
   }
 
   private receiveEvent(event: ServerEvent): void {
