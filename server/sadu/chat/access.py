@@ -5,6 +5,7 @@ from sqlalchemy import ColumnElement, Select, and_, any_, func, literal, select
 
 from sadu.attachments.models import Attachment
 from sadu.chat.models import Conversation, Member, Message
+from sadu.chat.rows import MESSAGE_ROWS
 from sadu.core.errors import NotFoundError
 from sadu.core.runtime import Transaction
 from sadu.users.models import User
@@ -13,10 +14,6 @@ from sadu.users.models import User
 UNREAD_AFTER_SEQUENCE = func.greatest(Member.read_sequence, Member.joined_sequence)
 # Bounds the work for a conversation that a member has ignored for years.
 UNREAD_WINDOW = 1000
-
-RENDERED_COLUMNS = [column for column in Message.__table__.c if column.name != "search_text"]
-SENDER_NAME = select(User.display_name).where(User.id == Message.sender_id).scalar_subquery()
-MESSAGE_ROWS = select(*RENDERED_COLUMNS, SENDER_NAME.label("sender_name"))
 
 
 def select_conversations(user: User) -> Select[Conversation]:

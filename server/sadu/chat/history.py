@@ -10,6 +10,7 @@ from sqlalchemy import Integer, bindparam, func, select
 from sadu.chat import access, schemas
 from sadu.chat.listing import load_conversation
 from sadu.chat.models import Conversation, Member, Message, MessageKind
+from sadu.chat.rows import MESSAGE_ROWS
 from sadu.chat.serialization import MessageJson, encode_json, load_messages, render_messages
 from sadu.core.pagination import PAGE_SIZE, Page, decode_cursor, encode_cursor, split_page
 from sadu.core.runtime import Transaction
@@ -30,7 +31,7 @@ newest_sequence = (
     .scalar_subquery()
 )
 # Sequences have no gaps, so a page is a range of them.
-PAGE_ROWS = access.MESSAGE_ROWS.where(
+PAGE_ROWS = MESSAGE_ROWS.where(
     Message.conversation_id == bindparam("conversation_id"),
     Message.sequence > func.greatest(bindparam("after", type_=Integer), newest_sequence - PAGE_SIZE),
     Message.sequence <= newest_sequence,
@@ -108,7 +109,7 @@ async def list_changes(
     # A row that is stamped after the statement above is left to the next pull or to its event.
     messages = await load_messages(
         transaction,
-        access.MESSAGE_ROWS.where(
+        MESSAGE_ROWS.where(
             Message.conversation_id == conversation_id,
             Message.version > after_version,
             Message.version <= conversation.version,
@@ -134,7 +135,7 @@ async def list_shared_messages(
 ) -> Page[schemas.Message]:
     await access.get_conversation(transaction, user, conversation_id)
     query = (
-        access.MESSAGE_ROWS.where(
+        MESSAGE_ROWS.where(
             Message.conversation_id == conversation_id,
             Message.attachment_id.is_not(None),
             Message.kind.in_(KINDS_BY_CATEGORY[category]),

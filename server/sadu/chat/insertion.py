@@ -9,12 +9,11 @@ from typing import Any
 from sqlalchemy import ARRAY, Text, Uuid, any_, bindparam, cast, column, func, insert, select, update
 from sqlalchemy.dialects.postgresql import JSON
 
-from sadu.chat.access import RENDERED_COLUMNS
 from sadu.chat.models import Conversation, Message, MessageKind
+from sadu.chat.rows import list_row_columns
 from sadu.chat.serialization import MessageJson, encode_json, render_messages
 from sadu.core.events import Delivery
 from sadu.core.runtime import Transaction
-from sadu.users.models import User
 
 
 @dataclass(slots=True)
@@ -61,7 +60,7 @@ accepted = (
 inserted = (
     insert(Message)
     .from_select([*COLUMN_NAMES, "sequence", "version"], accepted)
-    .returning(*RENDERED_COLUMNS)
+    .returning(*Message.__table__.c)
     .cte("inserted")
 )
 latest = (
@@ -81,10 +80,9 @@ stamped = (
     .returning(Conversation.id, func.array_to_string(Conversation.member_ids, ",").label("recipient_ids"))
     .cte("stamped")
 )
-sender_name = select(User.display_name).where(User.id == inserted.c.sender_id).scalar_subquery()
 INSERT_MESSAGES = (
-    select(inserted, sender_name.label("sender_name"), stamped.c.recipient_ids)
-    .join(stamped, stamped.c.id == inserted.c.conversation_id)
+    select(*list_row_columns(inserted), stamped.c.recipient_ids)
+    .join_from(inserted, stamped, stamped.c.id == inserted.c.conversation_id)
     .order_by(inserted.c.version)
 )
 

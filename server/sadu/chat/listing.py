@@ -7,6 +7,7 @@ from sqlalchemy.orm import aliased
 
 from sadu.chat import access, schemas
 from sadu.chat.models import Conversation, Member, Message
+from sadu.chat.rows import MESSAGE_ROWS
 from sadu.chat.serialization import load_messages
 from sadu.core.database import build_id_array
 from sadu.core.errors import NotFoundError
@@ -88,9 +89,7 @@ async def list_conversations(
     )
     rows = result.mappings().all()
     last_message_ids = build_id_array([row["last_message_id"] for row in rows])
-    last_messages = await load_messages(
-        transaction, access.MESSAGE_ROWS.where(Message.id == any_(last_message_ids))
-    )
+    last_messages = await load_messages(transaction, MESSAGE_ROWS.where(Message.id == any_(last_message_ids)))
     last_message_by_id = {message.id: message for message in last_messages}
     return [
         schemas.Conversation.model_validate(

@@ -11,8 +11,8 @@ from sqlalchemy import Select, func, select
 from sadu.attachments.models import Attachment
 from sadu.attachments.schemas import Attachment as AttachmentSchema
 from sadu.chat import schemas
-from sadu.chat.access import MESSAGE_ROWS
 from sadu.chat.models import Message
+from sadu.chat.rows import MESSAGE_ROWS, MessageRow
 from sadu.core.runtime import AnyRow, Transaction
 from sadu.users.models import User
 
@@ -42,10 +42,13 @@ async def load_messages_by_id(
     return await load_messages(transaction, query)
 
 
-async def render_messages(transaction: Transaction, rows: Sequence[AnyRow]) -> list[MessageJson]:
-    """Runs at most two statements, and none for plain text."""
-    attachments = await load_attachments(transaction, {row.attachment_id for row in rows} - {None})
-    quotes = await load_quotes(transaction, {row.reply_to_id for row in rows} - {None})
+async def render_messages(transaction: Transaction, results: Sequence[AnyRow]) -> list[MessageJson]:
+    """`results` start with the columns of MessageRow. Runs at most two statements; none for plain text."""
+    rows = [MessageRow._make(result[: len(MessageRow._fields)]) for result in results]
+    attachments = await load_attachments(
+        transaction, {row.attachment_id for row in rows if row.attachment_id}
+    )
+    quotes = await load_quotes(transaction, {row.reply_to_id for row in rows if row.reply_to_id})
     return [
         {
             "id": row.id,
@@ -58,8 +61,8 @@ async def render_messages(transaction: Transaction, rows: Sequence[AnyRow]) -> l
             "kind": row.kind,
             "text": row.text,
             "attachmentId": row.attachment_id,
-            "attachment": attachments.get(row.attachment_id),
-            "replyTo": quotes.get(row.reply_to_id),
+            "attachment": row.attachment_id and attachments.get(row.attachment_id),
+            "replyTo": row.reply_to_id and quotes.get(row.reply_to_id),
             "reactions": [{"name": name, "userIds": ids} for name, ids in (row.reactions or {}).items()],
             "mentionUserIds": row.mention_user_ids or [],
             "call": row.call,
