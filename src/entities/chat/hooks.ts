@@ -13,9 +13,9 @@ export function useChat(): Chat {
 }
 
 /** Re-renders only when the selected value changes. `select` gets undefined for an unknown conversation. */
-export function useConversation<Value>(
+export function useConversation<Value = LocalConversation | undefined>(
   conversationId: string,
-  select: (conversation: LocalConversation | undefined) => Value,
+  select: (conversation: LocalConversation | undefined) => Value = conversation => conversation as Value,
 ): Value {
   return useStore(
     useChat().store.conversations,

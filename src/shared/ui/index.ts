@@ -11,6 +11,7 @@ export { PickerSheet } from './fields/PickerSheet';
 export { SearchField } from './fields/SearchField';
 export { SelectField } from './fields/SelectField';
 export { TextField } from './fields/TextField';
+export { HighlightedText } from './HighlightedText';
 export { FLOATING_BUTTON_CLEARANCE, FloatingButton, IconButton } from './IconButton';
 export { Icon, Illustration } from './icons/Icon';
 export type { IconName, IllustrationName } from './icons/Icon';

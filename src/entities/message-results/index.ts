@@ -1,0 +1,3 @@
+export { MessageResultRow } from './MessageResultRow';
+export { messageResultsModule, useMessageSearch, useSharedMessages, useStarredMessages } from './queries';
+export type { SharedCategory } from './queries';

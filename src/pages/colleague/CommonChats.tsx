@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { getConversationTitle, useConversations } from '@/entities/chat';
+import { useAppNavigation } from '@/shared/navigation';
+import { ListRow, SectionLabel, Tile } from '@/shared/ui';
+
+export function CommonChats({ colleagueId }: { colleagueId: string }): ReactElement | null {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const conversations = useConversations().filter(({ memberIds }) => memberIds.includes(colleagueId));
+  const directChat = conversations.find(({ type }) => type === 'direct');
+  if (conversations.length === 0) {
+    return null;
+  }
+  return (
+    <>
+      <SectionLabel>{t('media.colleague.together')}</SectionLabel>
+      {directChat && (
+        <ListRow
+          leading={<Tile icon="image" />}
+          title={t('media.shared.title')}
+          onPress={() => navigation.push('SharedMedia', { conversationId: directChat.id })}
+        />
+      )}
+      {conversations
+        .filter(({ type }) => type === 'group')
+        .map(group => (
+          <ListRow
+            key={group.id}
+            leading={<Tile icon="users" />}
+            title={getConversationTitle(group)}
+            subtitle={t('chat.memberCount', { count: group.memberCount })}
+            onPress={() => navigation.popTo('Conversation', { conversationId: group.id })}
+          />
+        ))}
+    </>
+  );
+}

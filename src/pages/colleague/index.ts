@@ -1,0 +1,1 @@
+export { ColleagueScreen } from './ColleagueScreen';

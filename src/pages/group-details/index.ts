@@ -1,0 +1,3 @@
+export { AddMembersScreen } from './AddMembersScreen';
+export { GroupDetailsScreen } from './GroupDetailsScreen';
+export { RenameGroupScreen } from './RenameGroupScreen';

@@ -1,0 +1,1 @@
+export { SharedMediaScreen } from './SharedMediaScreen';
