@@ -22,6 +22,7 @@ STAFF: list[tuple[str, str, str, str, Language]] = [
     ("hessa", "حصة المطيري", "مصممة تجربة المستخدم", "Technology", "ar"),
     ("turki", "تركي الحربي", "مستشار قانوني", "الشؤون القانونية", "ar"),
     ("priya", "Priya Raman", "Quality Engineer", "Technology", "en"),
+    ("nasser", "Nasser Alqarni", "Support Engineer", "Operations", "en"),
     ("majed", "Majed Alotaibi", "Graduate Trainee", "Operations", "en"),
 ]
 
@@ -45,4 +46,5 @@ async def load_staff(sample: Sample, suffix: str) -> None:
                 is_administrator=username == "abdullah",
             )
         sample.users["maha"].requires_one_time_code = True
+        sample.users["nasser"].must_change_password = True
         sample.users["yousef"].is_disabled = True

@@ -33,7 +33,7 @@ class ActivityCounts(Schema):
 class ActivitySelection(Schema):
     """The items with these ids, and every item about the subject `refId`."""
 
-    item_ids: Annotated[list[uuid.UUID], Field(max_length=500)] = []
+    item_ids: list[uuid.UUID] = Field(default_factory=list, max_length=500)
     ref_id: uuid.UUID | None = None
 
 

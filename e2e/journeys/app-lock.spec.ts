@@ -1,0 +1,43 @@
+import { answerSystemPrompt, enableAppLock, setForeground } from '../support/device';
+import { expect, getButton, getText, test } from '../support/fixtures';
+
+const installClock = page => page.clock.install();
+
+async function spendInBackground(page, duration) {
+  await setForeground(page, false);
+  await page.clock.fastForward(duration);
+  await setForeground(page, true);
+}
+
+test(
+  'locks after 6 minutes and offers the passcode when biometrics are cancelled',
+  { tag: '@acceptance-12' },
+  async ({ openApp }) => {
+    const page = await openApp('sara', { prepare: installClock });
+    await enableAppLock(page);
+
+    await spendInBackground(page, '06:00');
+
+    await expect(getText(page, 'Sadu is locked')).toBeVisible();
+    await expect(page.getByRole('tab')).toHaveCount(0);
+    await expect(page.getByTestId('system-prompt-biometrics')).toBeVisible();
+    await answerSystemPrompt(page, false);
+    await getButton(page, 'Use passcode').click();
+    await expect(page.getByTestId('system-prompt-passcode')).toBeVisible();
+    await answerSystemPrompt(page, true);
+    await expect(page.getByRole('tab', { name: 'Activity' })).toBeVisible();
+  },
+);
+
+test('keeps typed text through the lock', async ({ openApp }) => {
+  const page = await openApp('sara', { prepare: installClock });
+  await enableAppLock(page);
+  await page.getByTestId('tab-Activity').click();
+  await getButton(page, 'Announcements').click();
+  await page.getByLabel('Search announcements').fill('insurance');
+
+  await spendInBackground(page, '06:00');
+  await answerSystemPrompt(page, true);
+
+  await expect(page.getByRole('textbox', { name: 'Search announcements' })).toHaveValue('insurance');
+});
