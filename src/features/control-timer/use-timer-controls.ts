@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { useNotifier } from '@/entities/notification';
 import { getRunMinutes, useProjectTimer, type StoppedRun, type TimerTarget } from '@/entities/timer';
 import { useFormatters } from '@/shared/i18n';
 import { useServices } from '@/shared/services';
@@ -11,6 +12,7 @@ export function useTimerControls(): TimerControls {
   const { t } = useTranslation();
   const { formatMinutes } = useFormatters();
   const { haptics } = useServices();
+  const notifier = useNotifier();
   const timer = useProjectTimer();
 
   function reportChange(stoppedRun: StoppedRun | null): void {
@@ -28,5 +30,12 @@ export function useTimerControls(): TimerControls {
     }
   }
 
-  return { start: target => reportChange(timer.start(target)), stop: () => reportChange(timer.stop()) };
+  return {
+    start(target) {
+      reportChange(timer.start(target));
+      // For the warning after 10 hours.
+      void notifier.requestPermission();
+    },
+    stop: () => reportChange(timer.stop()),
+  };
 }

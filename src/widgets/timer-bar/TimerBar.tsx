@@ -8,6 +8,7 @@ import { useNow } from '@/shared/lib';
 import { useAppNavigation } from '@/shared/navigation';
 import { createThemedStyles, RADIUS, TOUCH_TARGET } from '@/shared/theme';
 import { Icon, Text, Touchable } from '@/shared/ui';
+import { useLongTimerWarning } from './use-long-timer-warning';
 
 /** The only component that a tick re-renders. */
 function ElapsedTime({ startedAt }: { startedAt: string }): ReactElement {
@@ -25,6 +26,7 @@ export function TimerBar(): ReactElement | null {
   const navigation = useAppNavigation();
   const { stop } = useTimerControls();
   const running = useRunningTimer();
+  useLongTimerWarning(running);
   if (!running) {
     return null;
   }

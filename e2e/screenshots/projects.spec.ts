@@ -1,0 +1,136 @@
+import { randomUUID } from 'node:crypto';
+import { captureScreen } from '../support/capture';
+import { expect, getButton, getText, test } from '../support/fixtures';
+import { findProjectId, getTab, getWeekDay, openSegment } from '../support/projects';
+
+async function captureWhenVisible(page, text, name) {
+  await expect(getText(page, text).first()).toBeVisible();
+  await captureScreen(page, `projects-${name}`);
+}
+
+async function closeSheet(page) {
+  await getButton(page, 'Close').click({ position: { x: 20, y: 20 } });
+}
+
+test('tasks and hub', async ({ openApp }) => {
+  const page = await openApp('sara');
+  await openSegment(page, 'My tasks');
+  await captureWhenVisible(page, 'Overdue', 'tasks');
+  await getButton(page, /Fix the OTP/).click();
+  await captureWhenVisible(page, /\d:\d\d/, 'task');
+  await getButton(page, 'Start timer').click();
+  await getButton(page, 'Edit task').click();
+  await captureWhenVisible(page, 'Description', 'task-form');
+  await getButton(page, /^Due date: /).click();
+  await captureWhenVisible(page, 'Done', 'date-picker');
+  await closeSheet(page);
+  await getButton(page, 'Back').click();
+  await getButton(page, 'Back').click();
+
+  await getTab(page, 'Hub').click();
+  await captureWhenVisible(page, 'Riyadh Data Center', 'hub');
+  await getButton(page, /^Mobile Banking.*members/).click();
+  await captureWhenVisible(page, 'Bill payment receipts', 'project');
+  await getTab(page, 'Members').click();
+  await captureWhenVisible(page, 'Engineering Lead', 'members');
+});
+
+test('timesheet', async ({ openApp, server }) => {
+  const callApi = await server.signIn('sara');
+  const projectId = await findProjectId(callApi, 'Mobile Banking');
+  const startedAt = new Date(Date.now() - 5_047_000).toISOString();
+  await callApi('POST', '/timer/start', { id: randomUUID(), projectId, startedAt });
+  const page = await openApp('sara');
+  await openSegment(page, 'Timesheet');
+  await captureWhenVisible(page, 'Submit week', 'timesheet');
+  await getButton(page, 'Submit week').click();
+  await captureWhenVisible(page, 'read-only', 'submit-confirmation');
+  await getButton(page, 'Cancel').click();
+
+  await getButton(page, /^Mobile Banking · Sunday/).click();
+  await captureWhenVisible(page, /Sunday|Today|Yesterday/, 'cell');
+  await page
+    .getByRole('dialog')
+    .getByText(/\d:\d\d/)
+    .click();
+  await captureWhenVisible(page, 'Delete time', 'entry-edit');
+  await getButton(page, 'Back').click();
+  await getButton(page, 'Add time').click();
+  await getButton(page, 'Save').click();
+  await captureWhenVisible(page, 'Enter from', 'entry-invalid');
+  await getButton(page, 'Back').click();
+
+  for (const [text, name] of [
+    ['Waiting for approval', 'submitted'],
+    ['Rejected by', 'rejected'],
+    ['Approved by', 'approved'],
+  ]) {
+    await getButton(page, 'Previous week').click();
+    await captureWhenVisible(page, text, `timesheet-${name}`);
+  }
+});
+
+test('time to correct and unsent time', async ({ openApp, server }) => {
+  const callApi = await server.signIn('noura');
+  const projectId = await findProjectId(callApi, 'بوابة الموظفين');
+  const [startedAt, stoppedAt] = ['09:00', '10:40'].map(time => `${getWeekDay(-3)}T${time}:00+03:00`);
+  await callApi('POST', '/timer/stop', { id: randomUUID(), projectId, startedAt, stoppedAt });
+  await callApi('POST', '/timer/start', {
+    id: randomUUID(),
+    projectId,
+    startedAt: new Date(Date.now() - 1_500_000).toISOString(),
+  });
+  const page = await openApp('noura');
+  await openSegment(page, 'My tasks');
+  await captureWhenVisible(page, 'Overdue', 'tasks-arabic-data');
+  await getTab(page, 'Timesheet').click();
+  await captureWhenVisible(page, "isn't logged", 'conflict');
+  await getButton(page, 'Correct time').click();
+  await captureWhenVisible(page, 'Delete time', 'conflict-form');
+  await getButton(page, 'Delete time').click();
+  await getButton(page, 'Delete').click();
+  await expect(getButton(page, 'Submit week')).toBeVisible();
+
+  await page.context().setOffline(true);
+  await getButton(page, 'Stop timer').click();
+  await captureWhenVisible(page, 'not sent yet', 'offline');
+});
+
+test('lead', async ({ openApp }) => {
+  const page = await openApp('layla');
+  await openSegment(page, 'Timesheet');
+  await captureWhenVisible(page, 'waiting for you', 'timesheet-lead');
+  await getButton(page, /^Team timesheets/).click();
+  await getButton(page, 'Previous week').click();
+  await getButton(page, /Remind.*Priya/).click();
+  await expect(getText(page, 'Reminder sent')).toBeVisible();
+  await expect(getText(page, 'Reminder sent')).toBeHidden();
+  await captureWhenVisible(page, 'Reminded', 'team');
+  await getButton(page, /^Sara Alharbi/)
+    .first()
+    .click();
+  await captureWhenVisible(page, 'On your projects', 'review');
+  await getButton(page, 'Reject').click();
+  await captureWhenVisible(page, 'What needs to change', 'rejection');
+});
+
+test('loading, error and empty', async ({ openApp }) => {
+  const page = await openApp('majed');
+  let releaseRequests;
+  const release = new Promise(resolve => (releaseRequests = resolve));
+  await page.route('**/tasks', async route => {
+    await release;
+    await route.fulfill({ status: 503, headers: { 'Access-Control-Allow-Origin': '*' } });
+  });
+  await openSegment(page, 'My tasks');
+  await captureScreen(page, 'projects-loading');
+  releaseRequests();
+  await captureWhenVisible(page, "Couldn't load this", 'error');
+  await page.unroute('**/tasks');
+  await getButton(page, 'Retry').click();
+  await captureWhenVisible(page, 'No tasks yet', 'tasks-empty');
+  await getTab(page, 'Hub').click();
+  await captureWhenVisible(page, 'No projects yet', 'hub-empty');
+  await getTab(page, 'Timesheet').click();
+  await captureWhenVisible(page, 'No projects yet', 'timesheet-empty');
+});
