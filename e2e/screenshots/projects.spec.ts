@@ -44,7 +44,7 @@ test('timesheet', async ({ openApp, server }) => {
   await openSegment(page, 'Timesheet');
   await captureWhenVisible(page, 'Submit week', 'timesheet');
   await getButton(page, 'Submit week').click();
-  await captureWhenVisible(page, 'read-only', 'submit-confirmation');
+  await captureWhenVisible(page, 'project leads', 'submit-confirmation');
   await getButton(page, 'Cancel').click();
 
   await getButton(page, /^Mobile Banking · Sunday/).click();

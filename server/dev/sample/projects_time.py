@@ -60,7 +60,7 @@ def build_week_entries(
                 TimeEntry(
                     user_id=user.id,
                     project_id=project.id,
-                    task_id=generator.choice(task_ids) if task_ids else None,
+                    task_id=generator.choice(task_ids) if task_ids and today - day < WEEK else None,
                     date=day,
                     minutes=minutes,
                     note=generator.choice(NOTES_BY_LANGUAGE[user.locale]),

@@ -8,6 +8,7 @@ from sqlalchemy.orm import Mapped, mapped_column
 from sadu.core.database import Base, UuidPrimaryKey
 
 MINUTES_PER_DAY = 24 * 60
+READ_ONLY_STATES = ("submitted", "approved")
 
 TimeEntrySource = Literal["manual", "timer"]
 TimesheetState = Literal["draft", "submitted", "approved", "rejected"]
@@ -59,7 +60,7 @@ class Timesheet(Base):
 
     @property
     def is_read_only(self) -> bool:
-        return self.state in ("submitted", "approved")
+        return self.state in READ_ONLY_STATES
 
 
 class TimesheetReview(Base):

@@ -15,9 +15,10 @@ from sadu.timesheets.models import (
 )
 from sadu.users.schemas import UserSummary
 
-DeviceTime = Annotated[
-    AwareDatetime, Field(ge=dt.datetime(2020, 1, 1, tzinfo=dt.UTC), le=dt.datetime(2100, 1, 1, tzinfo=dt.UTC))
-]
+EARLIEST_DEVICE_TIME = dt.datetime(2020, 1, 1, tzinfo=dt.UTC)
+LATEST_DEVICE_TIME = dt.datetime(2100, 1, 1, tzinfo=dt.UTC)
+
+DeviceTime = Annotated[AwareDatetime, Field(ge=EARLIEST_DEVICE_TIME, le=LATEST_DEVICE_TIME)]
 
 
 class TimeEntryInput(Schema):

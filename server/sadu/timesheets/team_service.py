@@ -14,7 +14,7 @@ from sadu.projects.models import ProjectMember
 from sadu.timesheets import access
 from sadu.timesheets.activity import TimesheetReminder
 from sadu.timesheets.calendar import DAY, Week, get_calendar_week
-from sadu.timesheets.models import TimeEntry, Timesheet
+from sadu.timesheets.models import READ_ONLY_STATES, TimeEntry, Timesheet
 from sadu.timesheets.schemas import TeamMemberWeek, TeamWeek
 from sadu.timesheets.weeks import find_timesheet, list_timesheets, lock_user_time
 from sadu.users.access import get_organization
@@ -50,6 +50,7 @@ def can_remind(timesheet: Timesheet | None, now: datetime) -> bool:
 
 
 async def load_team_week(transaction: Transaction, lead: User, day: date) -> TeamWeek:
+    """Members who have not submitted come first."""
     session = transaction.session
     week = await get_team_week(transaction, lead, day)
     members = await list_team_members(transaction, lead)
@@ -78,7 +79,10 @@ async def load_team_week(transaction: Transaction, lead: User, day: date) -> Tea
             can_remind=can_remind(timesheet, transaction.now),
         )
 
-    return TeamWeek(week_start=week.start, week_end=week.end, members=list(map(build_member_week, members)))
+    member_weeks = sorted(
+        map(build_member_week, members), key=lambda member: member.state in READ_ONLY_STATES
+    )
+    return TeamWeek(week_start=week.start, week_end=week.end, members=member_weeks)
 
 
 async def remind_members(

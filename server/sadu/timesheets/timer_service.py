@@ -16,6 +16,7 @@ from sadu.timesheets.calendar import split_minutes_by_day
 from sadu.timesheets.entry_service import find_project_task, sum_minutes_by_day
 from sadu.timesheets.models import MINUTES_PER_DAY, ConflictReason, TimeConflict, TimeEntry, TimerRun
 from sadu.timesheets.schemas import (
+    EARLIEST_DEVICE_TIME,
     RunningTimer,
     TimeConflictDetail,
     TimeEntrySummary,
@@ -69,7 +70,8 @@ async def stop_timer(transaction: Transaction, user: User, stop: TimerStopInput)
     clock_skew = max(stop.stopped_at - transaction.now, timedelta())
     stopped_at = stop.stopped_at - clock_skew
     if run is None:
-        run = await begin_run(transaction, user, stop, min(stop.started_at - clock_skew, stopped_at))
+        started_at = max(stop.started_at - clock_skew, EARLIEST_DEVICE_TIME)
+        run = await begin_run(transaction, user, stop, min(started_at, stopped_at))
         stopped_at = min(stopped_at, await find_next_start(transaction, run) or stopped_at)
     return await finish_run(transaction, user, run, stopped_at)
 

@@ -129,7 +129,7 @@ export function WeekGrid({
 }
 
 const useStyles = createThemedStyles(colors => ({
-  grid: { gap: 4 },
+  grid: { gap: 8 },
   row: { flexDirection: 'row' },
   column: { flex: 1, padding: CELL_GAP },
   today: { borderRadius: RADIUS.chip, backgroundColor: colors.foreground },

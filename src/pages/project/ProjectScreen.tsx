@@ -72,7 +72,9 @@ export function ProjectScreen({ route }: ScreenProps<'Project'>): ReactElement {
       <View style={styles.summary}>
         <Card>
           {project.description ? <Text align="content">{project.description}</Text> : null}
-          <ProjectProgress project={project} />
+          <View style={styles.progress}>
+            <ProjectProgress project={project} />
+          </View>
           <TimerButton project={project} />
         </Card>
         <SegmentedControl
@@ -116,5 +118,6 @@ export function ProjectScreen({ route }: ScreenProps<'Project'>): ReactElement {
 
 const styles = StyleSheet.create({
   summary: { gap: 16, paddingHorizontal: GUTTER, paddingVertical: 8 },
+  progress: { paddingVertical: 4 },
   list: { paddingBottom: FLOATING_BUTTON_CLEARANCE },
 });

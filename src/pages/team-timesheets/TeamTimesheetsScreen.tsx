@@ -19,6 +19,7 @@ import {
   Chip,
   EmptyState,
   Icon,
+  IconButton,
   ListRow,
   QueryList,
   Screen,
@@ -73,10 +74,10 @@ function MemberRow({ member, onRemind }: { member: TeamMemberWeek; onRemind: () 
     );
   }
   const reminder = member.canRemind ? (
-    <Chip
+    <IconButton
       icon="bell"
-      label={t('projects.team.remind')}
-      accessibilityLabel={t('projects.team.remindMember', { name: user.displayName })}
+      variant="filled"
+      label={t('projects.team.remindMember', { name: user.displayName })}
       onPress={onRemind}
     />
   ) : (

@@ -19,6 +19,7 @@ import {
   FormField,
   Screen,
   ScreenHeader,
+  showToast,
   Text,
 } from '@/shared/ui';
 import { parseHours } from './parse-hours';
@@ -47,7 +48,7 @@ function getTitle({ entry, conflict }: Routes['TimeEntry']): string {
 
 export function TimeEntryScreen({ route: { params }, navigation }: ScreenProps<'TimeEntry'>): ReactElement {
   const { t } = useTranslation();
-  const { formatMinutes, getCalendarDay } = useFormatters();
+  const { formatDate, formatMinutes, getCalendarDay } = useFormatters();
   const { entry, conflict } = params;
   const savedTime = entry ?? conflict;
   const defaults = savedTime ?? params;
@@ -68,7 +69,10 @@ export function TimeEntryScreen({ route: { params }, navigation }: ScreenProps<'
   const refetchTimesheets = useRefetchTimesheets();
   const saving = useMutation({
     mutationFn: (body: TimeEntryInput) => saveTime(params, body),
-    onSuccess: refetchTimesheets,
+    async onSuccess(_result, { minutes, date: day }) {
+      await refetchTimesheets();
+      showToast(t('projects.entry.saved', { hours: formatMinutes(minutes), date: formatDate(day) }));
+    },
     meta: { showsOwnError: true },
   });
   const deletion = useMutation({ mutationFn: () => deleteTime(params), onSuccess: refetchTimesheets });

@@ -82,7 +82,7 @@ export function TimesheetReviewScreen({ route, navigation }: ScreenProps<'Timesh
   }, [navigation, ownWeekStart]);
 
   return (
-    <Screen layout="scroll" header={<ScreenHeader title={t('projects.segments.timesheet')} />}>
+    <Screen layout="scroll" header={<ScreenHeader title={t('projects.review.title')} />}>
       <QueryView query={query}>
         {timesheet =>
           ownWeekStart ? <SkeletonRows /> : <Review timesheetId={timesheetId} timesheet={timesheet} />

@@ -39,8 +39,8 @@ export type Formatters = {
   formatDayHeading: (value: DateValue) => string;
   /** For list rows: 09:05 today, the weekday within a week, else the date. */
   formatRecentTime: (value: DateValue) => string;
-  /** 0:42, or 01:24:07 from an hour. */
-  formatSeconds: (totalSeconds: number) => string;
+  /** 0:42, or 01:24:07 from an hour or with `showsHours`. */
+  formatSeconds: (totalSeconds: number, options?: { showsHours: boolean }) => string;
   /** 7:30 */
   formatMinutes: (totalMinutes: number) => string;
   formatFileSize: (sizeBytes: number) => string;
@@ -132,10 +132,11 @@ function createFormatters(language: Language, timeZone: string, showsHijriDate: 
       }
       return formatDate(value, ageInDays > 0 && ageInDays < 7 ? { weekday: 'short' } : undefined);
     },
-    formatSeconds(totalSeconds) {
+    formatSeconds(totalSeconds, options) {
       const hours = Math.floor(totalSeconds / 3600);
       const minutes = Math.floor(totalSeconds / 60) % 60;
-      const leadingUnits = hours > 0 ? `${padNumber(hours)}:${padNumber(minutes)}` : minutes;
+      const leadingUnits =
+        hours > 0 || options?.showsHours ? `${padNumber(hours)}:${padNumber(minutes)}` : minutes;
       return formatNumber(`${leadingUnits}:${padNumber(Math.floor(totalSeconds) % 60)}`);
     },
     formatMinutes: totalMinutes =>

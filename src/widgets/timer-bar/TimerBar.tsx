@@ -15,7 +15,7 @@ function ElapsedTime({ startedAt }: { startedAt: string }): ReactElement {
   const elapsedSeconds = Math.max(0, (useNow(1000) - Date.parse(startedAt)) / 1000);
   return (
     <Text role="timer" variant="title" color="background" maxFontSizeMultiplier={1.4}>
-      {useFormatters().formatSeconds(elapsedSeconds)}
+      {useFormatters().formatSeconds(elapsedSeconds, { showsHours: true })}
     </Text>
   );
 }
