@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ActivitySummary } from '@/entities/activity';
 import { useApproveDocument, zApprovalTarget } from '@/features/approve-document';
+import { useApproveTimesheet } from '@/features/approve-timesheet';
 import type { ActivityItem } from '@/shared/api';
 import { Button } from '@/shared/ui';
 import { getItemIcon, openItem } from './items';
@@ -24,6 +25,11 @@ function DocumentApproval({ item }: ItemProps): ReactElement {
   );
 }
 
+function TimesheetApproval({ item }: ItemProps): ReactElement {
+  const approval = useApproveTimesheet();
+  return <ApproveButton isBusy={approval.isPending} onPress={() => approval.mutate(item.refId)} />;
+}
+
 export function ActionRow({ item }: ItemProps): ReactElement {
   const { t } = useTranslation();
   return (
@@ -31,6 +37,7 @@ export function ActionRow({ item }: ItemProps): ReactElement {
       <ActivitySummary icon={getItemIcon(item)} title={item.title} body={item.body} time={item.createdAt}>
         <View style={styles.buttons}>
           {item.kind === 'document_approval' && <DocumentApproval item={item} />}
+          {item.kind === 'timesheet_approval_request' && <TimesheetApproval item={item} />}
           <Button isCompact variant="outline" label={t('activity.open')} onPress={() => openItem(item)} />
         </View>
       </ActivitySummary>
