@@ -53,6 +53,8 @@ class MeetingReminder(MeetingContent):
     kind = "meeting_reminder"
     headings: ClassVar[dict[Language, str]] = {"en": "Reminder", "ar": "تذكير باجتماع"}
 
+    remind_at: datetime
+
     def build_notification_id(self, ref_id: uuid.UUID) -> str:
         """The app schedules its local reminder under the same id, so the user gets one of the two."""
-        return f"{self.kind}:{ref_id}:{int(self.local_start_at.timestamp())}"
+        return f"{self.kind}:{ref_id}:{int(self.remind_at.timestamp())}"

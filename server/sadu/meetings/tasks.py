@@ -32,5 +32,5 @@ async def send_reminder(transaction: Transaction, meeting: Meeting, organization
         )
     )
     local_start_at = meeting.start_at.astimezone(organization.zone_info)
-    content = MeetingReminder(title=meeting.title, local_start_at=local_start_at)
+    content = MeetingReminder(title=meeting.title, local_start_at=local_start_at, remind_at=meeting.remind_at)
     await add_activity_items(transaction, user_ids.all(), content, meeting.id)

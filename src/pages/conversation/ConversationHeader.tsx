@@ -10,6 +10,7 @@ import {
   useTypist,
   type LocalConversation,
 } from '@/entities/chat';
+import { CallButtons } from '@/features/calling';
 import { useConversationMenu } from '@/features/conversation-preferences';
 import { useFormatters } from '@/shared/i18n';
 import { useAppNavigation } from '@/shared/navigation';
@@ -63,7 +64,11 @@ function StoredConversationHeader({ conversation }: { conversation: LocalConvers
       onPressTitle={openDetails}
       actions={
         <>
-          {!peer && <IconButton icon="search" label={t('chat.searchInChat')} onPress={openSearch} />}
+          {peer ? (
+            <CallButtons peer={peer} />
+          ) : (
+            <IconButton icon="search" label={t('chat.searchInChat')} onPress={openSearch} />
+          )}
           <IconButton icon="more-vertical" label={t('chat.options')} onPress={openMenu} />
         </>
       }

@@ -11,3 +11,4 @@ export {
 } from './text';
 export type { Direction } from './text';
 export { useRequiredContext } from './use-required-context';
+export { TaskQueue } from './task-queue';

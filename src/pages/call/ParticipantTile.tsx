@@ -1,0 +1,118 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useStore } from 'zustand';
+import { useProfile } from '@/entities/account';
+import { Avatar } from '@/entities/user';
+import type { CallSession } from '@/features/calling';
+import type { UserSummary } from '@/shared/api';
+import { useFormatters } from '@/shared/i18n';
+import type { MediaTrack, PeerStatus } from '@/shared/room';
+import { useServices } from '@/shared/services';
+import { createThemedStyles, RADIUS } from '@/shared/theme';
+import { Icon, IconButton, Text } from '@/shared/ui';
+
+type ParticipantTileProps = {
+  user: UserSummary;
+  name?: string;
+  videoTrack: MediaTrack | null;
+  isMuted: boolean;
+  status?: PeerStatus;
+  isSpeaking?: boolean;
+  isMirrored?: boolean;
+  children?: ReactNode;
+};
+
+export function ParticipantTile(props: ParticipantTileProps): ReactElement {
+  const { user, name = user.displayName, videoTrack, isMuted, status = 'connected', isSpeaking } = props;
+  const { t } = useTranslation();
+  const { joinParts } = useFormatters();
+  const { VideoView } = useServices();
+  const styles = useStyles();
+  const statusText = status !== 'connected' && t(`meetings.call.${status}`);
+  const label = joinParts(
+    name,
+    statusText,
+    isMuted && t('meetings.room.muted'),
+    !videoTrack && t('meetings.room.cameraOff'),
+    isSpeaking && t('meetings.room.speaking'),
+  );
+  return (
+    <View style={[styles.tile, isSpeaking && styles.speaking]}>
+      <View accessible role="img" aria-label={label} style={styles.picture}>
+        {videoTrack ? (
+          <VideoView track={videoTrack} isMirrored={props.isMirrored} />
+        ) : (
+          <Avatar user={user} size={72} />
+        )}
+        {statusText && <Text variant="secondary">{statusText}</Text>}
+        <View style={styles.nameRow}>
+          <View style={styles.nameBackdrop}>
+            <View style={styles.name}>
+              {(isMuted || isSpeaking) && <Icon name={isMuted ? 'mic-off' : 'volume-3'} size={16} />}
+              <Text variant="secondary" color="foreground" numberOfLines={1} style={styles.nameText}>
+                {name}
+              </Text>
+            </View>
+          </View>
+        </View>
+      </View>
+      {props.children}
+    </View>
+  );
+}
+
+export function OwnTile({ session }: { session: CallSession }): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { cameraTrack, cameraFacing, isMuted } = useStore(session.room.store);
+  return (
+    <ParticipantTile
+      user={useProfile()}
+      name={t('common.you')}
+      videoTrack={cameraTrack}
+      isMuted={isMuted}
+      isMirrored={cameraFacing === 'user'}
+    >
+      {cameraTrack && (
+        <IconButton
+          icon="refresh"
+          label={t('meetings.call.flipCamera')}
+          onPress={() => session.devices.flipCamera()}
+          style={styles.flipButton}
+        />
+      )}
+    </ParticipantTile>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  tile: {
+    flex: 1,
+    overflow: 'hidden',
+    borderWidth: 2,
+    borderRadius: RADIUS.card,
+    borderColor: colors.transparent,
+    backgroundColor: colors.fillSubtle,
+  },
+  speaking: { borderColor: colors.foreground },
+  picture: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 8 },
+  nameRow: { position: 'absolute', start: 8, end: 8, bottom: 8, flexDirection: 'row' },
+  // Opaque, so that the name keeps its contrast over video.
+  nameBackdrop: {
+    flexShrink: 1,
+    overflow: 'hidden',
+    borderRadius: RADIUS.chip,
+    backgroundColor: colors.background,
+  },
+  name: {
+    minHeight: 26,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    paddingHorizontal: 8,
+    backgroundColor: colors.fillStrong,
+  },
+  nameText: { flexShrink: 1 },
+  flipButton: { position: 'absolute', top: 8, end: 8, backgroundColor: colors.background },
+}));

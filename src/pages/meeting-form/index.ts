@@ -1,0 +1,2 @@
+export { MeetingFormScreen } from './MeetingFormScreen';
+export { MeetingInviteesScreen } from './MeetingInviteesScreen';

@@ -1,0 +1,1 @@
+export { CallHost } from './CallHost';
