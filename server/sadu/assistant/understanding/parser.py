@@ -86,10 +86,9 @@ def is_follow_up(masked_words: list[str], previous: Interpretation) -> bool:
 
 def list_close_intents(readings: list[Reading]) -> list[Intent]:
     """Return the likeliest intents if the best has no clear lead, and otherwise nothing."""
-    best, second = readings[:2]
-    if best.score - second.score >= CONFIDENT_MARGIN:
-        return []
-    return [reading.intent for reading in readings[:MAX_READINGS] if reading.intent != "out_of_scope"]
+    min_score = readings[0].score - CONFIDENT_MARGIN
+    intents = [reading.intent for reading in readings[:MAX_READINGS] if reading.score > min_score]
+    return [intent for intent in intents if intent != "out_of_scope"] if len(intents) > 1 else []
 
 
 def parse_question(
@@ -124,7 +123,7 @@ def parse_question(
         intent=readings[0].intent,
         language=language or detect_language(words) or default_language,
         readings=close_intents,
-        is_unsure=bool(close_intents) and readings[0].score < MIN_ANSWER_SCORE,
+        is_unsure=len(close_intents) > 1 and readings[0].score < MIN_ANSWER_SCORE,
         names_unknown_project=project is None and has_unknown_project_name(masked_words),
         topic_words=list_topic_words(words, masked_words),
         **slots,
