@@ -1,11 +1,21 @@
 import { askQuestion, getLastTurn, openAssistant } from '../support/assistant';
 import { expect, getButton, getText, test } from '../support/fixtures';
 
+/** The sample has no hours in a month whose first working day is still ahead. */
+async function logHourToday(callApi) {
+  const {
+    items: [project],
+  } = await callApi('GET', '/projects');
+  const date = new Date().toLocaleDateString('en-CA', { timeZone: 'Asia/Riyadh' });
+  await callApi('POST', '/time-entries', { projectId: project.id, date, minutes: 60 });
+}
+
 test(
   'an Arabic chart answer reaches a chat as an image',
   { tag: '@acceptance-11' },
   async ({ openApp, server }) => {
     const page = await openAssistant(openApp, 'noura', { language: 'ar' });
+    await logHourToday(await server.signIn('noura'));
     const callApi = await server.signIn('fahad');
 
     const turn = await askQuestion(page, 'الساعات لكل مشروع هذا الشهر');

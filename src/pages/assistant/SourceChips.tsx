@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { openTarget } from '@/entities/activity';
 import type { AssistantSource } from '@/shared/api';
 import { useAppNavigation } from '@/shared/navigation';
 import { Chip, Text, type IconName } from '@/shared/ui';
@@ -22,32 +23,26 @@ const SOURCE_ICONS: Record<AssistantSource['type'], IconName> = {
 function openSource(navigation: ReturnType<typeof useAppNavigation>, source: AssistantSource): void {
   const { id } = source;
   switch (source.type) {
-    case 'announcement':
-      return navigation.navigate('Announcement', { announcementId: id });
-    case 'conversation':
-    case 'message':
-      return navigation.navigate('Conversation', {
-        conversationId: source.conversationId ?? id,
-        sequence: source.sequence ?? undefined,
-      });
     case 'document':
       return navigation.navigate('Document', { documentId: id, pageNumber: source.page ?? undefined });
-    case 'meeting':
-      return navigation.navigate('Meeting', { meetingId: id });
+    case 'message':
+      return openTarget({
+        refType: 'conversation',
+        refId: source.conversationId ?? id,
+        sequence: source.sequence ?? undefined,
+      });
     case 'person':
       return navigation.navigate('Colleague', { userId: id });
     case 'project':
       return navigation.navigate('Project', { projectId: id });
-    case 'task':
-      return navigation.navigate('Task', { taskId: id });
-    case 'timesheet':
-      return navigation.navigate('TimesheetReview', { timesheetId: id });
     case 'week':
       return navigation.navigate(
         'Home',
         { screen: 'Projects', params: { segment: 'timesheet', date: id } },
         { pop: true },
       );
+    default:
+      return openTarget({ refType: source.type, refId: id });
   }
 }
 
