@@ -74,7 +74,8 @@ for (const language of ['en', 'ar']) {
       await submitConsoleCode(page, findCode((await server.listMails('abdullah')).at(-1).body));
 
       for (const [name, path] of Object.entries(PATH_BY_PAGE_NAME)) {
-        await page.goto(path);
+        const response = await page.goto(path);
+        expect(response.status(), name).toBe(name === 'not-found' ? 404 : 200);
         await capturePage(name);
       }
 

@@ -230,7 +230,16 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_audit_entries")),
     )
     op.create_index(
-        op.f("ix_audit_entries_organization_id_id"), "audit_entries", ["organization_id", "id"], unique=False
+        op.f("ix_audit_entries_actor_id_created_at"),
+        "audit_entries",
+        ["actor_id", "created_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_audit_entries_organization_id_created_at_id"),
+        "audit_entries",
+        ["organization_id", "created_at", "id"],
+        unique=False,
     )
     op.create_table(
         "calls",
@@ -910,7 +919,8 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_calls_caller_id_created_at"), table_name="calls")
     op.drop_index(op.f("ix_calls_callee_id_created_at"), table_name="calls")
     op.drop_table("calls")
-    op.drop_index(op.f("ix_audit_entries_organization_id_id"), table_name="audit_entries")
+    op.drop_index(op.f("ix_audit_entries_organization_id_created_at_id"), table_name="audit_entries")
+    op.drop_index(op.f("ix_audit_entries_actor_id_created_at"), table_name="audit_entries")
     op.drop_table("audit_entries")
     op.drop_index(
         "ix_attachments_unclaimed", table_name="attachments", postgresql_where=sa.text("NOT is_claimed")

@@ -1,6 +1,8 @@
-"""How the audit log words each action. An action without an entry is shown by its code."""
+"""How the audit log words each action and detail. One without an entry is shown by its code."""
 
 from sadu.admin.translation import Message
+from sadu.core.formatting import localize_digits
+from sadu.core.schemas import Language
 
 ACTION_LABELS = {
     "login.start": Message("Signed in to the app"),
@@ -49,7 +51,51 @@ ACTION_LABELS = {
     "administrator.reset": Message("Access reset on the command line"),
     "audit.export": Message("Exported the audit log"),
 }
+DETAIL_LABELS = {
+    "address": Message("IP address"),
+    "approver": Message("New approver"),
+    "approvers": Message("Approvers, in order"),
+    "can_write": Message("Read and write"),
+    "city": Message("City"),
+    "created": Message("New"),
+    "department": Message("Department"),
+    "destination": Message("Inside"),
+    "display_name": Message("Full name"),
+    "email": Message("Email"),
+    "grantee": Message("Grant to"),
+    "is_administrator": Message("Administrator"),
+    "is_archived": Message("Archived"),
+    "leads": Message("Leads"),
+    "locale": Message("Language"),
+    "member_count": Message("Members"),
+    "minutes": Message("Minutes"),
+    "name": Message("Name"),
+    "previous_name": Message("Previous name"),
+    "requires_one_time_code": Message("Require a one-time code"),
+    "row_count": Message("Rows"),
+    "sha256": Message("SHA-256"),
+    "step": Message("Step"),
+    "time_zone": Message("Time zone"),
+    "title": Message("Job title"),
+    "updated": Message("Updated"),
+    "username": Message("Username"),
+    "version": Message("Version"),
+    "week_start": Message("Week starts on"),
+}
 
 
 def get_action_label(action: str) -> Message:
     return ACTION_LABELS.get(action) or Message(action)
+
+
+def format_detail(value: object, language: Language) -> str:
+    if isinstance(value, bool):
+        return (Message("Yes") if value else Message("No")).translate(language)
+    return localize_digits(value, language) if isinstance(value, int) else str(value or "-")
+
+
+def describe_details(details: dict[str, object], language: Language) -> list[tuple[str, str]]:
+    return [
+        (DETAIL_LABELS.get(name, Message(name)).translate(language), format_detail(value, language))
+        for name, value in details.items()
+    ]

@@ -6,7 +6,7 @@ from dataclasses import dataclass
 from typing import Annotated, Any
 
 from pydantic import AwareDatetime, BaseModel, TypeAdapter
-from sqlalchemy import Select, func, select, tuple_
+from sqlalchemy import Select, UnaryExpression, func, select, tuple_
 from sqlalchemy.orm import InstrumentedAttribute
 
 from sadu.admin.context import AdministratorVisit
@@ -39,6 +39,9 @@ class SortOrder:
     key_adapter: TypeAdapter[Any]
     is_descending: bool = False
 
+    def build_clauses(self) -> list[UnaryExpression[Any]]:
+        return [column.desc() if self.is_descending else column.asc() for column in self.columns]
+
 
 async def load_listing(visit: AdministratorVisit, query: AnySelect, order: SortOrder) -> Listing:
     """Load the page of `query` that the request's cursor names."""
@@ -46,9 +49,7 @@ async def load_listing(visit: AdministratorVisit, query: AnySelect, order: SortO
         sort_key, last_key = tuple_(*order.columns), decode_cursor(cursor, order.key_adapter)
         query = query.where(sort_key < last_key if order.is_descending else sort_key > last_key)
     result = await visit.transaction.session.execute(
-        query.add_columns(*order.columns)
-        .order_by(*(column.desc() if order.is_descending else column for column in order.columns))
-        .limit(PAGE_SIZE + 1)
+        query.add_columns(*order.columns).order_by(*order.build_clauses()).limit(PAGE_SIZE + 1)
     )
     key_length = len(order.columns)
     rows, next_cursor = split_page([tuple(row) for row in result], lambda row: row[-key_length:])

@@ -8,7 +8,7 @@ from sadu.admin.forms import FormError, apply_changes
 from sadu.admin.translation import Message
 from sadu.audit.service import record_audit_entry
 from sadu.auth import logins
-from sadu.auth.password_change import set_password
+from sadu.auth.password_change import queue_change_notice, set_password
 from sadu.auth.password_policy import generate_temporary_password
 from sadu.auth.password_reset import queue_invitation_mail
 from sadu.core.errors import NotFoundError
@@ -137,6 +137,8 @@ def invite_account(transaction: Transaction, administrator: User, user: User) ->
 
 
 async def issue_temporary_password(transaction: Transaction, administrator: User, user: User) -> str:
+    if user.password_hash is not None:
+        queue_change_notice(transaction, user)
     password = generate_temporary_password()
     await set_password(transaction, user, password, is_temporary=True)
     record_audit_entry(transaction, administrator, "user.temporary_password", user.username)

@@ -7,7 +7,7 @@ from babel.dates import format_date
 from jinja2 import Environment, PackageLoader, StrictUndefined
 from markupsafe import Markup
 
-from sadu.admin.audit_labels import get_action_label
+from sadu.admin.audit_labels import describe_details, get_action_label
 from sadu.admin.translation import TRANSLATIONS
 from sadu.core.formatting import format_minutes, localize_digits
 from sadu.core.schemas import Language
@@ -56,6 +56,7 @@ def create_environment(language: Language) -> Environment:
     environment.filters.update(
         text=format_user_text,
         action_label=get_action_label,
+        details=partial(describe_details, language=language),
         initials=build_initials,
         options=lambda rows: [(row.id, row.name) for row in rows],
         number=partial(format_count, language=language),

@@ -130,3 +130,12 @@ async def test_people_search_finds_active_colleagues_only(console, create_user, 
 async def test_department_names_differ_by_more_than_spelling(console):
     await console.submit("/staff/departments", name="الإدارة المالية")
     assert "already exists" in get_text(await console.submit("/staff/departments", name="الادارة الماليه"))
+
+
+async def test_user_is_told_when_an_administrator_replaces_their_password(
+    console, create_user, runtime, mailer
+):
+    user = await create_user("hind", password="correct horse")
+    await console.submit(f"/staff/{user.id}/password")
+    await deliver_queued_mail(runtime)
+    assert [mail.subject for mail in mailer.mails] == ["Your Sadu password was changed"]

@@ -3,10 +3,10 @@ from datetime import date, datetime, time, timedelta
 from typing import Annotated
 
 from fastapi import APIRouter, Response
-from pydantic import Field, TypeAdapter
+from pydantic import AwareDatetime, Field, TypeAdapter
 from sqlalchemy import Select, select
 
-from sadu.admin.audit_labels import ACTION_LABELS, get_action_label
+from sadu.admin.audit_labels import ACTION_LABELS, describe_details, get_action_label
 from sadu.admin.context import CurrentVisit
 from sadu.admin.listing import ListQuery, SortOrder, load_listing
 from sadu.admin.pages.people import load_people
@@ -20,7 +20,9 @@ from sadu.users.models import User
 
 EntryId = Annotated[int, Field(ge=0, lt=2**63)]
 
-NEWEST_FIRST = SortOrder([AuditEntry.id], TypeAdapter(tuple[EntryId]), is_descending=True)
+NEWEST_FIRST = SortOrder(
+    [AuditEntry.created_at, AuditEntry.id], TypeAdapter(tuple[AwareDatetime, EntryId]), is_descending=True
+)
 EXPORT_COLUMNS = [
     Column(Message("Time"), 20),
     Column(Message("Person")),
@@ -71,7 +73,7 @@ async def list_entries(visit: CurrentVisit) -> Response:
 
 @router.get("/export")
 async def export_entries(visit: CurrentVisit) -> Response:
-    query = select_entries(visit, visit.parse_query(AuditQuery)).order_by(AuditEntry.id.desc())
+    query = select_entries(visit, visit.parse_query(AuditQuery)).order_by(*NEWEST_FIRST.build_clauses())
     rows = await load_export_rows(visit.transaction, query)
     record_audit_entry(visit.transaction, visit.administrator, "audit.export", row_count=len(rows))
     cells = (
@@ -81,7 +83,9 @@ async def export_entries(visit: CurrentVisit) -> Response:
             actor.username,
             get_action_label(entry.action).translate(visit.language),
             entry.subject,
-            "; ".join(f"{name}={value}" for name, value in entry.details.items()),
+            "; ".join(
+                f"{label}: {value}" for label, value in describe_details(entry.details, visit.language)
+            ),
         )
         for entry, actor in rows
     )

@@ -4,11 +4,10 @@ from sqlalchemy import select
 from sadu.activity.models import Announcement
 from sadu.admin.context import CurrentVisit
 from sadu.admin.listing import count_rows
-from sadu.admin.pages.audit import AuditQuery, select_entries
+from sadu.admin.pages.audit import NEWEST_FIRST, AuditQuery, select_entries
 from sadu.admin.pages.documents import select_active_steps
 from sadu.admin.pages.projects import select_all_projects
 from sadu.admin.pages.staff import STATUS_CONDITIONS
-from sadu.audit.models import AuditEntry
 from sadu.documents.administration import select_all_folders
 from sadu.projects.models import Project
 from sadu.users.access import select_colleagues
@@ -32,7 +31,7 @@ async def show_overview(visit: CurrentVisit) -> Response:
         "announcements": select(Announcement).where(Announcement.organization_id == visit.organization.id),
     }
     entries = await visit.transaction.session.execute(
-        select_entries(visit, AuditQuery()).order_by(AuditEntry.id.desc()).limit(RECENT_ENTRY_COUNT)
+        select_entries(visit, AuditQuery()).order_by(*NEWEST_FIRST.build_clauses()).limit(RECENT_ENTRY_COUNT)
     )
     counts = {name: await count_rows(visit.transaction, query) for name, query in queries.items()}
     return visit.render("overview.html", counts=counts, entries=entries.all())

@@ -232,3 +232,8 @@ progress::-moz-progress-bar {
 td.bar {
   width: 40%;
 }
+.details .secondary {
+  display: flex;
+  flex-wrap: wrap;
+  column-gap: 16px;
+}

@@ -7,8 +7,7 @@ textarea {
   color: inherit;
   font: inherit;
 }
-.button,
-::file-selector-button {
+.button {
   display: inline-flex;
   flex: none;
   align-items: center;
@@ -97,19 +96,39 @@ legend {
 .input::placeholder {
   color: var(--text-secondary);
 }
-[dir='rtl'] .input[dir='ltr']:not([lang]) {
+.input:not([dir], select) {
+  unicode-bidi: plaintext;
+}
+.input:not([lang]) {
+  text-align: left;
+}
+[dir='rtl'] .input:not([lang]) {
   text-align: right;
 }
 textarea.input {
   resize: vertical;
 }
-.input[type='file'] {
-  padding: 28px 20px;
-  border-style: dashed;
-  border-color: var(--text-secondary);
+.drop-zone {
+  position: relative;
+  display: grid;
+  justify-items: center;
+  gap: 8px;
+  padding: 32px 20px;
+  border: 2px dashed var(--text-secondary);
+  border-radius: 10px;
+  background: var(--fill-subtle);
+  font-weight: 600;
 }
-::file-selector-button {
-  margin-inline-end: 16px;
+.drop-zone:hover,
+.drop-zone:focus-within {
+  border: 2px solid;
+}
+.drop-zone input {
+  position: absolute;
+  inset: 0;
+  width: 100%;
+  opacity: 0;
+  cursor: pointer;
 }
 .input[autocomplete='one-time-code'] {
   font:
@@ -158,7 +177,17 @@ textarea.input {
   flex: none;
   width: 22px;
   height: 22px;
-  accent-color: var(--foreground);
+  padding: 3px;
+  border: 2px solid;
+  border-radius: 6px;
+  appearance: none;
+  cursor: pointer;
+}
+.choice [type='radio'] {
+  border-radius: 50%;
+}
+.choice input:checked {
+  background: currentColor content-box;
 }
 .choice .secondary {
   display: block;
@@ -186,13 +215,15 @@ form:not(:has([value='person']:checked)) .person-grantee {
   position: relative;
 }
 .picker ol {
+  max-height: 420px;
+  overflow-y: auto;
   counter-reset: step;
 }
 .picker ol li {
   display: flex;
   align-items: center;
   gap: 4px;
-  min-height: 48px;
+  min-height: 56px;
 }
 .picker ol li .person {
   flex: 1;
@@ -234,4 +265,10 @@ form:not(:has([value='person']:checked)) .person-grantee {
 .picker [role='option']:hover,
 .picker [aria-selected='true'] {
   background: var(--fill-strong);
+}
+.picker[data-mode='single'] ol li {
+  min-height: 44px;
+}
+.filters .field:has(.picker li) {
+  flex-basis: 240px;
 }

@@ -1,4 +1,5 @@
-// Confirms destructive actions, ignores a second submission, and warns before typed text is lost.
+// Confirms destructive actions, ignores a second submission, shows the name of a chosen file,
+// and warns before typed text is lost.
 
 const dialog = document.querySelector('#confirmation');
 const editedForms = new Set();
@@ -29,6 +30,14 @@ document.addEventListener('submit', event => {
   } else {
     form.ariaBusy = 'true';
     editedForms.delete(form);
+  }
+});
+
+document.addEventListener('input', event => {
+  if (event.target.files?.length) {
+    event.target.previousElementSibling.value = event.target.files[0].name;
+  } else if (event.target.files) {
+    event.target.form.reset();
   }
 });
 

@@ -41,6 +41,7 @@ function setUpPicker(picker) {
       listbox.innerHTML = await response.text();
       setExpanded(true);
       activateOption(0);
+      listbox.scrollIntoView({ block: 'nearest' });
     }
   }
 

@@ -19,7 +19,7 @@
     <td>{{ entry.action|action_label|translate }}</td>
     <td class="details">
       {{ entry.subject|text }}
-      <div class="secondary">{% for name, value in entry.details.items() %}<bdi dir="ltr" lang="en">{{ name }}={{ value|string|truncate(40, true)|text }}</bdi> {% endfor %}</div>
+      <div class="secondary">{% for label, value in entry.details|details %}<span title="{{ value }}">{{ label }}: {{ value|truncate(32, true)|text }}</span> {% endfor %}</div>
     </td>
   </tr>
   {% endfor %}

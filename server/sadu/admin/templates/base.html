@@ -6,6 +6,7 @@
     <title>{% block title required %}{% endblock %} | {{ _("Sadu") }}</title>
     <link rel="icon" href="/admin/static/logo.svg">
     <link rel="stylesheet" href="/admin/static/base.css">
+    <link rel="stylesheet" href="/admin/static/layout.css">
     <link rel="stylesheet" href="/admin/static/controls.css">
     <link rel="stylesheet" href="/admin/static/components.css">
     <script type="module" src="/admin/static/forms.js"></script>

@@ -33,15 +33,28 @@ id="{{ name }}" aria-describedby="{{ name }}-note" {% if name in visit.errors %}
 {% endmacro %}
 
 {% macro input(name, label, value="", hint="", type="text") %}
+{% set attributes = kwargs %}
 {% call field(name, label, hint) %}
-<input class="input" type="{{ type }}" name="{{ name }}" {{ control_attributes(name) }}{{ kwargs|xmlattr }}
-  {% if type not in ("password", "file") %}value="{{ submitted.get(name, value) }}"{% endif %}>
+<input class="input" type="{{ type }}" name="{{ name }}" {{ control_attributes(name) }}{{ attributes|xmlattr }}
+  {% if type != "password" %}value="{{ submitted.get(name, value) }}"{% endif %}>
+{% endcall %}
+{% endmacro %}
+
+{# A browser labels its own file control in the browser's language, so this one covers it. #}
+{% macro file(name, label, hint, accept) %}
+{% call field(name, label, hint) %}
+<div class="drop-zone">
+  {{ ui.icon("upload") }}
+  <output for="{{ name }}">{{ _("Choose a file, or drop it here") }}</output>
+  <input type="file" name="{{ name }}" {{ control_attributes(name) }} accept="{{ accept }}" required>
+</div>
 {% endcall %}
 {% endmacro %}
 
 {% macro textarea(name, label, value="", hint="") %}
+{% set attributes = kwargs %}
 {% call field(name, label, hint) %}
-<textarea class="input" name="{{ name }}" {{ control_attributes(name) }}{{ kwargs|xmlattr }}>{{ submitted.get(name, value) }}</textarea>
+<textarea class="input" name="{{ name }}" {{ control_attributes(name) }}{{ attributes|xmlattr }}>{{ submitted.get(name, value) }}</textarea>
 {% endcall %}
 {% endmacro %}
 

@@ -18,6 +18,14 @@
       {% endif %}
       {{ library.new_folder_form(path ~ "/folders") }}
     </section>
+    {% call fields.form(path ~ "/route", "card stack") %}
+      <h2>{{ _("Approval route") }}</h2>
+      {% if inherited_approvers and not folder.approver_ids %}
+      <p class="secondary">{{ _("Inherited from the folder above: %(names)s", names=ui.names(inherited_approvers|map(attribute="display_name")|list)) }}</p>
+      {% endif %}
+      {{ fields.people("approver_ids", _("Approvers, in order"), approvers, "ordered", _("Each new upload here or in a subfolder goes to them, one after another.")) }}
+      {{ fields.submit(_("Save route")) }}
+    {% endcall %}
     <section class="panel stack">
       <h2>{{ _("Name and location") }}</h2>
       {% call fields.form(path) %}
@@ -61,14 +69,6 @@
         {{ fields.submit(_("Grant access")) }}
       {% endcall %}
     </section>
-    {% call fields.form(path ~ "/route", "card stack") %}
-      <h2>{{ _("Approval route") }}</h2>
-      {% if inherited_approvers and not folder.approver_ids %}
-      <p class="secondary">{{ _("Inherited from the folder above: %(names)s", names=ui.names(inherited_approvers|map(attribute="display_name")|list)) }}</p>
-      {% endif %}
-      {{ fields.people("approver_ids", _("Approvers, in order"), approvers, "ordered", _("Each new upload here or in a subfolder goes to them, one after another.")) }}
-      {{ fields.submit(_("Save route")) }}
-    {% endcall %}
   </div>
 </div>
 {% endblock %}

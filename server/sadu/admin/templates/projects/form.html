@@ -10,12 +10,12 @@
     <div class="stack">
       {{ fields.input("name", _("Project name"), project.name if project else "", required=true, maxlength=200) }}
       {{ fields.textarea("description", _("Description"), project.description if project else "", rows=4, maxlength=2000) }}
+      {{ fields.people("lead_ids", _("Leads"), leads, "multiple", _("They assign tasks and approve timesheets.")) }}
       {% if project %}
       {{ fields.checkbox("is_archived", _("Archived"), project.is_archived, _("Hides the project and its tasks in the app. Logged hours are kept.")) }}
       {% endif %}
     </div>
     <div class="card stack">
-      {{ fields.people("lead_ids", _("Leads"), leads, "multiple", _("They assign tasks and approve timesheets.")) }}
       {{ fields.people("member_ids", _("Members"), members, "multiple", _("They add tasks and log time.")) }}
     </div>
   </div>

@@ -7,7 +7,7 @@
 {% block content %}
 <form class="card stack narrow" method="post" action="/admin/staff/import" enctype="multipart/form-data">
   {{ fields.csrf_token() }}
-  {{ fields.input("file", _("Staff file"), hint=_("XLSX or UTF-8 CSV, up to %(size)s MB and %(count)s people.", size=max_mebibytes|number, count=max_record_count|number), type="file", required=true, accept=".xlsx,.csv,.tsv,.txt") }}
+  {{ fields.file("file", _("Staff file"), _("XLSX or UTF-8 CSV, up to %(size)s MB and %(count)s people.", size=max_mebibytes|number, count=max_record_count|number), ".xlsx,.csv,.tsv,.txt") }}
   {{ fields.submit(_("Preview")) }}
 </form>
 <section class="stack narrow">
