@@ -1,10 +1,13 @@
 """The development entry point: `python -m dev --help`."""
 
 import asyncio
+import json
+import signal
 from typing import Annotated
 
 import typer
 import uvicorn
+from aiosmtpd.controller import Controller
 from alembic import command
 from asyncpg import PostgresError
 from redis import Redis
@@ -12,7 +15,7 @@ from redis.exceptions import RedisError
 from sqlalchemy import make_url, select
 from sqlalchemy.exc import DBAPIError
 
-from dev.database import drop_database, prepare_database
+from dev.database import create_missing_database, drop_database, prepare_database
 from dev.router import create_dev_router
 from dev.sample import load_sample_organization
 from dev.settings import (
@@ -23,7 +26,7 @@ from dev.settings import (
     build_settings,
     get_data_directory,
 )
-from dev.stand_ins import AdjustableClock, ConsoleMailer
+from dev.stand_ins import AdjustableClock, ConsoleMailer, PrintingSmtpHandler
 from sadu.app import UVICORN_OPTIONS, create_app
 from sadu.core.clock import SystemClock
 from sadu.core.database import create_engine
@@ -86,6 +89,25 @@ def run_worker() -> None:
     worker = create_worker(build_settings(DATABASE_URL), SystemClock(), ConsoleMailer(DATABASE_URL))
     schedule_path = get_data_directory(DATABASE_URL) / "schedule"
     worker.worker_main(["--quiet", "worker", "--beat", f"--schedule={schedule_path}", "--concurrency=2"])
+
+
+@cli.command("empty-database")
+def create_empty_database(suffix: str) -> None:
+    """Create a database with no schema, and print its settings for the production entry point."""
+    database_url = add_database_suffix(DATABASE_URL, suffix)
+    asyncio.run(drop_database(database_url))
+    asyncio.run(create_missing_database(database_url))
+    settings = build_settings(database_url)
+    settings.storage_directory.mkdir(parents=True)
+    names = ("database_url", "redis_url", "redis_prefix", "storage_directory")
+    print(json.dumps({name.upper(): str(getattr(settings, name)) for name in names}))
+
+
+@cli.command("smtp")
+def run_smtp_listener(port: int) -> None:
+    """Accept mail on loopback, and print each one as a JSON line."""
+    Controller(PrintingSmtpHandler(), hostname="127.0.0.1", port=port, ready_timeout=60).start()
+    signal.pause()
 
 
 @cli.command("check-migrations")

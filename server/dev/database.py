@@ -15,8 +15,7 @@ def create_maintenance_engine(database_url: str) -> AsyncEngine:
     return create_async_engine(url, isolation_level="AUTOCOMMIT", poolclass=NullPool)
 
 
-async def prepare_database(database_url: str) -> None:
-    """Create the database if it is missing, and migrate it."""
+async def create_missing_database(database_url: str) -> None:
     name = get_database_name(database_url)
     async with create_maintenance_engine(database_url).connect() as connection:
         if not await connection.scalar(
@@ -27,6 +26,10 @@ async def prepare_database(database_url: str) -> None:
             await connection.execute(
                 text(f"CREATE DATABASE \"{name}\" TEMPLATE template0 ENCODING 'UTF8' LOCALE '{locale}'")
             )
+
+
+async def prepare_database(database_url: str) -> None:
+    await create_missing_database(database_url)
     await asyncio.to_thread(migrate_database, database_url)
 
 

@@ -1,8 +1,10 @@
 import json
 from dataclasses import asdict
 from datetime import UTC, datetime, timedelta
+from email import message_from_bytes, policy
 
 import aiofiles
+from aiosmtpd.smtp import SMTP, Envelope, Session
 
 from dev.settings import get_data_directory
 from sadu.core.mail import Mail
@@ -36,3 +38,11 @@ class ConsoleMailer:
 
     def read_mails(self) -> list[Mail]:
         return [Mail(**json.loads(line)) for line in self.mailbox_path.read_text().splitlines()]
+
+
+class PrintingSmtpHandler:
+    async def handle_DATA(self, _server: SMTP, _session: Session, envelope: Envelope) -> str:  # noqa: N802
+        message = message_from_bytes(envelope.original_content or b"", policy=policy.default)
+        body = next(part.get_content() for part in message.walk() if part.get_content_type() == "text/plain")
+        print(json.dumps(asdict(Mail(envelope.rcpt_tos[0], message["subject"], body))), flush=True)
+        return "250 OK"

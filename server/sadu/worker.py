@@ -1,6 +1,7 @@
 import asyncio
 from collections.abc import Callable
 
+import structlog
 from celery import Celery
 
 from sadu.core.clock import Clock
@@ -10,6 +11,8 @@ from sadu.core.runtime import Runtime
 from sadu.core.settings import Settings
 from sadu.domains import JOBS
 
+logger = structlog.get_logger()
+
 
 def create_worker(settings: Settings, clock: Clock, mailer: Mailer) -> Celery:
     async def run_job(job: PeriodicJob) -> None:
@@ -17,6 +20,9 @@ def create_worker(settings: Settings, clock: Clock, mailer: Mailer) -> Celery:
         runtime = Runtime(settings, clock, mailer)
         try:
             await job.run(runtime)
+        except Exception:
+            # Celery's own report would quote the exception's message. The next run retries the work.
+            logger.exception("job_failed", job=job.name)
         finally:
             await runtime.close()
 

@@ -24,7 +24,9 @@ MAX_TITLE_ROW_COUNT = 30
 MAX_COLUMN_COUNT = 100
 CSV_DELIMITERS = ",;\t|"
 # Zero-width characters and direction marks come along when text is copied from an Arabic page.
-INVISIBLE_CHARACTERS = re.compile("[\x00\u061c\u200b\u200e\u200f\u202a-\u202e\u2066-\u2069\ufeff]")
+INVISIBLE_CHARACTERS = re.compile(
+    "[\x00-\x08\x0e-\x1b\x7f\u061c\u200b\u200e\u200f\u202a-\u202e\u2066-\u2069\ufeff]"
+)
 
 FILE_TOO_LARGE = Message("The file is larger than %(limit)s MB.", {"limit": MAX_FILE_MEBIBYTES})
 NOT_UTF8 = Message("The file isn't in the UTF-8 encoding. In Excel, save it as “CSV UTF-8” or as XLSX.")
