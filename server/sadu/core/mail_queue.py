@@ -1,5 +1,6 @@
 """Durable mail: queued in the caller's transaction and retried until the SMTP server accepts it."""
 
+import time
 from dataclasses import asdict
 from datetime import datetime, timedelta
 
@@ -16,6 +17,8 @@ logger = structlog.get_logger()
 MAX_RETRY_DELAY = timedelta(hours=1)
 MIN_RETRY_DELAY = timedelta(minutes=1)
 MAX_QUEUE_AGE = timedelta(days=5)
+# Below the job's interval, so that thousands of invitations occupy one worker process and not all of them.
+MAX_RUN_SECONDS = 8
 
 
 class QueuedMail(Base):
@@ -36,7 +39,8 @@ def queue_mail(transaction: Transaction, mail: Mail) -> None:
 
 
 async def deliver_queued_mail(runtime: Runtime) -> None:
-    while True:
+    deadline = time.monotonic() + MAX_RUN_SECONDS
+    while time.monotonic() < deadline:
         async with runtime.begin() as transaction:
             queued_mail = await transaction.session.scalar(
                 select(QueuedMail)

@@ -105,6 +105,9 @@ legend {
 [dir='rtl'] .input:not([lang]) {
   text-align: right;
 }
+textarea.input[lang] {
+  height: 240px;
+}
 textarea.input {
   resize: vertical;
 }

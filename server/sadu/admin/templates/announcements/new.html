@@ -8,11 +8,11 @@
   <div class="field-grid">
     <div class="panel stack">
       {{ fields.input("title_ar", _("Arabic title"), maxlength=200, lang="ar", dir="rtl") }}
-      {{ fields.textarea("body_ar", _("Arabic text"), rows=9, maxlength=10000, lang="ar", dir="rtl") }}
+      {{ fields.textarea("body_ar", _("Arabic text"), maxlength=10000, lang="ar", dir="rtl") }}
     </div>
     <div class="panel stack">
       {{ fields.input("title_en", _("English title"), maxlength=200, lang="en", dir="ltr") }}
-      {{ fields.textarea("body_en", _("English text"), rows=9, maxlength=10000, lang="en", dir="ltr") }}
+      {{ fields.textarea("body_en", _("English text"), maxlength=10000, lang="en", dir="ltr") }}
     </div>
   </div>
   <div class="row bottom narrow">
