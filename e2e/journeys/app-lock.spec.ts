@@ -1,3 +1,4 @@
+import { openChat, sendText } from '../support/chat';
 import { answerSystemPrompt, enableAppLock, setForeground } from '../support/device';
 import { expect, getButton, getText, test } from '../support/fixtures';
 
@@ -40,4 +41,29 @@ test('keeps typed text through the lock', async ({ openApp }) => {
   await answerSystemPrompt(page, true);
 
   await expect(page.getByRole('textbox', { name: 'Search announcements' })).toHaveValue('insurance');
+});
+
+test('an open conversation sends no read receipt while locked', async ({ openApp }) => {
+  const sentFrames = [];
+  const sara = await openApp('sara', {
+    async prepare(page) {
+      await installClock(page);
+      page.on('websocket', socket =>
+        socket.on('framesent', ({ payload }) => sentFrames.push(JSON.parse(payload).type)),
+      );
+    },
+  });
+  await enableAppLock(sara);
+  await openChat(sara, 'Omar Haddad');
+  const omar = await openApp('omar');
+  await openChat(omar, 'Sara Alharbi');
+  await spendInBackground(sara, '06:00');
+  sentFrames.length = 0;
+
+  await sendText(omar, 'Are you there?');
+
+  await expect.poll(() => sentFrames).toContain('message.delivered');
+  expect(sentFrames).not.toContain('message.read');
+  await answerSystemPrompt(sara, true);
+  await expect.poll(() => sentFrames).toContain('message.read');
 });

@@ -7,6 +7,20 @@ async function openActivity(page) {
   await expect(page.getByRole('tab', { name: 'Notifications' })).toBeVisible();
 }
 
+/** Returns a `prepare` step that opens a menu anew with the button that `name` matches in both languages. */
+function reopenMenu(page, name) {
+  return async () => {
+    await closeMenu(page);
+    await getButton(page, name).click();
+  };
+}
+
+async function closeMenu(page) {
+  for (const backdrop of await getButton(page, /^(Close|إغلاق)$/).all()) {
+    await backdrop.click({ position: { x: 10, y: 10 } });
+  }
+}
+
 function denyNotifications(page) {
   return page.addInitScript(() => localStorage.setItem('notifications:permission', 'denied'));
 }
@@ -27,6 +41,13 @@ test('activity', async ({ openApp }) => {
   await getButton(page, 'Back').click();
   await page.context().setOffline(true);
   await captureScreen(page, 'activity-offline');
+});
+
+test('activity of a lead', async ({ openApp }) => {
+  const page = await openApp('layla');
+  await openActivity(page);
+  await page.getByRole('tab', { name: 'Pending' }).click();
+  await captureScreen(page, 'activity-pending-lead');
 });
 
 test('activity with no data', async ({ openApp }) => {
@@ -58,8 +79,9 @@ test('activity while loading and after a failure', async ({ openApp }) => {
   await page.route('**/activity?*', route => route.fulfill({ status: 503 }));
   await page.reload();
   await openActivity(page);
-  await expect(getButton(page, 'Retry')).toBeVisible();
-  await captureScreen(page, 'activity-error');
+  await captureScreen(page, 'activity-error', () =>
+    expect(getButton(page, /Retry|إعادة المحاولة/)).toBeVisible(),
+  );
 });
 
 test('settings', async ({ openApp, server }) => {
@@ -69,14 +91,12 @@ test('settings', async ({ openApp, server }) => {
   await getButton(page, 'Settings').click();
   await page.getByRole('switch', { name: 'Hijri' }).click();
   await captureScreen(page, 'settings');
-  await getButton(page, 'Change photo').click();
-  await captureScreen(page, 'settings-photo');
-  await getButton(page, 'Close').click({ position: { x: 10, y: 10 } });
+  await captureScreen(page, 'settings-photo', reopenMenu(page, /Change photo|تغيير الصورة/));
+  await closeMenu(page);
   await getButton(page, 'Sign out').scrollIntoViewIfNeeded();
   await captureScreen(page, 'settings-security');
-  await getButton(page, /Lock after/).click();
-  await captureScreen(page, 'settings-lock-timeout');
-  await getButton(page, '1 minute').click();
+  await captureScreen(page, 'settings-lock-timeout', reopenMenu(page, /Lock after|القفل بعد/));
+  await closeMenu(page);
   await getButton(page, 'Signed-in devices').click();
   await captureScreen(page, 'settings-devices');
   await getButton(page, 'Back').click();
@@ -86,8 +106,9 @@ test('settings', async ({ openApp, server }) => {
   await getButton(page, 'Change password').click();
   await page.getByLabel('Current password').fill(PASSWORD);
   await page.getByLabel('New password').fill('password123');
-  await getButton(page, 'Save password').click();
-  await captureScreen(page, 'settings-password');
+  await captureScreen(page, 'settings-password', () =>
+    getButton(page, /Save password|حفظ كلمة المرور/).click(),
+  );
 });
 
 test('settings on a phone with no passcode', async ({ openApp }) => {

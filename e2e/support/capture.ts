@@ -1,14 +1,35 @@
 const SETTLE_DELAY_MS = 350;
+// A loading state holds its request for ever, so the wait is bounded.
+const REQUEST_WAIT_MS = 2500;
 
+/** The server renders some text, so a change of language also waits for the refetches that it starts. */
 async function setAppearance(page, appearance) {
+  const responses = [];
+  const recordRequest = request => responses.push(request.response().catch(() => null));
+  page.on('request', recordRequest);
   await page.evaluate(value => window.preview.setAppearance(value), appearance);
   await page.waitForTimeout(SETTLE_DELAY_MS);
+  page.off('request', recordRequest);
+  if (responses.length > 0) {
+    await Promise.race([
+      Promise.all(responses),
+      new Promise(resolve => setTimeout(resolve, REQUEST_WAIT_MS)),
+    ]);
+    await page.waitForTimeout(SETTLE_DELAY_MS);
+  }
   await page.evaluate(() => document.fonts.ready);
 }
 
-/** Saves the current screen in both languages and themes, and leaves it in English and light. */
-export async function captureScreen(page, name) {
+/**
+ * Saves the current screen in both languages and themes, and leaves it in English and light.
+ * `prepare(language)` runs once per language, for a state that does not follow a switch, such as an open menu.
+ */
+export async function captureScreen(page, name, prepare) {
   for (const language of ['ar', 'en']) {
+    if (prepare) {
+      await setAppearance(page, { language });
+      await prepare(language);
+    }
     for (const theme of ['dark', 'light']) {
       await setAppearance(page, { language, theme });
       await page.screenshot({ path: `screenshots/${name}.${language}.${theme}.png` });

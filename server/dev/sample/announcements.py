@@ -57,10 +57,15 @@ async def load_announcements(sample: Sample) -> None:
     technology, finance = sample.departments["Technology"], sample.departments["المالية"]
     for texts, age_days in ((INSURANCE, 21), (PARKING, 9), (MAINTENANCE, 4)):
         async with sample.begin(timedelta(days=age_days)) as transaction:
-            announcement = await publish_announcement(transaction, author, texts, technology.id)
-            for username in ("sara", "noura", "omar", "layla"):
-                reader = sample.users[username]
-                await mark_items_read(transaction, reader, ActivityItem.ref_id == announcement.id)
+            await publish_announcement(transaction, author, texts, technology.id)
     async with sample.begin(timedelta(hours=5)) as transaction:
         for department in (technology, finance):
             await publish_announcement(transaction, author, WORKING_HOURS, department.id)
+    await read_old_items(sample)
+
+
+async def read_old_items(sample: Sample) -> None:
+    is_old = ActivityItem.created_at < sample.now - timedelta(days=2)
+    async with sample.begin() as transaction:
+        for user in sample.users.values():
+            await mark_items_read(transaction, user, is_old)

@@ -10,6 +10,7 @@ class MentionContent(ActivityContent):
     is_pushed = False
 
     message_id: uuid.UUID
+    sequence: int
     sender_name: str
     group_title: str
     excerpt: str

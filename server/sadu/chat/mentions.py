@@ -44,6 +44,7 @@ async def find_mentioned_ids(
 def build_mention_content(conversation: Conversation, message: schemas.Message) -> MentionContent:
     return MentionContent(
         message_id=message.id,
+        sequence=message.sequence,
         sender_name=message.sender.display_name,
         group_title=conversation.title or "",
         excerpt=(message.text or "")[:EXCERPT_LENGTH],

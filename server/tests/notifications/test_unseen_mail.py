@@ -167,3 +167,10 @@ async def test_group_message_is_mailed_only_to_the_mentioned(sara, group_id, sen
     await send_as_omar(group_id, "@sara please review")
 
     assert [mail.recipient for mail in await collect_mails()] == ["sara@example.com"]
+
+
+async def test_read_mention_is_not_mailed(sara, group_id, send_as_omar, collect_mails):
+    await send_as_omar(group_id, "@sara please review")
+    await read_first_message(sara, group_id)
+
+    assert await collect_mails() == []

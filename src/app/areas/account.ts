@@ -1,6 +1,7 @@
 import { appLockModule } from '@/entities/app-lock';
 import { notificationModule } from '@/entities/notification';
 import { settingsModule } from '@/entities/settings';
+import { messageNotificationModule } from '@/features/notify-messages';
 import { ActivityBadge } from '@/pages/activity';
 import { AnnouncementScreen, AnnouncementsScreen } from '@/pages/announcements';
 import { ChangePasswordScreen } from '@/pages/change-password';
@@ -19,7 +20,7 @@ export const accountArea: Area = {
     Licenses: LicensesScreen,
     Settings: SettingsScreen,
   },
-  modules: [settingsModule, appLockModule, notificationModule],
+  modules: [settingsModule, appLockModule, notificationModule, messageNotificationModule],
   Wrapper: AccountGate,
   tabBadges: { Activity: ActivityBadge },
 };

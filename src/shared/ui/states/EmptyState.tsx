@@ -31,6 +31,15 @@ export function EmptyState({ illustration, title, message, action }: EmptyStateP
 
 export function ErrorState({ error, onRetry }: { error: unknown; onRetry: () => void }): ReactElement {
   const { t } = useTranslation();
+  if (getErrorCode(error) === 'not_found') {
+    return (
+      <EmptyState
+        illustration="interface-essential-search-1"
+        title={translateError(error)}
+        message={t('common.gone')}
+      />
+    );
+  }
   return (
     <EmptyState
       illustration={

@@ -1,0 +1,1 @@
+export { messageNotificationModule } from './message-notifications';
