@@ -1,5 +1,7 @@
 import type { DocumentsServices } from '@/shared/services';
+import { PdfView } from './PdfView';
+import { scanner } from './scanner';
 
 export function createNativeDocumentsServices(): DocumentsServices {
-  return {};
+  return { scanner, PdfView };
 }

@@ -5,6 +5,7 @@ import type { FolderLink } from '@/shared/api';
 import { useAppNavigation } from '@/shared/navigation';
 import { GUTTER } from '@/shared/theme';
 import { Chip, Icon } from '@/shared/ui';
+import { openFolder } from './open-folder';
 
 /** The way back up: the library, then each of `folders`. */
 export function Breadcrumbs({ folders }: { folders: FolderLink[] }): ReactElement {
@@ -20,7 +21,7 @@ export function Breadcrumbs({ folders }: { folders: FolderLink[] }): ReactElemen
       {folders.map(folder => (
         <Fragment key={folder.id}>
           <Icon name="chevron-right" size={16} color="textSecondary" />
-          <Chip label={folder.name} onPress={() => navigation.popTo('Folder', { folderId: folder.id })} />
+          <Chip label={folder.name} onPress={() => openFolder(folder.id)} />
         </Fragment>
       ))}
     </View>

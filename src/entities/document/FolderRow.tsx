@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { LibraryFolder } from '@/shared/api';
 import { useFormatters } from '@/shared/i18n';
-import { useAppNavigation } from '@/shared/navigation';
 import { Icon, ListRow, Tile } from '@/shared/ui';
+import { openFolder } from './open-folder';
 
 export function FolderRow({
   folder,
@@ -15,7 +15,6 @@ export function FolderRow({
 }): ReactElement {
   const { t } = useTranslation();
   const { joinParts } = useFormatters();
-  const navigation = useAppNavigation();
   const contents = joinParts(
     folder.folderCount > 0 && t('documents.folderCount', { count: folder.folderCount }),
     folder.documentCount > 0 && t('documents.fileCount', { count: folder.documentCount }),
@@ -32,7 +31,7 @@ export function FolderRow({
           </View>
         )
       }
-      onPress={() => navigation.push('Folder', { folderId: folder.id })}
+      onPress={() => openFolder(folder.id)}
       onLongPress={onLongPress}
     />
   );

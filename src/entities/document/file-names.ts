@@ -1,7 +1,12 @@
+import { z } from 'zod';
+import { zLibraryItemName } from '@/shared/api';
 import type { IconName } from '@/shared/ui';
 
 const EXTENSION = /(?!^)\.([a-z0-9]{1,8})$/i;
 const VIEWABLE_IMAGE = /^image\/(jpeg|png|gif|webp)$/;
+
+/** The server trims a name before it checks the length. */
+export const zItemName = z.object({ name: z.string().trim().pipe(zLibraryItemName.shape.name) });
 
 /** Titles omit the extension, which would be reordered beside an Arabic name. */
 export function getDocumentTitle(name: string): string {

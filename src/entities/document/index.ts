@@ -1,6 +1,6 @@
 export { Breadcrumbs } from './Breadcrumbs';
 export { DocumentRow, useDescribeFile } from './DocumentRow';
-export { getDocumentIcon, getDocumentTitle, getFileType, isViewableImage } from './file-names';
+export { getDocumentIcon, getDocumentTitle, getFileType, isViewableImage, zItemName } from './file-names';
 export { FolderRow } from './FolderRow';
 export {
   useDocument,
@@ -15,3 +15,5 @@ export {
 } from './queries';
 export type { DocumentListName } from './queries';
 export { ROUTE_STATE_ICONS, RouteChip } from './RouteChip';
+export { openFolder } from './open-folder';
+export { RouteNote } from './RouteNote';

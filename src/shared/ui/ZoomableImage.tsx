@@ -36,10 +36,10 @@ export function zoomAt(
   return { x: focusX + (transform.x - focusX) * ratio, y: focusY + (transform.y - focusY) * ratio, scale };
 }
 
-type ZoomableImageProps = { uri: string; label: string; size?: Size };
+type ZoomableImageProps = { uri: string; label: string; size?: Size; onError?: () => void };
 
 /** Fills its parent. Pinch or double-tap to zoom, and drag to pan. */
-export function ZoomableImage({ uri, label, size }: ZoomableImageProps): ReactElement {
+export function ZoomableImage({ uri, label, size, onError }: ZoomableImageProps): ReactElement {
   const viewport = useSharedValue<Size>({ width: 1, height: 1 });
   const transform = useSharedValue(IDENTITY);
 
@@ -82,6 +82,7 @@ export function ZoomableImage({ uri, label, size }: ZoomableImageProps): ReactEl
           source={{ uri }}
           aria-label={label}
           accessible
+          onError={onError}
           resizeMode="contain"
           style={[StyleSheet.absoluteFill, animatedStyle]}
         />

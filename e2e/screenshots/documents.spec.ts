@@ -1,0 +1,162 @@
+import { captureScreen } from '../support/capture';
+import { chooseFiles, fillScanForm, openDocumentsTab, openRow, scanThreePages } from '../support/documents';
+import { expect, getButton, getText, test } from '../support/fixtures';
+
+const LIBRARY_REQUESTS = /:\d+\/(folders|documents|writable-folders)/;
+
+async function captureWith(page, text, name) {
+  await expect(getText(page, text).first()).toBeVisible();
+  await captureScreen(page, `documents-${name}`);
+}
+
+async function goBack(page) {
+  await getButton(page, 'Back').click();
+}
+
+test('library', async ({ openApp }) => {
+  const page = await openApp('noura');
+  await openDocumentsTab(page);
+  await captureWith(page, 'Step 2 of 3', 'library');
+  await getText(page, 'Office floor plan').scrollIntoViewIfNeeded();
+  await captureWith(page, 'Recent', 'library-end');
+  await getButton(page, 'Show all').click();
+  await captureWith(page, 'Expense Guide', 'recent');
+  await goBack(page);
+
+  const searchField = page.getByRole('textbox', { name: 'Search documents' });
+  await searchField.fill('30');
+  await captureWith(page, 'Page 1', 'search');
+  await searchField.fill('zebra');
+  await captureWith(page, 'Nothing found', 'search-empty');
+  await searchField.fill('');
+
+  await openRow(page, 'Finance');
+  await captureWith(page, 'Read only', 'folder-read-only');
+  await openRow(page, 'Invoices');
+  await captureWith(page, 'Uploads here go', 'folder');
+  await getButton(page, 'Add').click();
+  await captureWith(page, 'Upload a file', 'folder-menu');
+  await getButton(page, 'New folder').click();
+  await getButton(page, 'Save').click();
+  await captureWith(page, 'Fill in this field.', 'name');
+  await goBack(page);
+  await getButton(page, 'Library').click();
+  await openRow(page, 'Technology');
+  await openRow(page, 'Mobile Banking');
+  await captureWith(page, 'This folder is empty', 'folder-empty');
+});
+
+test('library states', async ({ openApp }) => {
+  const newcomer = await openApp('majed');
+  await openDocumentsTab(newcomer);
+  await captureWith(newcomer, 'No documents yet', 'empty');
+
+  const page = await openApp('omar');
+  const heldRoutes = [];
+  await page.route(LIBRARY_REQUESTS, route => heldRoutes.push(route));
+  await openDocumentsTab(page);
+  await captureScreen(page, 'documents-loading');
+  await page.route(LIBRARY_REQUESTS, route => route.abort());
+  await Promise.all(heldRoutes.map(route => route.abort()));
+  await captureWith(page, "Couldn't load this", 'error');
+  await page.unrouteAll();
+  await getButton(page, 'Retry').click();
+  await expect(getText(page, 'Recent')).toBeVisible();
+  await page.context().setOffline(true);
+  await captureWith(page, 'Offline', 'offline');
+});
+
+test('viewer', async ({ openApp }) => {
+  const page = await openApp('noura');
+  await openDocumentsTab(page);
+  await getButton(page, 'Review').click();
+  await captureWith(page, 'Page 1 of 2', 'viewer');
+  await openRow(page, 'Waiting for you');
+  await captureWith(page, 'Deciding now', 'timeline');
+  await goBack(page);
+  await getButton(page, 'Approve').click();
+  await captureWith(page, 'Approve document', 'approve');
+  await goBack(page);
+  await getButton(page, 'Reject').click();
+  await expect(getText(page, 'Reject document')).toBeVisible();
+  await getButton(page, 'Reject').click();
+  await captureWith(page, 'Fill in this field.', 'reject');
+  await goBack(page);
+  await getButton(page, 'Share').click();
+  await captureWith(page, 'Share with another app', 'share');
+  await getButton(page, 'Send a copy to a chat').click();
+  await captureWith(page, 'Everyone in the chat', 'share-chat');
+  await page.reload();
+
+  await openDocumentsTab(page);
+  await openRow(page, 'طلب شراء تراخيص');
+  await captureWith(page, 'Page 1 of 1', 'viewer-rejected');
+  await openRow(page, 'Rejected');
+  await captureWith(page, 'Skipped', 'timeline-rejected');
+  await getButton(page, 'Finance').click();
+  await openRow(page, 'Expense Guide');
+  await captureWith(page, 'Opens in another app', 'viewer-other');
+});
+
+test('writer', async ({ openApp }) => {
+  const page = await openApp('sara');
+  await openDocumentsTab(page);
+  await openRow(page, 'Technology');
+  await page.route('**/versions/1', route => route.abort());
+  await openRow(page, 'Office floor plan');
+  await captureWith(page, "Couldn't load this", 'viewer-error');
+  await page.unrouteAll();
+  await getButton(page, 'Retry').click();
+  await captureWith(page, 'PNG', 'viewer-image');
+  await getButton(page, 'More actions').click();
+  await captureWith(page, 'Add a version', 'viewer-menu');
+  await getButton(page, 'Move').click();
+  await captureWith(page, 'Invoices', 'move');
+  await goBack(page);
+  await getButton(page, 'More actions').click();
+  await chooseFiles(page, 'Add a version', {
+    name: 'Plan.pdf',
+    mimeType: 'application/pdf',
+    buffer: Buffer.from('damaged'),
+  });
+  await captureWith(page, "Can't show this file", 'viewer-unreadable');
+  await getButton(page, 'More actions').click();
+  await getButton(page, 'Delete').click();
+  await captureWith(page, 'An administrator can restore it', 'delete');
+});
+
+test('scanner', async ({ openApp }) => {
+  const page = await openApp('sara');
+  await openDocumentsTab(page);
+  await chooseFiles(page, 'Scan a document', []);
+  await captureWith(page, 'Scan paper into a PDF', 'scanner-empty');
+  await goBack(page);
+  await scanThreePages(page);
+  await getButton(page, 'Rotate page 2').click();
+  await captureWith(page, '3 pages', 'scanner');
+  await goBack(page);
+  await captureWith(page, 'Unfinished scan', 'scan-draft');
+  await openRow(page, 'Unfinished scan');
+  await fillScanForm(page, 'Invoice-March', 'Invoices');
+  await captureWith(page, 'Uploads here go', 'scan-save');
+
+  const heldRoutes = [];
+  await page.route('**/folders/*/documents', route =>
+    route.request().method() === 'POST' ? heldRoutes.push(route) : route.continue(),
+  );
+  await getButton(page, 'Upload').click();
+  await captureWith(page, 'Uploading', 'uploading');
+  await heldRoutes[0].abort();
+  await captureWith(page, 'Retry', 'upload-failed');
+});
+
+test('camera permission', async ({ openApp }) => {
+  const page = await openApp('sara');
+  await page.evaluate(() => {
+    navigator.mediaDevices.getUserMedia = () => Promise.reject(new Error('Permission denied'));
+    navigator.permissions.query = async () => ({ state: 'denied' });
+  });
+  await openDocumentsTab(page);
+  await getButton(page, 'Scan a document').click();
+  await captureWith(page, 'Scanning needs the camera', 'scanner-permission');
+});

@@ -1,0 +1,2 @@
+export { documentUploadModule, usePickUpload, useUploadQueue, useUploads } from './hooks';
+export { UploadRows } from './UploadRows';

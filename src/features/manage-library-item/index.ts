@@ -1,0 +1,2 @@
+export { useDocumentActions } from './use-document-actions';
+export { useFolderActions } from './use-folder-actions';

@@ -1,0 +1,3 @@
+export { DocumentDecisionScreen } from './DocumentDecisionScreen';
+export { DocumentDetailsScreen } from './DocumentDetailsScreen';
+export { DocumentScreen } from './DocumentScreen';

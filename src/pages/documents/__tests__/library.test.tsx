@@ -1,0 +1,134 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { buildDocument, buildFolder, buildPage, buildRouteProgress } from '@test/factories/documents';
+import { buildColleague } from '@test/factories/users';
+import { createFakeServices } from '@test/fakes';
+import { buildTemporaryFile } from '@test/fakes/media';
+import { getCurrentRoute, renderScreen } from '@test/render';
+import { DocumentsScreen, FolderScreen, MoveLibraryItemScreen, NameLibraryItemScreen } from '..';
+
+function createLibraryServices(folder = buildFolder('finance')) {
+  const services = createFakeServices();
+  services.api
+    .on('GET /folders', ({ query }) => (query.parentId || query.query ? buildPage() : buildPage(folder)))
+    .on('GET /folders/finance', folder)
+    .on('GET /folders/finance/documents', buildPage(buildDocument({ canWrite: folder.canWrite })))
+    .on('GET /writable-folders', folder.canWrite ? buildPage(folder) : buildPage());
+  return services;
+}
+
+function renderFolder(services) {
+  return renderScreen(FolderScreen, { services, params: { folderId: 'finance' } });
+}
+
+async function pressButton(name) {
+  fireEvent.press(await screen.findByRole('button', { name }));
+}
+
+describe('Documents tab', () => {
+  it('opens a routed document from its card', async () => {
+    const services = createLibraryServices();
+    services.api.on('GET /documents/routed', buildPage(buildDocument({ route: buildRouteProgress('sara') })));
+    await renderScreen(DocumentsScreen, { services, otherRoutes: ['Document'] });
+
+    await pressButton('Review');
+
+    expect(getCurrentRoute()).toEqual({ name: 'Document', params: { documentId: 'contract' } });
+  });
+
+  it('opens a search result at the page that matched', async () => {
+    const services = createLibraryServices();
+    const result = { document: buildDocument(), pageNumber: 2, excerpt: 'late fee', excerptMatches: [] };
+    services.api.on('GET /documents/search', buildPage(result));
+    await renderScreen(DocumentsScreen, { services, otherRoutes: ['Document'] });
+
+    fireEvent.changeText(screen.getByLabelText('Search documents'), 'fee');
+    await pressButton(/late fee/);
+
+    expect(getCurrentRoute().params).toEqual({ documentId: 'contract', pageNumber: 2 });
+  });
+
+  it('offers no scanner to a user who can write nowhere', async () => {
+    const services = createLibraryServices(buildFolder('finance', { canWrite: false }));
+    await renderScreen(DocumentsScreen, { services });
+
+    await screen.findByText('Finance');
+
+    await waitFor(() => expect(screen.queryByRole('button', { name: 'Scan a document' })).toBeNull());
+  });
+});
+
+describe('folder', () => {
+  it('lets a reader add nothing', async () => {
+    await renderFolder(createLibraryServices(buildFolder('finance', { canWrite: false })));
+
+    await screen.findByText('Read only');
+
+    expect(screen.queryByRole('button', { name: 'Add' })).toBeNull();
+  });
+
+  it('names the approvers of an upload in order', async () => {
+    const approvers = [buildColleague('layla'), buildColleague('reem')];
+    await renderFolder(createLibraryServices(buildFolder('finance', { approvers })));
+
+    expect(await screen.findByText(/approval to .Layla., then .Reem/)).toBeOnTheScreen();
+  });
+
+  it('keeps a refused upload, and offers another folder for it', async () => {
+    const services = createLibraryServices();
+    services.pickers.pickFiles.mockResolvedValue([buildTemporaryFile()]);
+    services.api.refuse('POST /folders/finance/documents', 403, 'forbidden');
+    await renderFolder(services);
+
+    await pressButton('Add');
+    await pressButton('Upload a file');
+
+    expect(await screen.findByText("You don't have permission to do this.")).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Move' })).toBeOnTheScreen();
+  });
+
+  it('deletes a document after a confirmation', async () => {
+    const services = createLibraryServices();
+    services.api.on(
+      'DELETE /documents/contract',
+      () => services.api.on('GET /folders/finance/documents', buildPage()) && null,
+    );
+    await renderFolder(services);
+
+    fireEvent(await screen.findByText('Contract'), 'longPress');
+    await pressButton('Delete');
+    await screen.findByText('Delete Contract?');
+    await pressButton('Delete');
+
+    expect(await screen.findByText('This folder is empty')).toBeOnTheScreen();
+  });
+});
+
+it('shows a taken name beside the field and keeps what was typed', async () => {
+  const services = createLibraryServices();
+  services.api.refuse('PUT /documents/contract/name', 409, 'name_taken');
+  await renderScreen(NameLibraryItemScreen, {
+    services,
+    params: { kind: 'document', id: 'contract', name: 'Contract' },
+  });
+
+  fireEvent.changeText(screen.getByLabelText('Name'), 'Plan');
+  await pressButton('Save');
+
+  expect(await screen.findByText(/already has something with that name/)).toBeOnTheScreen();
+  expect(screen.getByLabelText('Name')).toHaveDisplayValue('Plan');
+});
+
+it('offers neither a folder nor its subfolders as its own destination', async () => {
+  const services = createLibraryServices();
+  const archive = buildFolder('archive');
+  const folders = [archive, buildFolder('old', { ancestors: [archive] }), buildFolder('legal')];
+  services.api.on('GET /writable-folders', buildPage(...folders));
+  await renderScreen(MoveLibraryItemScreen, {
+    services,
+    params: { kind: 'folder', id: 'archive', name: 'Archive' },
+  });
+
+  await screen.findByText('Legal');
+
+  expect(screen.getAllByRole('radio')).toHaveLength(1);
+});

@@ -1,0 +1,3 @@
+export { SaveScanScreen } from './SaveScanScreen';
+export { ScanFolderScreen } from './ScanFolderScreen';
+export { ScannerScreen } from './ScannerScreen';
