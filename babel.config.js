@@ -6,5 +6,9 @@ module.exports = {
     '@babel/plugin-transform-export-namespace-from',
     'react-native-worklets/plugin',
   ],
-  env: { production: { plugins: ['react-native-paper/babel'] } },
+  env: {
+    production: { plugins: ['react-native-paper/babel'] },
+    // Metro resolves `import()` itself, and Jest does not.
+    test: { plugins: ['@babel/plugin-transform-dynamic-import'] },
+  },
 };
