@@ -2,7 +2,7 @@ import { defineConfig } from '@hey-api/openapi-ts';
 
 export default defineConfig({
   input: './server/openapi.json',
-  output: { path: process.env.CLIENT_OUTPUT_DIRECTORY ?? 'src/shared/api/generated' },
+  output: 'src/shared/api/generated',
   logs: { level: 'silent' },
   plugins: [
     { name: '@hey-api/client-axios', throwOnError: true },

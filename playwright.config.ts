@@ -13,7 +13,7 @@ export default defineConfig({
   use: {
     baseURL: PREVIEW_URL,
     actionTimeout: 15_000,
-    viewport: { width: 390, height: 844 },
+    viewport: { width: Number(process.env.SCREEN_WIDTH ?? 390), height: 844 },
     screenshot: 'only-on-failure',
     launchOptions: {
       executablePath: findChromium(),

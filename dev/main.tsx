@@ -26,5 +26,7 @@ Object.assign(window, {
   preview: { services, navigation: navigationRef, setAppearance: useAppearanceStore.setState },
 });
 
+// A phone has its fonts offline too.
+document.fonts.forEach(font => font.load());
 mirrorTextAlignment();
 createRoot(document.querySelector('#root') as HTMLElement).render(<Preview />);

@@ -1,4 +1,4 @@
-import { captureScreen } from '../support/capture';
+import { capturePrompt, captureScreen } from '../support/capture';
 import { getMessage, openChat, pressMessage, sendText } from '../support/chat';
 import { expect, getButton, getText, test } from '../support/fixtures';
 
@@ -9,8 +9,7 @@ test('chats list', async ({ openApp }) => {
   await getButton(page, 'Back').click();
   await captureScreen(page, 'chats');
 
-  await getButton(page, /^Mobile Banking/).click({ delay: 700 });
-  await captureScreen(page, 'chats-menu');
+  await capturePrompt(page, 'chats-menu', getButton(page, /^Mobile Banking/), { delay: 700 });
   await getButton(page, 'Pin to top').click();
 
   await getButton(page, 'New chat').click();
@@ -74,8 +73,7 @@ test('direct conversation', async ({ openApp }) => {
   await openChat(page, 'فهد');
   await sendText(page, 'راجعته، وبقي توقيع الإدارة المالية.');
   await expect(getMessage(page, 'راجعته')).toBeVisible();
-  await pressMessage(page, 'راجعته', { isLong: true });
-  await captureScreen(page, 'conversation-menu');
+  await capturePrompt(page, 'conversation-menu', getMessage(page, 'راجعته'), { delay: 700 });
   await getButton(page, 'Edit').click();
   await captureScreen(page, 'conversation-edit');
   await getButton(page, 'Cancel').click();

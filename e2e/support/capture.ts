@@ -1,3 +1,8 @@
+import AxeBuilder from '@axe-core/playwright';
+import { expect } from '@playwright/test';
+
+// SCREEN_WIDTH=320 or TEXT_SCALE=1.4 captures a variant into its own directory.
+const VARIANT = [process.env.SCREEN_WIDTH, process.env.TEXT_SCALE].filter(Boolean).join('-');
 const SETTLE_DELAY_MS = 350;
 // A loading state holds its request for ever, so the wait is bounded.
 const REQUEST_WAIT_MS = 2500;
@@ -32,7 +37,28 @@ export async function captureScreen(page, name, prepare) {
     }
     for (const theme of ['dark', 'light']) {
       await setAppearance(page, { language, theme });
-      await page.screenshot({ path: `screenshots/${name}.${language}.${theme}.png` });
+      await page.screenshot({ path: `screenshots/${VARIANT}/${name}.${language}.${theme}.png` });
     }
   }
+  if (process.env.AXE) {
+    expect.soft(await listSeriousViolations(page), name).toEqual([]);
+  }
+}
+
+/** A menu or confirmation keeps the language that it opened in, so `trigger` reopens it in each. It stays open. */
+export async function capturePrompt(page, name, trigger, clickOptions) {
+  const element = await trigger.elementHandle();
+  await captureScreen(page, name, async language => {
+    if (language === 'en') {
+      await page.mouse.click(8, 8);
+    }
+    await element.click(clickOptions);
+  });
+}
+
+export async function listSeriousViolations(page) {
+  const { violations } = await new AxeBuilder({ page }).analyze();
+  return violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 200)}`);
 }

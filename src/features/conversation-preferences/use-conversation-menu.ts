@@ -33,7 +33,7 @@ export function useConversationMenu(): (conversation: Conversation, leadingActio
       [
         ...leadingActions,
         {
-          icon: 'pin',
+          icon: 'bookmark',
           label: t(isPinned ? 'chat.unpin' : 'chat.pin'),
           onPress: () => savePreferences(id, { isPinned: !isPinned }),
         },

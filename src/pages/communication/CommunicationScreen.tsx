@@ -14,7 +14,10 @@ export function CommunicationScreen({ route, navigation }: TabProps<'Communicati
   const { t } = useTranslation();
   const segment = route.params?.segment ?? 'chats';
   return (
-    <TabScreen title={t('common.tabs.Communication')}>
+    <TabScreen
+      title={t('common.tabs.Communication')}
+      offlineMessage={segment === 'chats' ? t('chat.offline') : undefined}
+    >
       <SegmentedControl
         options={SEGMENTS.map(value => ({ value, label: t(`common.segments.${value}`) }))}
         value={segment}

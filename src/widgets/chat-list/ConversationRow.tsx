@@ -124,7 +124,7 @@ export const ConversationRow = memo(function ConversationRowContent({
             />
           )}
           {isMuted && <Icon name="bell-off" size={16} color="textSecondary" />}
-          {isPinned && <Icon name="pin" size={16} color="textSecondary" />}
+          {isPinned && <Icon name="bookmark" size={16} color="textSecondary" />}
           {hasUnreadMention && (
             <View style={styles.mention}>
               <Text variant="label" color="foreground" align="center" allowFontScaling={false}>

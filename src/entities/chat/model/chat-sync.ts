@@ -17,9 +17,10 @@ import {
   advanceOthersReceipts,
   advanceReadSequence,
   applyMessage,
-  isBehind,
+  isOutdated,
   isUnreadMessage,
   mergeSnapshot,
+  type LocalConversation,
 } from './conversation';
 
 export const PAGE_SIZE = 50;
@@ -70,7 +71,7 @@ export class ChatSync {
       versions?.length === this.store.listConversations().length &&
       versions.every(remote => {
         const local = this.store.getConversation(remote.id);
-        return local && !isBehind(local, remote);
+        return local && !isOutdated(local, remote);
       });
     if (!isCurrent) {
       await this.catchUp();
@@ -156,6 +157,10 @@ export class ChatSync {
     knownConversations
       .filter(({ id }) => !listedIds.has(id))
       .forEach(({ id }) => this.store.eraseConversation(id));
+    // A version goes back only when the server's database was restored from a backup.
+    const knownCursors = new Map(knownConversations.map(({ id, cursor }) => [id, cursor]));
+    const restoredItems = items.filter(({ id, version }) => version < (knownCursors.get(id) ?? 0));
+    this.store.saveUpdates(restoredItems.map(snapshot => this.buildReset(snapshot, undefined)));
     this.saveSnapshots(items);
     this.status.setState({ hasListed: true, error: null });
     await Promise.all(items.map(snapshot => this.pullIfBehind(snapshot)));
@@ -181,7 +186,7 @@ export class ChatSync {
     );
     const local = this.store.getConversation(conversationId);
     if (changes.hasMore || (local?.cursor ?? 0) < afterVersion) {
-      this.store.saveUpdates([this.buildReset(changes.conversation)]);
+      this.store.saveUpdates([this.buildReset(changes.conversation, local)]);
     } else if (changes.version >= (local?.cursor ?? 0)) {
       this.store.saveUpdates([
         {
@@ -202,15 +207,15 @@ export class ChatSync {
         const local = this.store.getConversation(snapshot.id);
         return local && snapshot.version - local.cursor <= MAX_CATCH_UP_VERSIONS
           ? { conversation: mergeSnapshot(local, snapshot, local.cursor) }
-          : this.buildReset(snapshot);
+          : this.buildReset(snapshot, local);
       }),
     );
     snapshots.forEach(this.dependencies.onSnapshot);
   }
 
-  private buildReset(snapshot: Conversation): ConversationUpdate {
+  private buildReset(snapshot: Conversation, local: LocalConversation | undefined): ConversationUpdate {
     this.resetCounts.set(snapshot.id, (this.resetCounts.get(snapshot.id) ?? 0) + 1);
-    const merged = mergeSnapshot(this.store.getConversation(snapshot.id), snapshot, snapshot.version);
+    const merged = mergeSnapshot(local, snapshot, snapshot.version);
     const messages = snapshot.lastMessage ? [snapshot.lastMessage] : [];
     return { conversation: { ...merged, cursor: snapshot.version }, messages, isReset: true };
   }

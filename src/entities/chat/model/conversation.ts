@@ -97,9 +97,9 @@ export function isUnreadMessage(conversation: Conversation, message: Message, us
 }
 
 /** Whether the server has something that the local copy lacks. */
-export function isBehind(local: LocalConversation, remote: ConversationVersion): boolean {
+export function isOutdated(local: LocalConversation, remote: ConversationVersion): boolean {
   return (
-    remote.version > local.cursor ||
+    remote.version !== local.cursor ||
     remote.readSequence > local.readSequence ||
     remote.othersDeliveredSequence > local.othersDeliveredSequence ||
     remote.othersReadSequence > local.othersReadSequence ||

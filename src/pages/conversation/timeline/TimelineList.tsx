@@ -79,6 +79,7 @@ export function TimelineList({
   const { outbox } = useChat();
   const viewStore = useViewStore();
   const listRef = useRef<FlashListRef<TimelineItem>>(null);
+  const listHeight = useRef(0);
   const isAtLatest = useStore(messageWindow.state, state => state.isAtLatest);
   const hasError = useStore(messageWindow.state, state => state.error !== null);
   const [isNearEnd, setIsNearEnd] = useState(true);
@@ -93,6 +94,14 @@ export function TimelineList({
     } else {
       viewStore.setState({ jump: {} });
     }
+  }
+
+  /** The keyboard and a growing composer shorten the list. */
+  function keepEndVisible(height: number): void {
+    if (height < listHeight.current && isNearEnd) {
+      listRef.current?.scrollToEnd({ animated: false });
+    }
+    listHeight.current = height;
   }
 
   function trackScroll({ contentOffset, contentSize, layoutMeasurement }: NativeScrollEvent): void {
@@ -116,7 +125,7 @@ export function TimelineList({
   );
 
   return (
-    <View style={styles.container}>
+    <View style={styles.container} onLayout={event => keepEndVisible(event.nativeEvent.layout.height)}>
       {hasError && (
         <Button
           isCompact
@@ -142,8 +151,6 @@ export function TimelineList({
         onEndReached={() => messageWindow.loadNewer()}
         onEndReachedThreshold={1}
         onScroll={event => trackScroll(event.nativeEvent)}
-        // The keyboard and a growing composer shorten the list.
-        onLayout={() => anchorIndex < 0 && isNearEnd && listRef.current?.scrollToEnd({ animated: false })}
         onViewableItemsChanged={reportViewableItems}
         viewabilityConfig={VIEWABILITY}
         testID="timeline"

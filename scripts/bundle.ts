@@ -1,0 +1,47 @@
+/** `npm run bundle`: builds both release bundles, compiles them to Hermes bytecode, and checks their content. */
+import { execFileSync } from 'node:child_process';
+import { mkdirSync, readFileSync, statSync } from 'node:fs';
+import path from 'node:path';
+import logins from '../dev/logins.json';
+
+const OUTPUT_DIRECTORY = '.cache/bundles';
+const MAX_BYTECODE_BYTES = 8_000_000;
+const HERMES_DIRECTORY = process.platform === 'darwin' ? 'osx-bin' : 'linux64-bin';
+const HERMES_COMPILER = `node_modules/hermes-compiler/hermesc/${HERMES_DIRECTORY}/hermesc`;
+const FORBIDDEN_SOURCE =
+  /^(dev|test|e2e)\/|^src\/.*__tests__|node_modules\/(react-dom|react-native-web|sql\.js|pdfjs-dist|html-to-image)\//;
+
+function listProblems(bundlePath: string): string[] {
+  const sources: string[] = JSON.parse(readFileSync(`${bundlePath}.map`, 'utf8')).sources;
+  const code = readFileSync(bundlePath, 'utf8');
+  return [
+    ...sources
+      .map(source => path.relative('.', source))
+      .filter(source => FORBIDDEN_SOURCE.test(source))
+      .map(source => `includes ${source}`),
+    ...logins
+      .filter(({ password }) => code.includes(password))
+      .map(({ username }) => `includes the password of ${username}`),
+    ...(statSync(`${bundlePath}.hbc`).size > MAX_BYTECODE_BYTES
+      ? [`bytecode exceeds ${MAX_BYTECODE_BYTES} bytes`]
+      : []),
+  ];
+}
+
+mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
+for (const platform of ['android', 'ios']) {
+  const bundlePath = `${OUTPUT_DIRECTORY}/${platform}.js`;
+  const options = `--platform ${platform} --dev false --minify false --entry-file index.js --bundle-output ${bundlePath} --sourcemap-output ${bundlePath}.map`;
+  execFileSync('react-native', ['bundle', ...options.split(' ')], { stdio: 'inherit' });
+  // The flags of a native release build: the source map takes the debug information out of the bytecode.
+  execFileSync(
+    HERMES_COMPILER,
+    ['-O', '-w', '-emit-binary', '-output-source-map', '-out', `${bundlePath}.hbc`, bundlePath],
+    { stdio: 'inherit' },
+  );
+  console.log(`${platform}: ${(statSync(`${bundlePath}.hbc`).size / 1e6).toFixed(2)} MB of Hermes bytecode`);
+  for (const problem of listProblems(bundlePath)) {
+    console.error(`${platform}: ${problem}`);
+    process.exitCode = 1;
+  }
+}
