@@ -25,6 +25,11 @@ async function renderConversation(options = {}) {
     ...options,
   });
   await screen.findByTestId('composer');
+  const timeline = screen.queryByTestId('timeline');
+  if (timeline) {
+    fireEvent(screen.getByTestId('timeline-frame'), 'layout', { nativeEvent: { layout: { height: 900 } } });
+    fireEvent(timeline, 'contentSizeChange', 400, 900);
+  }
   return rendered;
 }
 

@@ -79,14 +79,15 @@ export function TimelineList({
   const { outbox } = useChat();
   const viewStore = useViewStore();
   const listRef = useRef<FlashListRef<TimelineItem>>(null);
-  const listHeight = useRef(0);
+  const [listHeight, setListHeight] = useState(0);
+  const [contentHeight, setContentHeight] = useState(Infinity);
   const isAtLatest = useStore(messageWindow.state, state => state.isAtLatest);
   const hasError = useStore(messageWindow.state, state => state.error !== null);
   const [isNearEnd, setIsNearEnd] = useState(true);
   const [anchorIndex] = useState(() =>
     items.findIndex(item => item.type === 'message' && item.message.sequence === anchorSequence),
   );
-  const reportViewableItems = useReadReporting(conversationId);
+  const reportViewableItems = useReadReporting(conversationId, contentHeight <= listHeight + 1 ? items : []);
 
   function jumpToLatest(): void {
     if (messageWindow.state.getState().isAtLatest) {
@@ -98,10 +99,10 @@ export function TimelineList({
 
   /** The keyboard and a growing composer shorten the list. */
   function keepEndVisible(height: number): void {
-    if (height < listHeight.current && isNearEnd) {
+    if (height < listHeight && isNearEnd) {
       listRef.current?.scrollToEnd({ animated: false });
     }
-    listHeight.current = height;
+    setListHeight(height);
   }
 
   function trackScroll({ contentOffset, contentSize, layoutMeasurement }: NativeScrollEvent): void {
@@ -125,7 +126,11 @@ export function TimelineList({
   );
 
   return (
-    <View style={styles.container} onLayout={event => keepEndVisible(event.nativeEvent.layout.height)}>
+    <View
+      testID="timeline-frame"
+      style={styles.container}
+      onLayout={event => keepEndVisible(event.nativeEvent.layout.height)}
+    >
       {hasError && (
         <Button
           isCompact
@@ -151,6 +156,7 @@ export function TimelineList({
         onEndReached={() => messageWindow.loadNewer()}
         onEndReachedThreshold={1}
         onScroll={event => trackScroll(event.nativeEvent)}
+        onContentSizeChange={(_width, height) => setContentHeight(height)}
         onViewableItemsChanged={reportViewableItems}
         viewabilityConfig={VIEWABILITY}
         testID="timeline"

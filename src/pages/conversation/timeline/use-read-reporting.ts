@@ -6,11 +6,19 @@ import type { TimelineItem } from './timeline-items';
 
 type ViewabilityChange = { viewableItems: { item: TimelineItem }[] };
 
-/** Marks the messages on screen as read, but only while the user can see them. */
-export function useReadReporting(conversationId: string): (change: ViewabilityChange) => void {
+function getLastSequence(items: TimelineItem[]): number {
+  return Math.max(0, ...items.map(item => (item.type === 'message' ? item.message.sequence : 0)));
+}
+
+/**
+ * Marks the messages on screen as read, but only while the user can see them. FlashList reports no
+ * viewable items for content that is too short to scroll, so the caller passes those as `fittingItems`.
+ */
+export function useReadReporting(conversationId: string, fittingItems: TimelineItem[]): (change: ViewabilityChange) => void {
   const { receipts } = useChat();
   const isFocused = useIsFocused();
   const isVisible = useDeviceStore(isAppVisible) && isFocused;
+  const fittingSequence = getLastSequence(fittingItems);
   const viewport = useRef({ isVisible, lastSequence: 0 });
 
   const reportRead = useCallback(() => {
@@ -21,13 +29,13 @@ export function useReadReporting(conversationId: string): (change: ViewabilityCh
 
   useEffect(() => {
     viewport.current.isVisible = isVisible;
+    viewport.current.lastSequence = Math.max(viewport.current.lastSequence, fittingSequence);
     reportRead();
-  }, [isVisible, reportRead]);
+  }, [isVisible, fittingSequence, reportRead]);
 
   return useCallback(
     ({ viewableItems }) => {
-      const sequences = viewableItems.map(({ item }) =>
-        item?.type === 'message' ? item.message.sequence : 0,
+      viewport.current.lastSequence = getLastSequence(viewableItems.flatMap(({ item }) => item ?? []));
       );
       viewport.current.lastSequence = Math.max(0, ...sequences);
       reportRead();
