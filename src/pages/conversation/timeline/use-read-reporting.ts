@@ -14,7 +14,10 @@ function getLastSequence(items: TimelineItem[]): number {
  * Marks the messages on screen as read, but only while the user can see them. FlashList reports no
  * viewable items for content that is too short to scroll, so the caller passes those as `fittingItems`.
  */
-export function useReadReporting(conversationId: string, fittingItems: TimelineItem[]): (change: ViewabilityChange) => void {
+export function useReadReporting(
+  conversationId: string,
+  fittingItems: TimelineItem[],
+): (change: ViewabilityChange) => void {
   const { receipts } = useChat();
   const isFocused = useIsFocused();
   const isVisible = useDeviceStore(isAppVisible) && isFocused;
@@ -36,8 +39,6 @@ export function useReadReporting(conversationId: string, fittingItems: TimelineI
   return useCallback(
     ({ viewableItems }) => {
       viewport.current.lastSequence = getLastSequence(viewableItems.flatMap(({ item }) => item ?? []));
-      );
-      viewport.current.lastSequence = Math.max(0, ...sequences);
       reportRead();
     },
     [reportRead],
