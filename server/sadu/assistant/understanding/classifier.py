@@ -8,7 +8,7 @@ from itertools import combinations, groupby, pairwise
 
 from sadu.assistant.understanding.examples import Example, load_examples
 from sadu.assistant.understanding.interpretation import Intent
-from sadu.assistant.understanding.lexicon import find_concepts
+from sadu.assistant.understanding.lexicon import CONCEPTS_BY_ENTRY, find_concepts
 from sadu.assistant.understanding.words import MARKERS, list_word_forms, split_words
 
 CHARACTER_GRAM_LENGTHS = range(2, 6)
@@ -35,7 +35,10 @@ def list_word_grams(words: list[str]) -> list[str]:
 
 
 def list_concepts(words: list[str]) -> list[str]:
-    return sorted({concept for word in words for concept in find_concepts(word)} | (MARKERS & set(words)))
+    phrases = (f"{first}_{second}" for first, second in pairwise(words))
+    concepts = {concept for word in words for concept in find_concepts(word)}
+    concepts.update(concept for phrase in phrases for concept in CONCEPTS_BY_ENTRY.get(phrase, ()))
+    return sorted(concepts | (MARKERS & set(words)))
 
 
 def list_concept_pairs(words: list[str]) -> list[str]:

@@ -35,7 +35,7 @@ def load_vocabulary() -> frozenset[str]:
 @cache
 def load_correction_targets() -> list[str]:
     concept_words = {word for word in load_vocabulary() if find_concepts(word)}
-    keywords = concept_words | {entry for entry in CONCEPTS_BY_ENTRY if not entry.endswith("*")}
+    keywords = concept_words | {entry for entry in CONCEPTS_BY_ENTRY if entry.isalpha()}
     return [*sorted(PERIOD_WORDS), *sorted(word for word in keywords if "leisure" not in find_concepts(word))]
 
 
@@ -67,14 +67,16 @@ def correct_spelling(word: str) -> str:
     """Replace an unknown word by a keyword that is one edit away."""
     if len(word) < MIN_CORRECTED_LENGTH or is_known_word(word):
         return word
-    match = process.extractOne(word, load_correction_targets(), scorer=OSA.distance, score_cutoff=1)
-    return match[0] if match and is_likely_typo(word, match[0]) else word
+    matches = process.extract(word, load_correction_targets(), scorer=OSA.distance, score_cutoff=1)
+    return next((keyword for keyword, _, _ in matches if is_likely_typo(word, keyword)), word)
 
 
 def is_likely_typo(word: str, keyword: str) -> bool:
-    """Words that differ in their first letter, and short words that differ in one, tend to be distinct."""
-    is_substitution = len(word) == len(keyword) and sorted(word) != sorted(keyword)
-    return word[0] == keyword[0] and not (is_substitution and len(word) < MIN_SUBSTITUTED_LENGTH)
+    """Words that differ in their first letter, and short words with a foreign letter, tend to be distinct."""
+    if word[0] != keyword[0]:
+        return False
+    is_omission_or_swap = len(word) < len(keyword) or set(word) == set(keyword)
+    return is_omission_or_swap or len(word) >= MIN_SUBSTITUTED_LENGTH
 
 
 def list_search_words(topic_words: list[str], intent: Intent) -> list[str]:
