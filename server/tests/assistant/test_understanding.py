@@ -13,7 +13,15 @@ from sadu.assistant.understanding.parser import Directory, parse_question
 
 EVALUATION_PATH = Path(__file__).parents[2] / "evaluation" / "assistant-questions.jsonl"
 PROJECTS = ["Mobile Banking", "Staff Portal", "Riyadh Data Center", "Jeddah Data Center", "بوابة الموظفين"]
-PEOPLE = ["Omar Haddad", "Sara Alharbi", "Sara Alzahrani", "فهد العتيبي", "نورة القحطاني", "عبدالله الشهري"]
+PEOPLE = [
+    "Omar Haddad",
+    "Sara Alharbi",
+    "Sara Alzahrani",
+    "فهد العتيبي",
+    "نورة القحطاني",
+    "عبدالله الشهري",
+    "علي الشهري",
+]
 NAMES = {name: Name(uuid.uuid4(), name) for name in [*PROJECTS, *PEOPLE]}
 DIRECTORY = Directory([NAMES[name] for name in PROJECTS], [NAMES[name] for name in PEOPLE])
 
@@ -67,6 +75,8 @@ def test_period_is_extracted(phrase, expected_period):
         ("who is Sara", ["Sara Alharbi", "Sara Alzahrani"]),
         ("who is Sara Alharbi", ["Sara Alharbi"]),
         ("tell me more", []),
+        ("مين علي الشهري", ["علي الشهري"]),
+        ("مين دق علي", []),
     ],
 )
 def test_person_is_recognized(question, expected_names):

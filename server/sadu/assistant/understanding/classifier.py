@@ -12,8 +12,9 @@ from sadu.assistant.understanding.lexicon import CONCEPTS_BY_ENTRY, find_concept
 from sadu.assistant.understanding.words import MARKERS, list_word_forms, split_words
 
 CHARACTER_GRAM_LENGTHS = range(2, 6)
-FEATURE_WEIGHTS = {"characters": 1.0, "words": 0.6, "concepts": 0.8, "concept_pairs": 0.6}
-REGULARIZATION = 0.5
+FEATURE_WEIGHTS = {"characters": 1.0, "words": 0.8, "concepts": 0.5, "concept_pairs": 0.6}
+ERROR_PENALTY = 1.0
+SOLVER_TOLERANCE = 0.03
 
 TRAINING_LOCK = threading.Lock()
 
@@ -70,7 +71,9 @@ class IntentClassifier:
             transformer_weights=FEATURE_WEIGHTS,
         )
         rows = [(question, example.intent) for example in examples for question in example.list_questions()]
-        self.pipeline = make_pipeline(features, LinearSVC(C=REGULARIZATION, dual=True, random_state=0))
+        self.pipeline = make_pipeline(
+            features, LinearSVC(C=ERROR_PENALTY, tol=SOLVER_TOLERANCE, dual=True, random_state=0)
+        )
         self.pipeline.fit([split_words(question) for question, _ in rows], [intent for _, intent in rows])
 
     def rank_intents(self, words: list[str]) -> list[Reading]:

@@ -58,12 +58,7 @@ def compare_forms(form: str, name_form: str) -> float:
 
 def score_words(words: list[str], name_words: set[str]) -> dict[str, dict[int, float]]:
     """Map each name word to the indexes of the question words that resemble it, with their scores."""
-    forms = [
-        (index, form)
-        for index, word in enumerate(words)
-        if word and word not in FUNCTION_WORDS
-        for form in list_word_forms(word)
-    ]
+    forms = [(index, form) for index, word in enumerate(words) if word for form in list_word_forms(word)]
     scores: dict[str, dict[int, float]] = {}
     for name_word in name_words:
         for name_form in list_name_forms(name_word):
@@ -72,6 +67,14 @@ def score_words(words: list[str], name_words: set[str]) -> dict[str, dict[int, f
                     word_scores = scores.setdefault(name_word, {})
                     word_scores[index] = max(score, word_scores.get(index, 0))
     return scores
+
+
+def is_distinctive(words: list[str]) -> bool:
+    """One ordinary word of questions, such as "staff", does not identify "Staff Portal"."""
+    content_words = [word for word in words if word not in FUNCTION_WORDS]
+    return len(content_words) > 1 or any(
+        len(word) >= MIN_NAME_LENGTH and not is_known_word(word) for word in content_words
+    )
 
 
 def find_name(words: list[str], names: Sequence[Name]) -> NameMatch | None:
@@ -85,9 +88,7 @@ def find_name(words: list[str], names: Sequence[Name]) -> NameMatch | None:
             continue
         indexes = find_longest_run(sorted(hits))
         is_complete = len(indexes) >= len(name_words)
-        has_unknown_word = any(not is_known_word(words[index]) for index in indexes)
-        # One ordinary word of questions, such as "staff", does not identify "Staff Portal".
-        if len(indexes) > 1 or (has_unknown_word and len(words[indexes[0]]) >= MIN_NAME_LENGTH):
+        if is_distinctive([words[index] for index in indexes]):
             rank = (sum(hits[index] for index in indexes), is_complete)
             ids_by_rank.setdefault(rank, []).append(name.id)
             indexes_by_rank[rank] = indexes

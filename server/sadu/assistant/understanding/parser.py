@@ -31,7 +31,7 @@ from sadu.core.schemas import Language
 # Below this lead over the second reading, the answer also offers the other readings.
 CONFIDENT_MARGIN = 0.3
 # Below this score, and without that lead, it offers only the readings.
-MIN_ANSWER_SCORE = -0.6
+MIN_ANSWER_SCORE = -0.45
 MAX_READINGS = 3
 # Bounds the comparisons with a large directory. Later words are still classified.
 MAX_NAME_SEARCH_WORDS = 30
@@ -60,8 +60,12 @@ def find_chart_kind(words: list[str]) -> ChartKind | None:
 def find_names(words: list[str], directory: Directory) -> tuple[NameMatch | None, NameMatch | None]:
     """Return the project and the person. Where both match the same words, the longer match wins."""
     project = find_name(words[:MAX_NAME_SEARCH_WORDS], directory.projects)
-    unknown_words = ["" if is_known_word(word) else word for word in words[:MAX_NAME_SEARCH_WORDS]]
-    person = find_name(unknown_words, directory.people)
+    # A first name such as علي is also an ordinary word, so it counts only before a family name.
+    candidate_words = [
+        "" if is_known_word(word) and is_known_word(next_word) else word
+        for word, next_word in pairwise([*words[:MAX_NAME_SEARCH_WORDS], PERSON_MARKER])
+    ]
+    person = find_name(candidate_words, directory.people)
     if project and person and set(project.indexes) & set(person.indexes):
         return (project, None) if len(project.indexes) > len(person.indexes) else (None, person)
     return project, person

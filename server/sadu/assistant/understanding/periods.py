@@ -37,10 +37,10 @@ WEEKDAYS = [
 ]
 QUARTERS = ["first|الاول", "second|الثاني", "third|الثالث", "fourth|الرابع"]
 UNITS = {
-    "week": "week|wk|اسبوع|سبوع|ويك",
-    "month": "month|شهر",
+    "week": "weeks?|wk|اسبوع|سبوع|ويك",
+    "month": "months?|mo|mth|شهر",
     "quarter": "quarter|ربع",
-    "year": "year|yr|سنه|عام",
+    "year": "years?|yr|سنه|عام",
 }
 DAYS_BY_UNIT = {"days?|d|يوم|يوما|ايام|يومين": 1, "weeks?|اسابيع|اسبوعين": 7, "months?|شهور|اشهر|شهرين": 30}
 COUNTS = {
@@ -68,6 +68,8 @@ COUNT = f"(?P<count>[0-9]{{1,3}}|{'|'.join(COUNTS)})"
 # An Arabic dual carries its own count.
 SPAN = f"(?:{ARTICLE} ?)?(?:{COUNT} |(?=[^ ]+ين\\b))(?P<span_unit>{'|'.join(DAYS_BY_UNIT)})"
 DAY_OF_MONTH = "(?P<day>[12][0-9]|3[01]|0?[1-9])(?: (?:st|nd|rd|th))?"
+# After these words, "اليوم" means "the day".
+DAY_QUALIFIER = "(?:الذي|الاطول|الاكثر|اللي (?:اشتغلت|داومت|سجلت))"
 YEAR = "(?P<year>20[0-9]{2})"
 
 
@@ -121,18 +123,23 @@ PERIOD_PHRASES = [
     ("weekday:{weekday}", WEEKDAY),
     ("last_7_days", "past week|اخر اسبوع"),
     ("last_30_days", "past month|اخر شهر"),
-    ("last_{unit}", f"(?:last|previous|prev|past) {UNIT}"),
+    ("last_{unit}", f"(?:last|lst|previous|prev|prior|past) (?:calendar )?{UNIT}"),
     ("last_{unit}", f"{ARTICLE}?{UNIT} {PAST}"),
-    ("next_{unit}", f"(?:next|coming) {UNIT}"),
+    ("next_{unit}", f"(?:next|nxt|coming|following) {UNIT}"),
     ("next_{unit}", f"{ARTICLE}?{UNIT} {FUTURE}"),
-    ("yesterday", "yesterday|yday|last night|(?:ال)?امس|البارحه?|امبارح"),
-    ("tomorrow", "tomorrow|tmrw|tmr|tmw|غدا|الغد|يوم غد|بكره|بكرا|بكري|باكر|باجر"),
-    ("this_{unit}", f"(?:this|current|(?:end|start|beginning|rest) of the|for the|over the) {UNIT}"),
-    ("this_{unit}", f"{UNIT} (?:to date|so far)"),
+    ("yesterday", "yesterdays?|yday|yest|last night|(?:ال)?امس|البارحه?|امبارح"),
+    ("tomorrow", "tomorrows?|tomorow|tomoro|tmrw|tmrow|tmr|tmw|غدا|الغد|يوم غد|بكره|بكرا|بكري|باكر|باجر"),
+    ("this_{unit}", f"(?:this|ths|current|(?:end|start|beginning|rest) of the|for the|over the) {UNIT}"),
+    ("this_{unit}", f"{UNIT} (?:to date|so far|began|started)"),
     ("this_{unit}", f"(?:(?:هذا|هذه|هذي|ذا|ذي|ها) ال|هال){UNIT}"),
     ("this_{unit}", f"{ARTICLE}{UNIT} (?:هذا|هذي|هذه|ذا|ذي|دا|ده|دي|هادا|الحاليه?|الجاري)"),
-    ("today", "today|tonight|this (?:morning|afternoon|evening)|(?<!حسب )(?:ال|لل|هال)يوم|الليله"),
+    ("today", "todays?|tdy|tonight|this (?:morning|afternoon|evening)"),
+    (
+        "today",
+        f"(?<!حسب )(?:ال|لل|هال)يوم(?! {DAY_QUALIFIER})|الليله",
+    ),
     ("this_year", "ytd"),
+    ("this_month", "mtd"),
     ("this_{unit}", f"{ARTICLE}{UNIT}"),
     ("year:{year}", YEAR),
 ]
