@@ -9,11 +9,9 @@ import { useFormatters } from '@/shared/i18n';
 import { createThemedStyles, TOUCH_TARGET, useColors } from '@/shared/theme';
 import { Chip, Icon, Text, Touchable } from '@/shared/ui';
 import { getAttachmentFile, type AnyAttachment } from './attachment';
-import { resampleLevels } from './levels';
 import { getVoicePlayback } from './voice-playback';
 import { Waveform } from './Waveform';
 
-const BAR_COUNT = 24;
 const SEEK_STEP_MS = 5000;
 const SEEK_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
@@ -79,10 +77,7 @@ export function VoiceNoteView({ attachment, onLongPress }: VoiceNoteViewProps): 
         onLongPress={onLongPress}
         style={styles.track}
       >
-        <Waveform
-          levels={resampleLevels(attachment.waveform ?? [], BAR_COUNT)}
-          progress={positionMs / durationMs}
-        />
+        <Waveform levels={attachment.waveform ?? []} progress={positionMs / durationMs} />
       </Touchable>
       <Text variant="secondary">{formatSeconds((positionMs || durationMs) / 1000)}</Text>
       <Chip

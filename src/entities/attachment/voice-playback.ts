@@ -1,8 +1,8 @@
 import { createStore } from 'zustand';
 import { createAccountStore, type Account, type AccountModule } from '@/entities/account';
 import { getFileKey, resolveFile, type RemoteFile } from '@/entities/file';
-import { translateError } from '@/shared/i18n';
-import { isAppVisible, useDeviceStore } from '@/shared/lib';
+import { i18n, translateError } from '@/shared/i18n';
+import { isAudioAvailable, TaskQueue, useDeviceStore } from '@/shared/lib';
 import { navigationRef } from '@/shared/navigation';
 import type { AudioPlayer, LocalFile } from '@/shared/services';
 import { showToast } from '@/shared/ui';
@@ -25,11 +25,15 @@ class VoicePlayback {
     speed: 1,
   }));
   private download = new AbortController();
-  private lastCommand = Promise.resolve();
+  private readonly commands = new TaskQueue();
 
   constructor(private readonly account: Account) {}
 
   async play(file: RemoteFile | LocalFile): Promise<void> {
+    if (useDeviceStore.getState().isInCall) {
+      showToast(i18n.t('media.voice.inCall'), 'info');
+      return;
+    }
     this.select(file);
     this.store.setState({ status: 'loading' });
     this.download = new AbortController();
@@ -103,8 +107,8 @@ class VoicePlayback {
 
   /** The native player runs commands on a thread pool, so a stop could otherwise overtake a start. */
   private queueCommand(command: (player: AudioPlayer) => Promise<void>): void {
-    this.lastCommand = this.lastCommand
-      .then(() => command(this.account.services.audioPlayer))
+    this.commands
+      .run(() => command(this.account.services.audioPlayer))
       .catch(error => this.reportFailure(error));
   }
 
@@ -116,13 +120,13 @@ class VoicePlayback {
 
 export const getVoicePlayback = createAccountStore(account => new VoicePlayback(account));
 
-/** Pauses when the user leaves the screen or the app, since no control would be in reach. */
+/** Pauses for a call, and when the user leaves the screen or the app, since no control would be in reach. */
 export const voicePlaybackModule: AccountModule = {
   start(account) {
     const playback = getVoicePlayback(account);
     const stopCallbacks = [
       navigationRef.addListener('state', () => playback.pause()),
-      useDeviceStore.subscribe(device => !isAppVisible(device) && playback.pause()),
+      useDeviceStore.subscribe(device => !isAudioAvailable(device) && playback.pause()),
       () => playback.pause(),
     ];
     return () => stopCallbacks.forEach(stop => stop());

@@ -65,6 +65,7 @@ export function MessageResultRow({
           {(message.text !== null || !attachment) && (
             <HighlightedText
               numberOfLines={3}
+              align="content"
               text={message.text ?? getMessagePreview(message)}
               ranges={message.textMatches}
             />

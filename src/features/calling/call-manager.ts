@@ -56,6 +56,7 @@ class CallManager {
   listen(): () => void {
     const { socket } = this.account;
     const unsubscribers = [
+      this.store.subscribe(({ session }) => useDeviceStore.setState({ isInCall: session !== null })),
       socket.subscribe('ready', () => this.synchronize()),
       socket.subscribe('call.ringing', ({ call }) => this.applyCall(call)),
       socket.subscribe('call.accepted', ({ call }) => this.applyCall(call)),
@@ -64,6 +65,7 @@ class CallManager {
     return () => {
       unsubscribers.forEach(unsubscribe => unsubscribe());
       this.liveSession?.hangUp();
+      useDeviceStore.setState({ isInCall: false });
     };
   }
 

@@ -7,14 +7,7 @@ import { createThemedStyles } from '@/shared/theme';
 import { Icon, IconButton, Text } from '@/shared/ui';
 import type { RecordingState } from './voice-recording';
 
-const LIVE_BAR_COUNT = 32;
-const HELD_BAR_COUNT = 10;
-
 type RecordingBarProps = { state: RecordingState; isHeld: boolean; onDiscard: () => void };
-
-function getRecentLevels(levels: number[], count: number): number[] {
-  return [...Array<number>(count).fill(0), ...levels.slice(-count)].slice(-count);
-}
 
 /** Covers the composer's row, up to the button at its end. */
 export function RecordingBar({ state, isHeld, onDiscard }: RecordingBarProps): ReactElement {
@@ -38,10 +31,7 @@ export function RecordingBar({ state, isHeld, onDiscard }: RecordingBarProps): R
             {formatSeconds(state.elapsedMs / 1000)}
           </Text>
           <View style={styles.content}>
-            <Waveform
-              levels={getRecentLevels(state.levels, isHeld ? HELD_BAR_COUNT : LIVE_BAR_COUNT)}
-              progress={1}
-            />
+            <Waveform levels={state.levels} />
           </View>
         </>
       )}

@@ -9,6 +9,7 @@ import {
 import { deleteLocalFile, importFile } from '@/entities/file';
 import { ensurePermission } from '@/entities/permission';
 import { i18n } from '@/shared/i18n';
+import { useDeviceStore } from '@/shared/lib';
 import { showToast } from '@/shared/ui';
 
 const MIN_DURATION_MS = 700;
@@ -16,7 +17,7 @@ const MAX_DURATION_SEC = 5 * 60;
 const WAVEFORM_LENGTH = 48;
 
 export type RecordingState = {
-  status: 'idle' | 'starting' | 'recording' | 'stopping';
+  status: 'idle' | 'requestingPermission' | 'starting' | 'recording' | 'stopping';
   elapsedMs: number;
   levels: number[];
   /** A recording that ended without the user's decision. It is stored until it is sent or discarded. */
@@ -39,8 +40,10 @@ export class VoiceRecording {
   }
 
   start(): void {
-    if (this.store.getState().status === 'idle') {
-      this.store.setState({ status: 'starting', elapsedMs: 0, levels: [] });
+    if (useDeviceStore.getState().isInCall) {
+      showToast(i18n.t('media.voice.inCall'), 'info');
+    } else if (this.store.getState().status === 'idle') {
+      this.store.setState({ status: 'requestingPermission', elapsedMs: 0, levels: [] });
       this.startResult = this.startRecorder();
     }
   }
@@ -80,6 +83,7 @@ export class VoiceRecording {
         this.store.setState({ status: 'idle' });
         return;
       }
+      this.store.setState({ status: 'starting' });
       await services.audioRecorder.start({
         onLevel: (decibels, elapsedMs) => this.addLevel(convertToLevel(decibels), elapsedMs),
         onInterruption: () => void this.interrupt(),

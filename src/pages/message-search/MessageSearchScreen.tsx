@@ -56,11 +56,13 @@ export function MessageSearchScreen({ route }: ScreenProps<'MessageSearch'>): Re
         style={styles.field}
       />
       {searchQuery === '' ? (
-        <EmptyState
-          illustration="interface-essential-search-1"
-          title={t('media.search.promptTitle')}
-          message={t('media.search.promptMessage')}
-        />
+        <View>
+          <EmptyState
+            illustration="interface-essential-search-1"
+            title={t('media.search.promptTitle')}
+            message={t('media.search.promptMessage')}
+          />
+        </View>
       ) : (
         <QueryList<ListItem>
           key={searchQuery}

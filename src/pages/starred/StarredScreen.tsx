@@ -13,7 +13,9 @@ function StarredRow({ message }: { message: StarredMessage }): ReactElement {
   return (
     <MessageResultRow
       message={message}
-      caption={conversation && t('media.starred.source', { title: getConversationTitle(conversation) })}
+      caption={
+        conversation && t(`media.starred.${conversation.type}`, { title: getConversationTitle(conversation) })
+      }
       leading={conversation && <ConversationAvatar conversation={conversation} />}
       trailing={
         <IconButton

@@ -1,5 +1,5 @@
 export { createCoalescingQueue } from './coalescing-queue';
-export { isAppVisible, useDeviceStore, useIsOnline } from './device-store';
+export { isAppVisible, isAudioAvailable, useDeviceStore, useIsOnline } from './device-store';
 export { getBackoffDelay, useDebouncedValue, useNow } from './timing';
 export {
   foldText,
