@@ -114,13 +114,30 @@ test('lead', async ({ openApp }) => {
   await captureWhenVisible(page, 'What needs to change', 'rejection');
 });
 
+test('project without tasks', async ({ openApp, server }) => {
+  const callApi = await server.signIn('khalid');
+  const projectId = await findProjectId(callApi, 'Riyadh Data Center');
+  const page = await openApp('khalid');
+  await openSegment(page, 'Hub');
+  await getButton(page, /^Riyadh Data Center.*members/).click();
+  await getButton(page, /Load test the new gateway/).click();
+  await captureWhenVisible(page, "The team's logged time", 'task-lead');
+
+  for (const task of (await callApi('GET', `/projects/${projectId}/tasks`)).items) {
+    await callApi('DELETE', `/tasks/${task.id}`);
+  }
+  await captureWhenVisible(page, 'no longer available', 'task-unavailable');
+  await getButton(page, 'Back').click();
+  await captureWhenVisible(page, 'Add the first one', 'project-empty');
+});
+
 test('loading, error and empty', async ({ openApp }) => {
   const page = await openApp('majed');
   let releaseRequests;
   const release = new Promise(resolve => (releaseRequests = resolve));
   await page.route('**/tasks', async route => {
     await release;
-    await route.fulfill({ status: 503, headers: { 'Access-Control-Allow-Origin': '*' } });
+    await route.abort();
   });
   await openSegment(page, 'My tasks');
   await captureScreen(page, 'projects-loading');

@@ -50,5 +50,5 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
   },
   texts: { flex: 1 },
-  details: { minHeight: 26, flexDirection: 'row', alignItems: 'center', gap: 8 },
+  details: { minHeight: 26, marginTop: 2, flexDirection: 'row', alignItems: 'center', gap: 8 },
 });

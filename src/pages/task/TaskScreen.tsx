@@ -2,7 +2,7 @@ import { useMutation, useQueryClient } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useTask } from '@/entities/task';
-import { deleteTask } from '@/shared/api';
+import { deleteTask, getErrorCode } from '@/shared/api';
 import type { ScreenProps } from '@/shared/navigation';
 import { confirmAction, IconButton, QueryView, Screen, ScreenHeader, showToast } from '@/shared/ui';
 import { TaskDetails } from './TaskDetails';
@@ -32,7 +32,8 @@ export function TaskScreen({ route, navigation }: ScreenProps<'Task'>): ReactEle
     }
   }
 
-  const actions = query.data?.canEdit && (
+  const isUnavailable = getErrorCode(query.error) === 'not_found';
+  const actions = query.data?.canEdit && !isUnavailable && (
     <>
       <IconButton
         icon="pencil"

@@ -1,0 +1,49 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { buildProject, buildTask, createProjectServices, PROJECT_ID } from '@test/factories/projects';
+import { buildColleague } from '@test/factories/users';
+import { getCurrentRoute, renderScreen } from '@test/render';
+import { TaskFormScreen } from '../TaskFormScreen';
+
+async function renderForm({ isLead = false, params = { projectId: PROJECT_ID } } = {}) {
+  const services = createProjectServices();
+  const members = [buildColleague('sara'), buildColleague('omar')];
+  services.api.on(`GET /projects/${PROJECT_ID}`, buildProject({ isLead, members }));
+  await renderScreen(TaskFormScreen, { services, params });
+  return services.api;
+}
+
+function pressButton(name) {
+  fireEvent.press(screen.getByRole('button', { name }));
+}
+
+it.each([
+  [true, ['Sara', 'Omar']],
+  [false, ['Sara']],
+])('offers these assignees when isLead is %s: %j', async (isLead, expectedNames) => {
+  await renderForm({ isLead });
+  await screen.findByText('Banking');
+
+  pressButton(/^Assignee: /);
+
+  expect(screen.getAllByText(/Sara|Omar/).map(text => text.props.children)).toEqual(expectedNames);
+});
+
+it('refuses a blank title', async () => {
+  await renderForm();
+
+  fireEvent.changeText(screen.getByLabelText('Title'), '   ');
+  pressButton('Save');
+
+  expect(await screen.findByText('Fill in this field.')).toBeOnTheScreen();
+});
+
+it('removes a due date', async () => {
+  const api = await renderForm({ params: { task: buildTask({ dueDate: '2027-01-12' }) } });
+  api.on('PUT /tasks/task', buildTask());
+
+  pressButton('Clear');
+  pressButton('Save');
+
+  await waitFor(() => expect(getCurrentRoute().name).toBe('Home'));
+  expect(api.getRequests('PUT /tasks/task')[0].body).toMatchObject({ title: 'Review limits', dueDate: null });
+});
