@@ -8,6 +8,7 @@ from sadu.assistant.schemas import AssistantClarification, AssistantQuestion, As
 from sadu.assistant.understanding.interpretation import Interpretation
 from sadu.assistant.understanding.names import Name
 from sadu.assistant.understanding.parser import Directory, parse_question, refine_interpretation
+from sadu.core.database import force_custom_plans
 from sadu.core.rate_limit import RateLimit
 from sadu.core.runtime import Transaction
 from sadu.projects.access import select_projects
@@ -49,6 +50,7 @@ async def apply_clarification(
 
 async def ask_question(transaction: Transaction, user: User, body: AssistantQuestion) -> AssistantTurn:
     await QUESTION_LIMIT.consume(transaction.runtime, user.id)
+    await force_custom_plans(transaction.session)
     if body.clarification:
         interpretation = await apply_clarification(transaction, user, body.clarification)
     else:

@@ -21,8 +21,12 @@ def select_conversations(user: User) -> Select[Conversation]:
     return select(Conversation).join(Member).where(Member.user_id == user.id)
 
 
+def select_conversation_ids(user: User) -> Select[uuid.UUID]:
+    return select(Member.conversation_id).where(Member.user_id == user.id)
+
+
 def build_visible_condition(user: User) -> ColumnElement[bool]:
-    return Message.conversation_id.in_(select(Member.conversation_id).where(Member.user_id == user.id))
+    return Message.conversation_id.in_(select_conversation_ids(user))
 
 
 def select_message_rows(user: User) -> Select[*tuple[Any, ...]]:

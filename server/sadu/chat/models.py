@@ -56,6 +56,7 @@ class Message(Base):
     __table_args__ = (
         UniqueConstraint("conversation_id", "sequence"),
         Index(None, "conversation_id", "version"),
+        Index(None, "conversation_id", "sent_at"),
         Index(None, "reply_to_id", postgresql_where=text("reply_to_id IS NOT NULL")),
         Index(None, "attachment_id", postgresql_where=text("attachment_id IS NOT NULL")),
         Index(

@@ -1,24 +1,33 @@
 import uuid
+from datetime import UTC, datetime, timedelta
+from typing import Annotated, Any
 
-from pydantic import AwareDatetime, TypeAdapter
-from sqlalchemy import tuple_
+from pydantic import AwareDatetime, Field, TypeAdapter
+from sqlalchemy import Select, any_, tuple_
 
 from sadu.chat import access, schemas
 from sadu.chat.models import Message
-from sadu.chat.serialization import load_messages
+from sadu.chat.rows import MESSAGE_ROWS
+from sadu.chat.serialization import MessageJson, render_messages
+from sadu.core.database import build_id_array, force_custom_plans
 from sadu.core.pagination import PAGE_SIZE, Page, decode_cursor, split_page
-from sadu.core.runtime import Transaction
+from sadu.core.runtime import AnyRow, Transaction
 from sadu.core.search import build_search_condition, find_match_ranges
 from sadu.users.models import User
 
-TIME_KEY_ADAPTER = TypeAdapter(tuple[AwareDatetime, uuid.UUID])
+# The bounds keep the date arithmetic in range for any cursor.
+CursorTime = Annotated[
+    AwareDatetime, Field(gt=datetime(2000, 1, 1, tzinfo=UTC), lt=datetime(3000, 1, 1, tzinfo=UTC))
+]
+TIME_KEY_ADAPTER = TypeAdapter(tuple[CursorTime, uuid.UUID])
+PERIOD_LENGTHS = (timedelta(days=7), timedelta(days=60))
 
 
-def build_hit(message: schemas.Message, search_query: str) -> schemas.MessageHit:
-    file_name = message.attachment.name if message.attachment and message.kind == "file" else ""
+def build_hit(message: MessageJson, search_query: str) -> schemas.MessageHit:
+    file_name = message["attachment"]["name"] if message["attachment"] and message["kind"] == "file" else ""
     return schemas.MessageHit(
-        **dict(message),
-        text_matches=find_match_ranges(message.text or "", search_query),
+        **message,
+        text_matches=find_match_ranges(message["text"] or "", search_query),
         file_name_matches=find_match_ranges(file_name, search_query),
     )
 
@@ -31,18 +40,43 @@ async def search_messages(
     cursor: str | None = None,
 ) -> Page[schemas.MessageHit]:
     """Search texts and file names in the user's conversations, or in one of them. Newest first."""
-    query = (
-        access.select_message_rows(user)
-        .where(build_search_condition(Message.search_text, search_query))
-        .order_by(Message.sent_at.desc(), Message.id.desc())
-        .limit(PAGE_SIZE + 1)
-    )
     if conversation_id:
-        await access.get_conversation(transaction, user, conversation_id)
-        query = query.where(Message.conversation_id == conversation_id)
-    if cursor:
-        query = query.where(tuple_(Message.sent_at, Message.id) < decode_cursor(cursor, TIME_KEY_ADAPTER))
-    messages, next_cursor = split_page(
-        await load_messages(transaction, query), lambda item: (item.sent_at, item.id)
+        conversation_ids = [(await access.get_conversation(transaction, user, conversation_id)).id]
+    else:
+        conversation_ids = list(await transaction.session.scalars(access.select_conversation_ids(user)))
+    query = MESSAGE_ROWS.where(
+        Message.conversation_id == any_(build_id_array(conversation_ids)),
+        build_search_condition(Message.search_text, search_query),
     )
+    end_time = transaction.now
+    if cursor:
+        end_time, end_id = decode_cursor(cursor, TIME_KEY_ADAPTER)
+        query = query.where(
+            Message.sent_at <= end_time, tuple_(Message.sent_at, Message.id) < (end_time, end_id)
+        )
+    rows, next_cursor = split_page(
+        await fetch_newest_rows(transaction, query, end_time), lambda row: (row.sent_at, row.id)
+    )
+    messages = await render_messages(transaction, rows)
     return Page(items=[build_hit(message, search_query) for message in messages], next_cursor=next_cursor)
+
+
+async def fetch_newest_rows(
+    transaction: Transaction, query: Select[*tuple[Any, ...]], end_time: datetime
+) -> list[AnyRow]:
+    """Search one period after another, until the page is full.
+
+    A common word fills it from the last days. For a rare word, the trigram index makes each period cheap.
+    """
+    await force_custom_plans(transaction.session)
+    query = query.order_by(Message.sent_at.desc(), Message.id.desc())
+    rows: list[AnyRow] = []
+    for period_length in PERIOD_LENGTHS:
+        start_time = end_time - period_length
+        rows += await transaction.fetch_rows(
+            query.where(Message.sent_at >= start_time).limit(PAGE_SIZE + 1 - len(rows))
+        )
+        if len(rows) > PAGE_SIZE:
+            return rows
+        query = query.where(Message.sent_at < start_time)
+    return [*rows, *await transaction.fetch_rows(query.limit(PAGE_SIZE + 1 - len(rows)))]

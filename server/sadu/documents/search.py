@@ -2,12 +2,12 @@ import asyncio
 import uuid
 
 from pydantic import AwareDatetime, TypeAdapter
-from sqlalchemy import select, tuple_, union
+from sqlalchemy import exists, literal, select, true, tuple_
 from sqlalchemy.dialects.postgresql import distinct_on
-from sqlalchemy.orm import aliased
 
+from sadu.core.database import force_custom_plans
 from sadu.core.pagination import PAGE_SIZE, Page, decode_cursor, split_page
-from sadu.core.runtime import Transaction
+from sadu.core.runtime import AnyRow, Transaction
 from sadu.core.search import build_search_condition, find_match_ranges
 from sadu.documents import access
 from sadu.documents.document_queries import load_documents
@@ -48,22 +48,24 @@ async def search_documents(
     transaction: Transaction, user: User, search_query: str, cursor: str | None
 ) -> Page[DocumentSearchResult]:
     """Matches by name, then matches by the text of one page; each from newest to oldest."""
-    named_document = aliased(Document)
+    await force_custom_plans(transaction.session)
+    is_name_match = build_search_condition(Document.search_text, search_query)
     is_page_match = build_search_condition(DocumentPage.search_text, search_query)
-    matching_ids = union(
-        select(named_document.id).where(build_search_condition(named_document.search_text, search_query)),
-        select(DocumentPage.document_id).where(is_page_match),
-    )
-    sort_key = (build_search_condition(Document.search_text, search_query), Document.updated_at, Document.id)
-    query = (
-        select(*sort_key)
-        .where(access.build_read_condition(user), Document.id.in_(matching_ids))
-        .order_by(*(column.desc() for column in sort_key))
-        .limit(PAGE_SIZE + 1)
-    )
-    if cursor:
-        query = query.where(tuple_(*sort_key) < decode_cursor(cursor, SORT_KEY_ADAPTER))
-    rows, next_cursor = split_page((await transaction.session.execute(query)).all(), tuple)
+    has_matching_page = exists().where(DocumentPage.document_id == Document.id, is_page_match)
+    cursor_key = decode_cursor(cursor, SORT_KEY_ADAPTER) if cursor else None
+    matches: list[AnyRow] = []
+    # A statement for each kind of match, so that a common word stops at the first full page.
+    for is_by_name, condition in ((True, is_name_match), (False, ~is_name_match & has_matching_page)):
+        sort_key = (literal(is_by_name), Document.updated_at, Document.id)
+        query = (
+            select(*sort_key)
+            .where(access.build_read_condition(user), condition)
+            .where(tuple_(*sort_key) < cursor_key if cursor_key else true())
+            .order_by(Document.updated_at.desc(), Document.id.desc())
+            .limit(PAGE_SIZE + 1 - len(matches))
+        )
+        matches += await transaction.session.execute(query)
+    rows, next_cursor = split_page(matches, tuple)
     document_ids = [row.id for row in rows]
 
     matching_pages = await transaction.session.scalars(

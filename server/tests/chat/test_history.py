@@ -155,3 +155,13 @@ async def test_page_equals_the_dump_of_its_schema(sara, omar, direct_id, clock):
     page = (await sara.get(f"/conversations/{direct_id}/messages")).json()
 
     assert page == Page[schemas.Message].model_validate(page).model_dump(mode="json")
+
+
+async def test_search_pages_through_old_messages(sara, direct_id, clock):
+    for days in (300, 30, 1):
+        await insert_history(sara, direct_id, 30)
+        clock.advance(days=days)
+
+    hits = await list_all_items(sara, "/messages/search", query="message")
+
+    assert [hit["sequence"] for hit in hits] == list(range(90, 0, -1))
