@@ -591,6 +591,9 @@ def upgrade() -> None:
         postgresql_where=sa.text("attachment_id IS NOT NULL"),
     )
     op.create_index(
+        op.f("ix_messages_conversation_id_sent_at"), "messages", ["conversation_id", "sent_at"], unique=False
+    )
+    op.create_index(
         op.f("ix_messages_conversation_id_version"), "messages", ["conversation_id", "version"], unique=False
     )
     op.create_index(
@@ -726,6 +729,13 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("timesheet_id", "project_id", name=op.f("pk_timesheet_reviews")),
     )
+    op.create_index(
+        op.f("ix_timesheet_reviews_project_id"),
+        "timesheet_reviews",
+        ["project_id"],
+        unique=False,
+        postgresql_where=sa.text("state = 'pending'"),
+    )
     op.create_table(
         "approval_routes",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -823,6 +833,11 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_approval_routes_submitter_id_created_at_id"), table_name="approval_routes")
     op.drop_index(op.f("ix_approval_routes_document_id"), table_name="approval_routes")
     op.drop_table("approval_routes")
+    op.drop_index(
+        op.f("ix_timesheet_reviews_project_id"),
+        table_name="timesheet_reviews",
+        postgresql_where=sa.text("state = 'pending'"),
+    )
     op.drop_table("timesheet_reviews")
     op.drop_index(op.f("ix_timer_runs_user_id_started_at"), table_name="timer_runs")
     op.drop_index(
@@ -854,6 +869,7 @@ def downgrade() -> None:
         postgresql_where=sa.text("reply_to_id IS NOT NULL"),
     )
     op.drop_index(op.f("ix_messages_conversation_id_version"), table_name="messages")
+    op.drop_index(op.f("ix_messages_conversation_id_sent_at"), table_name="messages")
     op.drop_index(
         op.f("ix_messages_attachment_id"),
         table_name="messages",

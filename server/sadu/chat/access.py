@@ -4,7 +4,7 @@ from typing import Any
 from sqlalchemy import ColumnElement, Select, and_, any_, func, literal, select
 
 from sadu.attachments.models import Attachment
-from sadu.chat.models import Conversation, Member, Message
+from sadu.chat.models import Conversation, Member, Message, Star
 from sadu.chat.rows import MESSAGE_ROWS
 from sadu.core.errors import NotFoundError
 from sadu.core.runtime import Transaction
@@ -42,6 +42,12 @@ def build_unread_condition() -> ColumnElement[bool]:
         Message.sender_id != Member.user_id,
         ~Message.deleted,
     )
+
+
+def build_star_condition(user_id: uuid.UUID, conversation_id: uuid.UUID) -> ColumnElement[bool]:
+    # With a join, PostgreSQL may read the whole history of the conversation to find a few stars.
+    starred_conversation_id = select(Message.conversation_id).where(Message.id == Star.message_id)
+    return and_(Star.user_id == user_id, starred_conversation_id.scalar_subquery() == conversation_id)
 
 
 async def get_conversation(transaction: Transaction, user: User, conversation_id: uuid.UUID) -> Conversation:

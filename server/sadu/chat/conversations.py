@@ -11,7 +11,7 @@ from sadu.chat import access, schemas
 from sadu.chat.errors import GroupTooLargeError
 from sadu.chat.frames import ConversationChangedEvent, ConversationRemovedEvent
 from sadu.chat.mentions import delete_mention_items
-from sadu.chat.models import Conversation, Member, Message, Star
+from sadu.chat.models import Conversation, Member, Star
 from sadu.core.errors import ForbiddenError, InvalidRequestError, NotFoundError
 from sadu.core.runtime import Transaction
 from sadu.users.access import get_active_colleagues
@@ -134,11 +134,7 @@ async def remove_member(
         delete(Member).where(Member.conversation_id == conversation_id, Member.user_id == member_id)
     )
     await transaction.session.execute(
-        delete(Star).where(
-            Star.user_id == member_id,
-            Star.message_id == Message.id,
-            Message.conversation_id == conversation_id,
-        )
+        delete(Star).where(access.build_star_condition(member_id, conversation_id))
     )
     await delete_mention_items(transaction, conversation, ActivityItem.user_id == member_id)
     await stamp_conversation(transaction, conversation)

@@ -3,7 +3,7 @@ from datetime import UTC, datetime, timedelta
 from typing import Annotated, Any
 
 from pydantic import AwareDatetime, Field, TypeAdapter
-from sqlalchemy import Select, any_, tuple_
+from sqlalchemy import Select, any_, true, tuple_
 
 from sadu.chat import access, schemas
 from sadu.chat.models import Message
@@ -20,7 +20,8 @@ CursorTime = Annotated[
     AwareDatetime, Field(gt=datetime(2000, 1, 1, tzinfo=UTC), lt=datetime(3000, 1, 1, tzinfo=UTC))
 ]
 TIME_KEY_ADAPTER = TypeAdapter(tuple[CursorTime, uuid.UUID])
-PERIOD_LENGTHS = (timedelta(days=7), timedelta(days=60))
+# The length of each period, and whether the trigram index may serve it.
+PERIODS = ((timedelta(days=14), False), (timedelta(days=90), True), (None, True))
 
 
 def build_hit(message: MessageJson, search_query: str) -> schemas.MessageHit:
@@ -44,10 +45,7 @@ async def search_messages(
         conversation_ids = [(await access.get_conversation(transaction, user, conversation_id)).id]
     else:
         conversation_ids = list(await transaction.session.scalars(access.select_conversation_ids(user)))
-    query = MESSAGE_ROWS.where(
-        Message.conversation_id == any_(build_id_array(conversation_ids)),
-        build_search_condition(Message.search_text, search_query),
-    )
+    query = MESSAGE_ROWS.where(Message.conversation_id == any_(build_id_array(conversation_ids)))
     end_time = transaction.now
     if cursor:
         end_time, end_id = decode_cursor(cursor, TIME_KEY_ADAPTER)
@@ -55,28 +53,29 @@ async def search_messages(
             Message.sent_at <= end_time, tuple_(Message.sent_at, Message.id) < (end_time, end_id)
         )
     rows, next_cursor = split_page(
-        await fetch_newest_rows(transaction, query, end_time), lambda row: (row.sent_at, row.id)
+        await fetch_newest_rows(transaction, query, search_query, end_time), lambda row: (row.sent_at, row.id)
     )
     messages = await render_messages(transaction, rows)
     return Page(items=[build_hit(message, search_query) for message in messages], next_cursor=next_cursor)
 
 
 async def fetch_newest_rows(
-    transaction: Transaction, query: Select[*tuple[Any, ...]], end_time: datetime
+    transaction: Transaction, query: Select[*tuple[Any, ...]], search_query: str, end_time: datetime
 ) -> list[AnyRow]:
     """Search one period after another, until the page is full.
 
-    A common word fills it from the last days. For a rare word, the trigram index makes each period cheap.
+    A common word fills it from the last days. For a rare word, the trigram index serves the long periods.
     """
     await force_custom_plans(transaction.session)
     query = query.order_by(Message.sent_at.desc(), Message.id.desc())
     rows: list[AnyRow] = []
-    for period_length in PERIOD_LENGTHS:
-        start_time = end_time - period_length
+    for period_length, use_index in PERIODS:
+        is_in_period = Message.sent_at >= end_time - period_length if period_length else true()
+        is_match = build_search_condition(Message.search_text, search_query, use_index=use_index)
         rows += await transaction.fetch_rows(
-            query.where(Message.sent_at >= start_time).limit(PAGE_SIZE + 1 - len(rows))
+            query.where(is_in_period, is_match).limit(PAGE_SIZE + 1 - len(rows))
         )
         if len(rows) > PAGE_SIZE:
-            return rows
-        query = query.where(Message.sent_at < start_time)
-    return [*rows, *await transaction.fetch_rows(query.limit(PAGE_SIZE + 1 - len(rows)))]
+            break
+        query = query.where(~is_in_period)
+    return rows

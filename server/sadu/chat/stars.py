@@ -59,9 +59,5 @@ async def list_starred_ids(
     transaction: Transaction, user: User, conversation_id: uuid.UUID
 ) -> list[uuid.UUID]:
     await access.get_conversation(transaction, user, conversation_id)
-    message_ids = await transaction.session.scalars(
-        select(Star.message_id)
-        .join(Message)
-        .where(Star.user_id == user.id, Message.conversation_id == conversation_id)
-    )
-    return list(message_ids)
+    query = select(Star.message_id).where(access.build_star_condition(user.id, conversation_id))
+    return list(await transaction.session.scalars(query))

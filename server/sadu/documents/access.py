@@ -18,6 +18,10 @@ from sadu.documents.models import (
 )
 from sadu.users.models import User
 
+# Created once, because an alias takes milliseconds to set up.
+GrantedFolder, ChildFolder = aliased(Folder), aliased(Folder)
+OwnRoute, OwnStep = aliased(ApprovalRoute), aliased(RoutingStep)
+
 IS_CURRENT_VERSION = and_(
     DocumentVersion.document_id == Document.id, DocumentVersion.number == Document.version_number
 )
@@ -53,18 +57,17 @@ def build_grantee_condition(user: User) -> ColumnElement[bool]:
 
 def select_folder_ids(user: User, *, is_writable: bool = False) -> Select[uuid.UUID]:
     """The folders that `user` may read, or write, by a permission on them or on an ancestor."""
-    granted_folder, child_folder = aliased(Folder), aliased(Folder)
     granted_ids = (
-        select(granted_folder.id)
-        .join(FolderPermission, FolderPermission.folder_id == granted_folder.id)
-        .where(granted_folder.organization_id == user.organization_id, granted_folder.deleted_at.is_(None))
+        select(GrantedFolder.id)
+        .join(FolderPermission, FolderPermission.folder_id == GrantedFolder.id)
+        .where(GrantedFolder.organization_id == user.organization_id, GrantedFolder.deleted_at.is_(None))
         .where(build_grantee_condition(user))
     )
     if is_writable:
         granted_ids = granted_ids.where(FolderPermission.can_write)
     tree = granted_ids.cte(recursive=True)
     tree = tree.union(
-        select(child_folder.id).where(child_folder.parent_id == tree.c.id, child_folder.deleted_at.is_(None))
+        select(ChildFolder.id).where(ChildFolder.parent_id == tree.c.id, ChildFolder.deleted_at.is_(None))
     )
     return select(tree.c.id)
 
@@ -74,21 +77,19 @@ def select_folders(user: User) -> Select[Folder]:
 
 
 def select_routed_version_ids(user: User) -> Select[uuid.UUID]:
-    route, step = aliased(ApprovalRoute), aliased(RoutingStep)
     return (
-        select(route.version_id)
-        .join(step, step.route_id == route.id)
-        .where(step.approver_id == user.id, ~step.is_reassigned)
+        select(OwnRoute.version_id)
+        .join(OwnStep, OwnStep.route_id == OwnRoute.id)
+        .where(OwnStep.approver_id == user.id, ~OwnStep.is_reassigned)
     )
 
 
 def build_read_condition(user: User) -> ColumnElement[bool]:
     """`user` may read a document's folder, or is an approver on its current route."""
-    route, step = aliased(ApprovalRoute), aliased(RoutingStep)
     routed_ids = (
-        select(route.document_id)
-        .join(step, step.route_id == route.id)
-        .where(route.is_current, step.approver_id == user.id, ~step.is_reassigned)
+        select(OwnRoute.document_id)
+        .join(OwnStep, OwnStep.route_id == OwnRoute.id)
+        .where(OwnRoute.is_current, OwnStep.approver_id == user.id, ~OwnStep.is_reassigned)
     )
     return and_(
         Document.organization_id == user.organization_id,

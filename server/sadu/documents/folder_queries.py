@@ -15,6 +15,7 @@ from sadu.users.models import User
 from sadu.users.schemas import UserSummary
 
 SORT_KEY_ADAPTER = TypeAdapter(tuple[NameKey, uuid.UUID])
+Subfolder = aliased(Folder)
 
 
 def count_documents() -> ScalarSelect[int]:
@@ -23,9 +24,10 @@ def count_documents() -> ScalarSelect[int]:
 
 
 def count_subfolders() -> ScalarSelect[int]:
-    child = aliased(Folder)
     return (
-        select(func.count()).where(child.parent_id == Folder.id, child.deleted_at.is_(None)).scalar_subquery()
+        select(func.count())
+        .where(Subfolder.parent_id == Folder.id, Subfolder.deleted_at.is_(None))
+        .scalar_subquery()
     )
 
 

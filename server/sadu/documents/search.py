@@ -2,10 +2,10 @@ import asyncio
 import uuid
 
 from pydantic import AwareDatetime, TypeAdapter
-from sqlalchemy import exists, literal, select, true, tuple_
+from sqlalchemy import ColumnElement, any_, literal, select, true, tuple_
 from sqlalchemy.dialects.postgresql import distinct_on
 
-from sadu.core.database import force_custom_plans
+from sadu.core.database import build_id_array, force_custom_plans
 from sadu.core.pagination import PAGE_SIZE, Page, decode_cursor, split_page
 from sadu.core.runtime import AnyRow, Transaction
 from sadu.core.search import build_search_condition, find_match_ranges
@@ -18,6 +18,7 @@ from sadu.users.models import User
 SORT_KEY_ADAPTER = TypeAdapter(tuple[bool, AwareDatetime, uuid.UUID])
 WORDS_BEFORE_MATCH = 4
 EXCERPT_WORD_COUNT = 20
+COMMON_WORD_PAGE_COUNT = 300
 
 
 def build_excerpt(text: str, search_query: str) -> str:
@@ -44,14 +45,30 @@ def build_result(
     )
 
 
+async def build_page_condition(
+    transaction: Transaction, search_query: str, is_page_match: ColumnElement[bool]
+) -> ColumnElement[bool]:
+    """The index lists the documents of a rare word. A common word is tested document by document."""
+    result = await transaction.session.scalars(
+        select(DocumentPage.document_id)
+        .where(build_search_condition(DocumentPage.search_text, search_query))
+        .limit(COMMON_WORD_PAGE_COUNT)
+    )
+    document_ids = result.all()
+    if len(document_ids) < COMMON_WORD_PAGE_COUNT:
+        return Document.id == any_(build_id_array(document_ids))
+    first_match = select(DocumentPage.number).where(DocumentPage.document_id == Document.id, is_page_match)
+    return first_match.limit(1).scalar_subquery().is_not(None)
+
+
 async def search_documents(
     transaction: Transaction, user: User, search_query: str, cursor: str | None
 ) -> Page[DocumentSearchResult]:
     """Matches by name, then matches by the text of one page; each from newest to oldest."""
     await force_custom_plans(transaction.session)
     is_name_match = build_search_condition(Document.search_text, search_query)
-    is_page_match = build_search_condition(DocumentPage.search_text, search_query)
-    has_matching_page = exists().where(DocumentPage.document_id == Document.id, is_page_match)
+    is_page_match = build_search_condition(DocumentPage.search_text, search_query, use_index=False)
+    has_matching_page = await build_page_condition(transaction, search_query, is_page_match)
     cursor_key = decode_cursor(cursor, SORT_KEY_ADAPTER) if cursor else None
     matches: list[AnyRow] = []
     # A statement for each kind of match, so that a common word stops at the first full page.

@@ -67,6 +67,7 @@ class TimesheetReview(Base):
     """The decision on one project's hours in the latest submission of a timesheet."""
 
     __tablename__ = "timesheet_reviews"
+    __table_args__ = (Index(None, "project_id", postgresql_where=text("state = 'pending'")),)
 
     timesheet_id: Mapped[uuid.UUID] = mapped_column(ForeignKey("timesheets.id"), primary_key=True)
     project_id: Mapped[uuid.UUID] = mapped_column(ForeignKey("projects.id"), primary_key=True)

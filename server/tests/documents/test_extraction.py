@@ -6,6 +6,7 @@ import pytest
 from pypdf import PdfWriter
 
 from dev.sample.documents import DATA_DIRECTORY
+from sadu.documents import search
 from sadu.documents.extraction import extract_text
 from sadu.documents.tasks import extract_document_text
 from tests.support.documents import get_document, list_items, search_names, upload_document, upload_version
@@ -123,5 +124,14 @@ async def test_match_by_name_precedes_a_newer_match_by_text(add_document, clock,
     await add_document("Budget.txt", b"figures")
     clock.advance(minutes=1)
     await add_document("Notes.txt", b"about the budget")
+
+    assert await search_names(sara, "budget") == ["Budget.txt", "Notes.txt"]
+
+
+async def test_common_word_is_found_without_the_index(add_document, sara, monkeypatch):
+    monkeypatch.setattr(search, "COMMON_WORD_PAGE_COUNT", 1)
+    await add_document("Notes.txt", b"The budget is approved")
+    await add_document("Budget.txt", b"The budget is final")
+    await add_document("Menu.txt", b"Lunch")
 
     assert await search_names(sara, "budget") == ["Budget.txt", "Notes.txt"]

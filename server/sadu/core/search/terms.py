@@ -1,5 +1,6 @@
 import re
 from dataclasses import dataclass
+from functools import lru_cache
 
 from sadu.core.search import arabic, english
 from sadu.core.search.normalization import normalize_text
@@ -13,6 +14,7 @@ class SearchTerm:
     pattern: str
 
 
+@lru_cache(maxsize=256)
 def parse_query(query: str) -> list[SearchTerm]:
     return [build_term(word) for word in dict.fromkeys(normalize_text(query).split())]
 
