@@ -5,16 +5,21 @@ import { TemporaryPasswordScreen } from '@/pages/change-password';
 import { LockGate } from '@/pages/lock';
 import { useDeviceStore } from '@/shared/lib';
 import { useServices, type NotificationTarget } from '@/shared/services';
+import { subscribeToDeepLinks } from './deep-links';
 import { NavigationRoot } from './providers';
 
-/** Holds a press until the app is unlocked. A parent's effects run last, so the navigator is ready by then. */
-function NotificationRouter({ children }: { children: ReactNode }): ReactNode {
+/**
+ * Holds a notification press or a deep link until the app is unlocked. A parent's effects run last, so the
+ * navigator is ready by then.
+ */
+function TargetRouter({ children }: { children: ReactNode }): ReactNode {
   const { notifications } = useServices();
   const markRead = useMarkRead();
   const isLocked = useDeviceStore(state => state.isLocked);
   const [target, setTarget] = useState<NotificationTarget | null>(null);
 
   useEffect(() => notifications.subscribeToPresses(setTarget), [notifications]);
+  useEffect(() => subscribeToDeepLinks(setTarget), []);
 
   useEffect(() => {
     if (target && !isLocked) {
@@ -37,7 +42,7 @@ export function AccountGate({ children }: { children: ReactNode }): ReactElement
           <TemporaryPasswordScreen />
         </NavigationRoot>
       ) : (
-        <NotificationRouter>{children}</NotificationRouter>
+        <TargetRouter>{children}</TargetRouter>
       )}
     </LockGate>
   );

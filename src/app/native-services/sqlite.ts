@@ -5,12 +5,17 @@ import type { Sqlite } from '@/shared/services';
 
 const DATABASE_NAME = 'account.sqlite';
 
+/** AppDelegate creates Application Support and excludes it from backups. */
+function getDatabaseDirectory(): string {
+  return Platform.OS === 'ios' ? `${IOS_LIBRARY_PATH}/Application Support` : ANDROID_DATABASE_PATH;
+}
+
 export const encryptedSqlite: Sqlite = {
   async openDatabase(encryptionKey) {
     if (!isSQLCipher()) {
       throw new Error('op-sqlite was built without SQLCipher: set "op-sqlite.sqlcipher" in package.json');
     }
-    const database = open({ name: DATABASE_NAME, encryptionKey });
+    const database = open({ name: DATABASE_NAME, location: getDatabaseDirectory(), encryptionKey });
     database.executeSync('PRAGMA journal_mode = WAL');
     return {
       execute: (sql, parameters) => database.executeSync(sql, parameters).rows,
@@ -20,9 +25,8 @@ export const encryptedSqlite: Sqlite = {
 
   // op-sqlite deletes only a database that it has opened, and the key may be gone.
   async deleteDatabase() {
-    const directory: string = Platform.OS === 'ios' ? IOS_LIBRARY_PATH : ANDROID_DATABASE_PATH;
     for (const suffix of ['', '-wal', '-shm']) {
-      const path = `${directory}/${DATABASE_NAME}${suffix}`;
+      const path = `${getDatabaseDirectory()}/${DATABASE_NAME}${suffix}`;
       if (await exists(path)) {
         await unlink(path);
       }
