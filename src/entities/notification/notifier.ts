@@ -1,4 +1,5 @@
 import { createAccountStore, useAccount, type Account } from '@/entities/account';
+import { TaskQueue } from '@/shared/lib';
 import type { LocalNotification, NotificationChannel, Notifications } from '@/shared/services';
 import { requestNotificationPermission } from './permission';
 import { isChannelEnabled, redactNotification } from './policy';
@@ -18,7 +19,7 @@ class Notifier {
   private readonly notifications: Notifications;
   private readonly schedules = new Map<NotificationChannel, ScheduledNotification[]>();
   private isStarted = false;
-  private queue = Promise.resolve();
+  private readonly queue = new TaskQueue();
 
   constructor(private readonly account: Account) {
     this.notifications = account.services.notifications;
@@ -61,10 +62,9 @@ class Notifier {
   }
 
   private enqueue(run: () => Promise<void>): Promise<void> {
-    this.queue = this.queue
-      .then(() => (this.isStarted ? run() : undefined))
+    return this.queue
+      .run(async () => (this.isStarted ? run() : undefined))
       .catch(this.account.services.crashReporter.reportError);
-    return this.queue;
   }
 
   /** Returns false if a scheduled notification with this id has fired, and cancels one that has not. */

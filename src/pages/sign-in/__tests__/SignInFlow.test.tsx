@@ -1,0 +1,111 @@
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { NavigationRoot, RootProviders } from '@/app/providers';
+import { AccountManager, AccountManagerContext } from '@/entities/account';
+import { useAppearanceStore } from '@/shared/appearance';
+import { buildProfile, buildSession } from '@test/factories/users';
+import { createFakeServices } from '@test/fakes';
+import { SignInFlow } from '..';
+
+const RESET_ROUTE = 'POST /auth/password/reset';
+
+let api;
+let manager;
+
+beforeEach(() => {
+  const services = createFakeServices();
+  api = services.api.on('GET /me', buildProfile());
+  manager = new AccountManager(services, []);
+  useAppearanceStore.setState({ language: 'en' });
+  render(
+    <RootProviders services={services}>
+      <AccountManagerContext value={manager}>
+        <NavigationRoot>
+          <SignInFlow />
+        </NavigationRoot>
+      </AccountManagerContext>
+    </RootProviders>,
+  );
+});
+
+afterEach(() => act(() => manager.closeAccount()));
+
+async function fillField(label, text) {
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+}
+
+async function pressButton(name) {
+  const button = await screen.findByRole('button', { name });
+  await act(async () => fireEvent.press(button));
+}
+
+describe('signing in', () => {
+  async function submitCredentials() {
+    await fillField('Username or email', 'sara');
+    await fillField('Password', 'palm trees at dawn');
+    await pressButton('Sign in');
+  }
+
+  it.each([
+    [401, 'invalid_credentials', /username or password is incorrect/],
+    [403, 'account_disabled', /account is disabled/],
+  ])('explains a %i %s', async (status, code, expectedText) => {
+    api.refuse('POST /auth/login', status, code);
+
+    await submitCredentials();
+
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  });
+
+  it('says that the phone is offline', async () => {
+    await submitCredentials();
+
+    expect(await screen.findByText(/You're offline/)).toBeOnTheScreen();
+  });
+
+  it('answers a challenge with a code in Arabic-Indic digits', async () => {
+    api.on('POST /auth/login', { challengeId: 'challenge', maskedEmail: 's•••@example.com' });
+    api.on('POST /auth/otp', buildSession());
+    await submitCredentials();
+
+    await fillField('One-time code', '١٢٣٤٥٦');
+
+    await waitFor(() => expect(manager.store.getState().status).toBe('signedIn'));
+    expect(api.getRequests('POST /auth/otp')).toMatchObject([{ body: { code: '123456' } }]);
+  });
+});
+
+describe('resetting the password', () => {
+  async function submitReset(newPassword = 'palm trees at dawn') {
+    api.on('POST /auth/password/forgot', {});
+    await pressButton('Forgot password?');
+    await fillField('Username or email', 'sara');
+    await pressButton('Email me a code');
+    await fillField('One-time code', '123456');
+    await fillField('New password', newPassword);
+    await pressButton('Save password');
+  }
+
+  it('returns to sign-in with the username', async () => {
+    api.on(RESET_ROUTE, {});
+
+    await submitReset();
+
+    await screen.findByRole('button', { name: 'Sign in' });
+    expect(screen.getByLabelText('Username or email')).toHaveDisplayValue('sara');
+  });
+
+  it('names the minimum length', async () => {
+    await submitReset('short');
+
+    expect(await screen.findByText('Use at least 10 characters.')).toBeOnTheScreen();
+  });
+
+  it('keeps the new password after a wrong code', async () => {
+    api.refuse(RESET_ROUTE, 401, 'invalid_code');
+
+    await submitReset();
+
+    await screen.findByText('That code is incorrect or has expired.');
+    expect(screen.getByLabelText('New password')).toHaveDisplayValue('palm trees at dawn');
+  });
+});
