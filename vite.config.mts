@@ -32,7 +32,11 @@ export default defineConfig(({ mode }) => {
     root: 'dev',
     cacheDir: '../.cache/vite',
     plugins: [workletsPlugin],
-    define: { ...globals, SERVER_URL: JSON.stringify(`http://127.0.0.1:${process.env.API_PORT ?? 8000}`) },
+    define: {
+      ...globals,
+      TEXT_SCALE: process.env.TEXT_SCALE ?? '1',
+      SERVER_URL: JSON.stringify(`http://127.0.0.1:${process.env.API_PORT ?? 8000}`),
+    },
     resolve: { alias: { 'react-native': 'react-native-web' }, extensions: EXTENSIONS, tsconfigPaths: true },
     optimizeDeps: {
       rolldownOptions: {

@@ -2,3 +2,4 @@
 
 /** Defined in vite.config.mts. */
 declare const SERVER_URL: string;
+declare const TEXT_SCALE: number;

@@ -8,7 +8,6 @@ export {
   useTypist,
 } from './hooks';
 export { getChat, chatModule } from './module';
-export { Chat } from './model/chat';
 export { getConversationTitle, getMessageStatus } from './model/conversation';
 export type { LocalConversation } from './model/conversation';
 export type { MessageWindow } from './model/message-window';

@@ -34,7 +34,7 @@ export function getErrorCode(error: unknown): string {
 }
 
 /** `body` is the JSON text or the parsed object of an error response. A proxy's error page has no code. */
-export function readErrorCode(body: unknown): string {
+function readErrorCode(body: unknown): string {
   try {
     return zErrorBody.parse(typeof body === 'string' ? JSON.parse(body) : body).code;
   } catch {

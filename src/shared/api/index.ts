@@ -1,4 +1,4 @@
-export { ApiError, getErrorCode, isTransientError, readErrorCode } from './errors';
+export { ApiError, getErrorCode, isTransientError } from './errors';
 export * from './generated';
 export type { Client as ApiClient } from './generated/client';
 export { client as apiClient } from './generated/client.gen';
@@ -7,6 +7,5 @@ export { configureApiClient } from './http';
 export { createSocketPushChannel } from './push-channel';
 export { getPageItems, PAGED_QUERY_OPTIONS, unwrapData } from './queries';
 export { RealtimeSocket } from './socket';
-export type { SocketEvent } from './socket';
 export { SessionManager } from './session';
 export type { SessionEndCode } from './session';

@@ -1,3 +1,3 @@
 export { createThemedStyles, FixedThemeContext, useColors, useThemeName } from './theme';
-export { FONTS, GUTTER, RADIUS, TEXT_STYLES, TOUCH_TARGET } from './tokens';
+export { GUTTER, RADIUS, TEXT_STYLES, TOUCH_TARGET } from './tokens';
 export type { Colors, TextVariant } from './tokens';

@@ -14,7 +14,7 @@ export { TextField } from './fields/TextField';
 export { HighlightedText } from './HighlightedText';
 export { FLOATING_BUTTON_CLEARANCE, FloatingButton, IconButton } from './IconButton';
 export { Icon, Illustration } from './icons/Icon';
-export type { IconName, IllustrationName } from './icons/Icon';
+export type { IconName } from './icons/Icon';
 export { ListRow, SectionLabel, SwitchRow } from './ListRow';
 export { Logo, WeaveBand } from './Logo';
 export { confirmAction, PromptHost, showMenu } from './overlays/prompts';
