@@ -20,7 +20,6 @@ const STAFF_FILE = [
 ];
 
 const test = base.extend({
-  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's dependencies from this pattern.
   async deployment({}, provide) {
     const deployment = new Deployment();
     await provide(deployment);
