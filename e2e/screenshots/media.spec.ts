@@ -1,4 +1,4 @@
-import { captureScreen } from '../support/capture';
+import { capturePrompt, captureScreen } from '../support/capture';
 import { openChat } from '../support/chat';
 import { setForeground } from '../support/device';
 import { expect, getButton, getText, test } from '../support/fixtures';
@@ -15,8 +15,7 @@ import {
 test('attachments', async ({ openApp }) => {
   const page = await openApp('sara');
   await openChat(page, 'Omar Haddad');
-  await getButton(page, 'Attach').click();
-  await captureScreen(page, 'media-attach');
+  await capturePrompt(page, 'media-attach', getButton(page, 'Attach'));
   await page.mouse.click(100, 20);
 
   const photos = [
@@ -77,9 +76,7 @@ test('voice notes', async ({ openApp }) => {
   await page.evaluate(() => {
     navigator.mediaDevices.getUserMedia = () => Promise.reject(new DOMException('', 'NotAllowedError'));
   });
-  await getButton(page, 'Record a voice note').click();
-  await expect(getButton(page, 'Open Settings')).toBeVisible();
-  await captureScreen(page, 'media-microphone-denied');
+  await capturePrompt(page, 'media-microphone-denied', getButton(page, 'Record a voice note'));
 });
 
 test('search', async ({ openApp }) => {
@@ -121,9 +118,11 @@ test('group details', async ({ openApp }) => {
   await getButton(page, /^Mobile Banking/).click();
   await captureScreen(page, 'media-group');
 
-  await getButton(page, /^Omar Haddad/).click();
+  await capturePrompt(page, 'media-group-leave', getButton(page, 'Leave group'));
+  await getButton(page, 'Cancel').click();
+
+  await capturePrompt(page, 'media-group-member', getButton(page, /^Omar Haddad/));
   await getButton(page, 'Remove from group').click();
-  await captureScreen(page, 'media-group-remove');
   await getButton(page, 'Cancel').click();
 
   await getButton(page, 'Media and files').click();
