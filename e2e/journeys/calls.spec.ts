@@ -34,8 +34,8 @@ test(
   async ({ openApp, server }) => {
     const sara = await openApp('sara', { prepare: page => page.clock.install() });
     const omar = await openApp('omar');
-    await callFromChat(sara, 'Omar Haddad', 'Audio call');
-    await expect(getText(omar, 'Incoming audio call')).toBeVisible();
+    await callFromChat(sara, 'Omar Haddad', 'Voice call');
+    await expect(getText(omar, 'Incoming voice call')).toBeVisible();
 
     await server.setClockOffset(45);
     await sara.clock.fastForward(45_000);
@@ -115,7 +115,7 @@ test('a call is audio-only when the camera is denied', async ({ openApp }) => {
 
 test('accepting on one device stops the ringing on the other', async ({ openApp }) => {
   const [sara, phone, tablet] = [await openApp('sara'), await openApp('omar'), await openApp('omar')];
-  await callFromChat(sara, 'Omar Haddad', 'Audio call');
+  await callFromChat(sara, 'Omar Haddad', 'Voice call');
   await expect(getButton(tablet, 'Accept')).toBeVisible();
 
   await getButton(phone, 'Accept').click();

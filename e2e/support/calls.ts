@@ -1,3 +1,4 @@
+import { openChat } from './chat';
 import { expect, getButton } from './fixtures';
 
 const MEDIA_TIMEOUT_MS = 60_000;
@@ -82,7 +83,7 @@ export async function openMeeting(page, title) {
 
 /** Starts on the chat list. */
 export async function callFromChat(page, peerName, buttonName = 'Video call') {
-  await getButton(page, new RegExp(`^${peerName}`)).click();
+  await openChat(page, peerName);
   await getButton(page, buttonName).click();
 }
 

@@ -6,7 +6,7 @@ from sadu.core.formatting import isolate_text
 from sadu.core.schemas import Language
 
 BODY_TEMPLATES = {
-    "audio": {"en": "Audio call from {name}", "ar": "مكالمة صوتية من {name}"},
+    "audio": {"en": "Voice call from {name}", "ar": "مكالمة صوتية من {name}"},
     "video": {"en": "Video call from {name}", "ar": "مكالمة مرئية من {name}"},
 }
 

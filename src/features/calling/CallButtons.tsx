@@ -4,19 +4,22 @@ import type { UserSummary } from '@/shared/api';
 import { IconButton } from '@/shared/ui';
 import { useCallManager } from './call-manager';
 
-/** The audio and video call actions of a ScreenHeader. */
-export function CallButtons({ peer }: { peer: UserSummary }): ReactElement {
+type CallButtonsProps = { peer: UserSummary; variant?: 'plain' | 'outline' };
+
+export function CallButtons({ peer, variant }: CallButtonsProps): ReactElement {
   const { t } = useTranslation();
   const callManager = useCallManager();
   return (
     <>
       <IconButton
         icon="phone"
+        variant={variant}
         label={t('meetings.call.audio')}
         onPress={() => callManager.placeCall(peer, 'audio')}
       />
       <IconButton
         icon="video"
+        variant={variant}
         label={t('meetings.call.video')}
         onPress={() => callManager.placeCall(peer, 'video')}
       />

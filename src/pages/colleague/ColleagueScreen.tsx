@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useAccount } from '@/entities/account';
 import { useChat, useIsUserOnline } from '@/entities/chat';
 import { Avatar } from '@/entities/user';
+import { CallButtons } from '@/features/calling';
 import { createConversation, getColleague, unwrapData, type Colleague } from '@/shared/api';
 import { useAppNavigation, type ScreenProps } from '@/shared/navigation';
 import { GUTTER } from '@/shared/theme';
@@ -62,6 +63,7 @@ function ColleagueProfile({ colleague }: { colleague: Colleague }): ReactElement
         {!isSelf && !colleague.isDisabled && (
           <View style={[styles.row, styles.actions]}>
             <MessageButton colleagueId={colleague.id} />
+            <CallButtons peer={colleague} variant="outline" />
           </View>
         )}
       </Card>

@@ -34,6 +34,7 @@ export class MeshRoomClient implements RoomClient {
   private roomVersion = -1;
   private lastHeartbeatTime = 0;
   private isServerReachable = true;
+  private isReadingAudioLevels = false;
   private hasLeft = false;
   private unsubscribe?: () => void;
 
@@ -216,6 +217,10 @@ export class MeshRoomClient implements RoomClient {
   }
 
   private async updateActiveSpeaker(): Promise<void> {
+    if (this.isReadingAudioLevels) {
+      return;
+    }
+    this.isReadingAudioLevels = true;
     const audiblePeers = [...this.peers.values()].filter(
       ({ member, link }) => !member.isMuted && link.status === 'connected',
     );
@@ -225,6 +230,7 @@ export class MeshRoomClient implements RoomClient {
         level: await link.readAudioLevel(),
       })),
     );
+    this.isReadingAudioLevels = false;
     const currentId = this.store.getState().activeSpeakerId;
     const activeSpeakerId = selectActiveSpeaker(levels, currentId);
     if (activeSpeakerId !== currentId) {

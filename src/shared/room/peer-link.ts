@@ -18,6 +18,7 @@ export type PeerLinkOptions = {
 
 const TRACK_KINDS: TrackKind[] = ['audio', 'video'];
 export const CONNECT_TIMEOUT_MS = 10_000;
+const MAX_CONNECT_TIMEOUT_MS = 40_000;
 export const DISCONNECT_TIMEOUT_MS = 3_000;
 
 /**
@@ -34,6 +35,8 @@ export class PeerLink {
   private readonly queue = new TaskQueue();
   private connection: PeerConnection | null = null;
   private attempt = 0;
+  private newestOfferAttempt = 0;
+  private connectTimeoutMs = CONNECT_TIMEOUT_MS;
   private isClosed = false;
   private retryTimer?: ReturnType<typeof setTimeout>;
   private stopAudio?: () => void;
@@ -45,6 +48,9 @@ export class PeerLink {
   }
 
   receiveSignal(attempt: number, signal: Signal): void {
+    if (signal.kind === 'offer') {
+      this.newestOfferAttempt = Math.max(this.newestOfferAttempt, attempt);
+    }
     this.enqueue(async () => {
       if (signal.kind === 'offer') {
         await this.answerOffer(attempt, signal.sdp);
@@ -96,7 +102,9 @@ export class PeerLink {
   }
 
   private connect(): void {
-    this.scheduleRetry(CONNECT_TIMEOUT_MS);
+    this.scheduleRetry(this.connectTimeoutMs);
+    // With a fixed timeout, a peer that is slower than it would never connect.
+    this.connectTimeoutMs = Math.min(2 * this.connectTimeoutMs, MAX_CONNECT_TIMEOUT_MS);
     this.enqueue(async () => {
       const connection = this.openConnection(this.attempt + 1);
       TRACK_KINDS.forEach(kind => connection.addTransceiver(kind, { direction: 'sendrecv' }));
@@ -105,7 +113,7 @@ export class PeerLink {
   }
 
   private async answerOffer(attempt: number, sdp: string): Promise<void> {
-    if (this.options.isOfferer || attempt <= this.attempt) {
+    if (this.options.isOfferer || attempt <= this.attempt || attempt < this.newestOfferAttempt) {
       return;
     }
     const connection = this.openConnection(attempt);
@@ -158,6 +166,7 @@ export class PeerLink {
   private handleConnectionState(state: string): void {
     if (state === 'connected') {
       clearTimeout(this.retryTimer);
+      this.connectTimeoutMs = CONNECT_TIMEOUT_MS;
       this.status = 'connected';
     } else if (this.status === 'connected') {
       this.scheduleRetry(DISCONNECT_TIMEOUT_MS);

@@ -105,6 +105,22 @@ describe('negotiation', () => {
     expect(listSignals().at(-1)).toEqual(['omar', 2, 'offer']);
   });
 
+  it('gives a slow peer twice the time in the second attempt', async () => {
+    const { listSignals } = await joinRoom(['omar', 'self']);
+
+    await jest.advanceTimersByTimeAsync(3 * CONNECT_TIMEOUT_MS - 1);
+
+    expect(listSignals()).toHaveLength(2);
+  });
+
+  it('answers only the newest of the offers that are queued', async () => {
+    const { emitEvent, listSignals } = await joinRoom(['self', 'omar']);
+
+    await Promise.all([1, 2].map(attempt => emitEvent(buildSignalEvent('omar', attempt, 'offer'))));
+
+    expect(listSignals()).toEqual([['omar', 2, 'answer']]);
+  });
+
   it('ignores the answer to a previous attempt', async () => {
     const { webRtc, emitEvent } = await joinRoom(['omar', 'self']);
     await jest.advanceTimersByTimeAsync(CONNECT_TIMEOUT_MS);

@@ -1,0 +1,68 @@
+import { callFromChat, denyPermission, getControl, getTile, openMeeting } from '../support/calls';
+import { captureScreen } from '../support/capture';
+import { expect, getButton, getText, test } from '../support/fixtures';
+
+test('call', async ({ openApp }) => {
+  const [sara, omar] = [await openApp('sara'), await openApp('omar')];
+  await callFromChat(sara, 'Omar Haddad');
+  await expect(getButton(omar, 'Accept')).toBeVisible();
+  await Promise.all([captureScreen(sara, 'calls-outgoing'), captureScreen(omar, 'calls-incoming')]);
+
+  await getButton(omar, 'Decline').click();
+  await expect(getText(sara, 'Call declined')).toBeVisible();
+  await captureScreen(sara, 'calls-declined');
+
+  await denyPermission(omar, 'camera');
+  await getButton(sara, 'Call again').click();
+  await getButton(omar, 'Accept').click();
+  await expect(getTile(omar, /^Sara Alharbi( · Speaking)?$/)).toBeVisible();
+  await captureScreen(omar, 'calls-camera-denied');
+
+  await getButton(sara, 'Minimize').click();
+  await captureScreen(sara, 'calls-minimized');
+
+  await getButton(sara, 'Hang up').click();
+  await denyPermission(sara, 'microphone');
+  await getButton(sara, 'Voice call').click();
+  await expect(getButton(sara, 'Open Settings')).toBeVisible();
+  await captureScreen(sara, 'calls-microphone-denied');
+});
+
+test('meeting room', async ({ openApp }) => {
+  async function joinMeeting(name) {
+    const page = await openApp(name);
+    await openMeeting(page, 'Sprint review');
+    await getButton(page, 'Join').click();
+    return page;
+  }
+  const sara = await joinMeeting('sara');
+  await expect(getText(sara, /^Waiting for the others/)).toBeVisible();
+  await captureScreen(sara, 'room-waiting');
+
+  await joinMeeting('omar');
+  await getControl(await joinMeeting('layla'), 'Mute').click();
+  await joinMeeting('noura');
+  await expect(getTile(sara, /نورة القحطاني · Camera off/)).toBeVisible();
+  await captureScreen(sara, 'room-four');
+
+  await getButton(sara, 'Participants (4)').click();
+  await captureScreen(sara, 'room-participants');
+  await getButton(sara, 'Close').click({ position: { x: 10, y: 10 } });
+
+  await sara.context().setOffline(true);
+  await expect(getText(sara, 'Reconnecting…').first()).toBeVisible();
+  await captureScreen(sara, 'room-reconnecting');
+  await getButton(sara, 'Leave').click();
+  await sara.context().setOffline(false);
+
+  await sara.route(/\/join$/, route =>
+    route.fulfill({
+      status: 409,
+      headers: { 'Access-Control-Allow-Origin': '*' },
+      json: { code: 'room_full', message: '' },
+    }),
+  );
+  await getButton(sara, 'Join').click();
+  await expect(getText(sara, /^The room is full/)).toBeVisible();
+  await captureScreen(sara, 'room-full');
+});

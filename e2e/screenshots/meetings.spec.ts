@@ -1,0 +1,80 @@
+import { openMeeting, openMeetings } from '../support/calls';
+import { captureScreen } from '../support/capture';
+import { expect, getButton, getText, test } from '../support/fixtures';
+
+async function pickValue(page, fieldName, value) {
+  await getButton(page, fieldName).click();
+  await page.getByTestId('date-time-input').fill(value);
+  await getButton(page, 'Done').click();
+}
+
+function getNextFriday() {
+  const date = new Date();
+  date.setUTCDate(date.getUTCDate() + 12 - date.getUTCDay());
+  return date.toISOString().slice(0, 10);
+}
+
+test('meeting list and detail', async ({ openApp }) => {
+  const page = await openApp('sara');
+  await openMeetings(page);
+  await expect(getButton(page, 'Join')).toBeVisible();
+  await captureScreen(page, 'meetings-list');
+
+  await openMeeting(page, 'Sprint review');
+  await captureScreen(page, 'meetings-detail-open');
+  await getButton(page, 'Back').click();
+
+  await openMeeting(page, 'Design review');
+  await captureScreen(page, 'meetings-detail-organizer');
+  await getButton(page, 'Cancel meeting').click();
+  await captureScreen(page, 'meetings-cancel-confirmation');
+  await getButton(page, 'Yes, cancel it').click();
+  await expect(getText(page, /^Cancelled$/)).toBeVisible();
+  await captureScreen(page, 'meetings-detail-cancelled');
+  await getButton(page, 'Back').click();
+
+  await page.context().setOffline(true);
+  await captureScreen(page, 'meetings-offline');
+});
+
+test('meeting form', async ({ openApp }) => {
+  const page = await openApp('sara');
+  await openMeetings(page);
+  await getButton(page, 'New meeting').click();
+  await getButton(page, /^Invitees/).click();
+  await page.getByRole('checkbox', { name: /Omar/ }).click();
+  await page.getByRole('checkbox', { name: /Layla/ }).click();
+  await captureScreen(page, 'meetings-invitees');
+
+  await getButton(page, 'Done').click();
+  await getButton(page, 'Schedule').click();
+  await expect(getText(page, /^Busy then/)).toBeVisible();
+  await captureScreen(page, 'meetings-form-conflict');
+
+  await page.getByRole('textbox', { name: 'Title' }).fill('Release readiness');
+  await pickValue(page, /^Date/, getNextFriday());
+  await pickValue(page, /^Start/, '12:00');
+  await captureScreen(page, 'meetings-form-prayer');
+});
+
+test('meeting list states', async ({ openApp }) => {
+  let listResponse = 'pending';
+  const page = await openApp('majed', {
+    prepare: newPage =>
+      newPage.route(/\/meetings$/, async route => {
+        await expect.poll(() => listResponse, { timeout: 0 }).not.toBe('pending');
+        await (listResponse === 'failure' ? route.abort() : route.continue());
+      }),
+  });
+  await openMeetings(page);
+  await captureScreen(page, 'meetings-loading');
+
+  listResponse = 'failure';
+  await expect(getButton(page, 'Retry')).toBeVisible();
+  await captureScreen(page, 'meetings-error');
+
+  listResponse = 'success';
+  await getButton(page, 'Retry').click();
+  await expect(getText(page, 'No meetings coming up')).toBeVisible();
+  await captureScreen(page, 'meetings-empty');
+});
