@@ -1,5 +1,5 @@
 import { openMeeting, openMeetings } from '../support/calls';
-import { captureScreen } from '../support/capture';
+import { capturePrompt, captureScreen } from '../support/capture';
 import { expect, getButton, getText, test } from '../support/fixtures';
 
 async function pickValue(page, fieldName, value) {
@@ -26,8 +26,7 @@ test('meeting list and detail', async ({ openApp }) => {
 
   await openMeeting(page, 'Design review');
   await captureScreen(page, 'meetings-detail-organizer');
-  await getButton(page, 'Cancel meeting').click();
-  await captureScreen(page, 'meetings-cancel-confirmation');
+  await capturePrompt(page, 'meetings-cancel-confirmation', getButton(page, 'Cancel meeting'));
   await getButton(page, 'Yes, cancel it').click();
   await expect(getText(page, /^Cancelled$/)).toBeVisible();
   await captureScreen(page, 'meetings-detail-cancelled');

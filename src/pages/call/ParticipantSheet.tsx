@@ -29,10 +29,7 @@ export function ParticipantSheet({ session, onClose }: ParticipantSheetProps): R
           leading={<Avatar user={user} />}
           trailing={
             <>
-              <Icon
-                name={isCameraOn ? 'video' : 'video-off'}
-                color={isCameraOn ? 'foreground' : 'textSecondary'}
-              />
+              {isCameraOn && <Icon name="video" />}
               <Icon name={isMuted ? 'mic-off' : 'mic'} color={isMuted ? 'textSecondary' : 'foreground'} />
             </>
           }

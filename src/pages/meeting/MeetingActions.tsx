@@ -26,6 +26,7 @@ export function OrganizerActions({ meeting }: ActionsProps): ReactElement {
       title: t('meetings.detail.cancelQuestion'),
       message: t('meetings.detail.cancelConsequence'),
       confirmLabel: t('meetings.detail.cancelConfirmation'),
+      cancelLabel: t('meetings.detail.keep'),
       isDestructive: true,
     });
     if (isConfirmed) {

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useMeetings, useRoomOccupants } from '@/entities/meeting';
+import { NotificationPermissionNotice } from '@/features/allow-notifications';
 import { getPageItems, type MeetingDetails } from '@/shared/api';
 import { useFormatters } from '@/shared/i18n';
 import { useNow } from '@/shared/lib';
@@ -32,6 +33,7 @@ export function MeetingList(): ReactElement {
         query={query}
         items={meetings}
         keyExtractor={meeting => meeting.id}
+        ListHeaderComponent={meetings.length > 0 ? <NotificationPermissionNotice showsDenial /> : null}
         contentContainerStyle={styles.content}
         renderItem={({ item: meeting, index }) => (
           <>

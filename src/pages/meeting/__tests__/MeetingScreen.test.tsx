@@ -10,7 +10,7 @@ import { MeetingScreen } from '../MeetingScreen';
 
 const MINUTE_MS = 60_000;
 
-afterEach(() => jest.useRealTimers());
+beforeEach(() => jest.useFakeTimers());
 
 describe('the detail screen', () => {
   const findJoinButton = () => screen.findByRole('button', { name: 'Join' });
@@ -27,7 +27,6 @@ describe('the detail screen', () => {
   }
 
   it('activates Join ten minutes before the start without a refresh', async () => {
-    jest.useFakeTimers();
     await renderMeeting(buildMeeting({ startMs: Date.now() + 11 * MINUTE_MS }));
     expect(await findJoinButton()).toBeDisabled();
 

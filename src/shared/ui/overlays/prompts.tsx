@@ -18,7 +18,13 @@ export type MenuAction = {
   isSelected?: boolean;
   onPress: () => void;
 };
-type Confirmation = { title: string; message?: string; confirmLabel: string; isDestructive?: boolean };
+type Confirmation = {
+  title: string;
+  message?: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  isDestructive?: boolean;
+};
 type Prompt = { element: ReactElement; onDismiss?: () => void };
 
 const usePromptStore = create<{ prompt: Prompt | null }>(() => ({ prompt: null }));
@@ -77,7 +83,12 @@ function ConfirmationDialog(props: Confirmation & { onConfirm: () => void }): Re
             </ScrollView>
           ) : null}
           <View style={styles.buttons}>
-            <Button isCompact variant="plain" label={t('common.cancel')} onPress={closePrompt} />
+            <Button
+              isCompact
+              variant="plain"
+              label={props.cancelLabel ?? t('common.cancel')}
+              onPress={closePrompt}
+            />
             <Button
               isCompact
               variant={props.isDestructive ? 'danger' : 'primary'}
