@@ -1,7 +1,9 @@
 import asyncio
 import uuid
+from unittest.mock import AsyncMock
 
 import pytest
+from redis.exceptions import RedisError
 
 from sadu.chat import schemas, sending
 from tests.support.chat import (
@@ -147,3 +149,14 @@ async def test_call_is_recorded_once(sara, omar, runtime):
 
     (message,) = await list_messages(omar, conversation_id)
     assert message["call"] == {"media": "video", "outcome": "ended", "durationSec": 95}
+
+
+async def test_message_is_stored_and_acknowledged_when_its_publication_fails(
+    sara, direct_id, runtime, monkeypatch
+):
+    await sara.connect()
+    monkeypatch.setattr(runtime.redis, "publish", AsyncMock(side_effect=RedisError))
+
+    message = await send_message(sara, direct_id)
+
+    assert await list_messages(sara, direct_id) == [message]
