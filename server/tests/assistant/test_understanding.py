@@ -162,6 +162,24 @@ def test_suggested_question_has_its_own_intent(intent):
     assert [parse(question).intent for question in HANDLERS[intent].question] == [intent, intent]
 
 
+@pytest.mark.parametrize(
+    ("question", "is_expected"),
+    [
+        ("hours on project Zeta", True),
+        ("how is the Zeta project going", True),
+        ("كم ساعة سجلت في مشروع زيتا", True),
+        ("which project swallowed my time", False),
+        ("وش اكثر مشروع شفط وقتي", False),
+    ],
+)
+def test_unknown_project_name_is_noticed(question, is_expected):
+    assert parse(question).names_unknown_project is is_expected
+
+
+def test_project_name_answers_the_question_of_which_project():
+    assert parse("Mobile Banking", previous="who is on the project").intent == "project_members"
+
+
 @given(strategies.text(max_size=2000))
 def test_any_text_gets_an_intent(question):
     assert parse(question, previous="my hours").intent in HANDLERS

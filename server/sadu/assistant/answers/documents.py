@@ -7,7 +7,12 @@ from sqlalchemy import Select, select
 
 from sadu.assistant.answers.context import MAX_LISTED_ITEMS, AnswerContext, cite_item, shorten_text
 from sadu.assistant.answers.date_ranges import DateRange, format_dates
-from sadu.assistant.answers.matching import build_coverage, build_match_condition, build_terms
+from sadu.assistant.answers.matching import (
+    STRICT_COVERAGE,
+    build_coverage,
+    build_match_condition,
+    build_terms,
+)
 from sadu.assistant.answers.wording import Noun, Phrase
 from sadu.assistant.schemas import AssistantAnswer, AssistantListItem
 from sadu.core.formatting import format_minutes, isolate_text
@@ -85,7 +90,7 @@ async def fetch_documents(context: AnswerContext, query: Select[Document]) -> li
 
 def select_by_name(context: AnswerContext, query: Select[Document]) -> Select[Document]:
     terms = build_terms(context.search_words)
-    return query.where(build_match_condition(Document.search_text, terms)).order_by(
+    return query.where(build_match_condition(Document.search_text, terms, STRICT_COVERAGE)).order_by(
         build_coverage(Document.search_text, terms).desc(), Document.updated_at.desc()
     )
 

@@ -12,9 +12,12 @@ from sadu.core.search import build_search_condition
 from sadu.core.search.terms import build_term
 
 GENERIC_WEIGHT = 0.3
-# The share of the terms' weight that a match must have. Above a half, so that "leave" alone does not answer
-# a question about "maternity leave".
-MIN_COVERAGE = 0.6
+# Shares of the terms' weight that a match must have. The strict one is above a half, so that "leave" alone
+# does not answer a question about "maternity leave", nor any contract one about the "maintenance contract".
+STRICT_COVERAGE = 0.6
+LOOSE_COVERAGE = 0.5
+# A search word also matches longer words, so "reimburs" finds "reimbursed" for "reimbursable".
+DERIVATIONAL_SUFFIX = re.compile("(?<=[a-z]{5})(?:able|e?ment|(?:(?<=t)t)?(?:ing|ed))$")
 
 
 @dataclass(frozen=True)
@@ -48,7 +51,9 @@ def compile_pattern(words: tuple[str, ...]) -> re.Pattern[str]:
 def build_terms(words: Sequence[str]) -> list[Term]:
     terms = (
         Term(
-            tuple(sorted(find_synonyms(word) or {word})), GENERIC_WEIGHT if is_generic_word(word) else 1, word
+            tuple(sorted(find_synonyms(word) or {DERIVATIONAL_SUFFIX.sub("", word)})),
+            GENERIC_WEIGHT if is_generic_word(word) else 1,
+            word,
         )
         for word in words
     )
@@ -62,7 +67,9 @@ def build_coverage(column: SQLColumnExpression[str], terms: Sequence[Term]) -> C
     return sum(shares, start=literal(0.0))
 
 
-def build_match_condition(column: SQLColumnExpression[str], terms: Sequence[Term]) -> ColumnElement[bool]:
+def build_match_condition(
+    column: SQLColumnExpression[str], terms: Sequence[Term], min_coverage: float
+) -> ColumnElement[bool]:
     """The first part lets PostgreSQL use the trigram index."""
     has_any_term = or_(*(term.build_candidate_condition(column) for term in terms))
-    return and_(has_any_term, build_coverage(column, terms) >= MIN_COVERAGE)
+    return and_(has_any_term, build_coverage(column, terms) >= min_coverage)

@@ -1,7 +1,7 @@
 from sqlalchemy import select
 
 from sadu.assistant.answers.context import MAX_LISTED_ITEMS, AnswerContext, shorten_text
-from sadu.assistant.answers.matching import build_coverage, build_match_condition, build_terms
+from sadu.assistant.answers.matching import LOOSE_COVERAGE, build_coverage, build_match_condition, build_terms
 from sadu.assistant.answers.meetings import describe_person
 from sadu.assistant.schemas import AssistantAnswer, AssistantListItem, AssistantSource
 from sadu.attachments.models import Attachment
@@ -26,7 +26,7 @@ async def answer_message_search(context: AnswerContext) -> AssistantAnswer:
     if period:
         query = query.where(period.build_time_condition(Message.sent_at, writer.zone))
     if terms := build_terms(context.search_words):
-        query = query.where(build_match_condition(Message.search_text, terms))
+        query = query.where(build_match_condition(Message.search_text, terms, LOOSE_COVERAGE))
         query = query.order_by(build_coverage(Message.search_text, terms).desc())
     rows = (
         await context.session.execute(query.order_by(Message.sent_at.desc()).limit(MAX_LISTED_ITEMS))

@@ -10,7 +10,7 @@ from sqlalchemy import func, literal, or_, select, union_all
 from sadu.activity.access import select_announcements
 from sadu.activity.models import Announcement
 from sadu.assistant.answers.context import AnswerContext, cite_item, shorten_text
-from sadu.assistant.answers.matching import MIN_COVERAGE, Term, build_terms
+from sadu.assistant.answers.matching import STRICT_COVERAGE, Term, build_terms
 from sadu.assistant.schemas import AssistantAnswer, AssistantSource
 from sadu.assistant.understanding.words import ARABIC_LETTER
 from sadu.core.formatting import isolate_text
@@ -79,7 +79,7 @@ def score_passage(passage: Passage, terms: Sequence[Term], language: Language) -
     ]
     total_weight = sum(term.weight for term in terms)
     coverage = sum(share * term.weight for share, term in zip(shares, terms, strict=True)) / total_weight
-    if coverage < MIN_COVERAGE or max(shares) <= TITLE_SHARE:
+    if coverage < STRICT_COVERAGE or max(shares) <= TITLE_SHARE:
         return 0
     return (
         coverage

@@ -1,5 +1,5 @@
 from sadu.assistant.answers.context import AnswerContext, cite_item
-from sadu.assistant.answers.matching import MIN_COVERAGE, build_coverage, build_terms
+from sadu.assistant.answers.matching import LOOSE_COVERAGE, build_coverage, build_terms
 from sadu.assistant.schemas import AssistantAnswer, AssistantListItem
 from sadu.core.formatting import isolate_text
 from sadu.users.access import select_colleagues
@@ -19,7 +19,7 @@ async def answer_person_lookup(context: AnswerContext) -> AssistantAnswer:
         query = query.where(User.id == context.person.id)
     else:
         coverage = build_coverage(User.search_text, build_terms(context.search_words))
-        query = query.where(coverage >= MIN_COVERAGE).order_by(coverage.desc(), User.display_name)
+        query = query.where(coverage >= LOOSE_COVERAGE).order_by(coverage.desc(), User.display_name)
     rows, total_count = await context.fetch_listed_rows(query)
     if not rows:
         return AssistantAnswer(

@@ -37,6 +37,7 @@ CONNECTIVES = parse_word_list(WORD_LISTS["connectives"])
 PERIOD_WORDS = parse_word_list(WORD_LISTS["period_words"])
 PASSAGE_FRAME_WORDS = parse_word_list(WORD_LISTS["passage_frame_words"])
 SYNONYM_GROUPS = [parse_word_list(group) for group in WORD_LISTS["synonyms"]]
+FILLER_WORDS = parse_word_list(WORD_LISTS["filler_words"])
 GENERIC_WORDS = parse_word_list(WORD_LISTS["generic_words"])
 CONCEPTS_BY_ENTRY = load_concepts_by_entry()
 
@@ -70,7 +71,7 @@ def compile_synonym_patterns() -> list[tuple[frozenset[str], re.Pattern[str]]]:
 
 
 def is_generic_word(word: str) -> bool:
-    return not GENERIC_WORDS.isdisjoint({word, *find_synonyms(word)})
+    return not GENERIC_WORDS.isdisjoint({*list_word_forms(word), *find_synonyms(word)})
 
 
 def is_listed(word: str, word_list: frozenset[str]) -> bool:

@@ -41,6 +41,11 @@ CHART_KIND_WORDS: dict[ChartKind, re.Pattern[str]] = {
     "line": re.compile("line|trend|curve|(?:ال|ب|ك)?(?:خطي|خطيا|خط|منحني)"),
     "bar": re.compile("bars?|columns?|histogram|(?:ال|بال|ب|ك)?(?:اعمده|شريطي|عمودي|بار)"),
 }
+# "on project Zeta", "في مشروع زيتا" or "the Zeta project", but not "which project took longest".
+NAMED_PROJECT = re.compile(
+    r"(?:^|\b(?:on|in|for|of|is|في|علي|عن|وصل|وضع|حاله|تقدم|انجاز|اعضاء|فريق) )(?:project|مشروع) (?P<name>\S+)"
+    r"|\bthe (?P<attribute>\S+) project\b"
+)
 # An own-hours question that names a colleague is about that colleague's hours.
 OWN_HOURS_INTENTS = frozenset({"hours_total", "hours_by_project", "hours_by_day"})
 
@@ -72,13 +77,8 @@ def find_names(words: list[str], directory: Directory) -> tuple[NameMatch | None
 
 
 def has_unknown_project_name(words: list[str]) -> bool:
-    """Whether an unknown word follows "project" or "مشروع", or stands between "the" and "project"."""
-    follows = any(
-        word in {"project", "مشروع", "بمشروع", "لمشروع"} and not is_known_word(name)
-        for word, name in pairwise(words)
-    )
-    precedes = any(word == "project" and not is_known_word(name) for name, word in pairwise(words))
-    return follows or precedes
+    match = NAMED_PROJECT.search(" ".join(words))
+    return match is not None and not is_known_word(match["name"] or match["attribute"])
 
 
 def is_follow_up(masked_words: list[str], previous: Interpretation) -> bool:
@@ -86,6 +86,12 @@ def is_follow_up(masked_words: list[str], previous: Interpretation) -> bool:
     if len(other_words) == len(masked_words) or previous.intent == "out_of_scope":
         return False
     return all(is_listed(word, FOLLOW_UP_WORDS) or "chart" in find_concepts(word) for word in other_words)
+
+
+def is_awaiting_name(interpretation: Interpretation) -> bool:
+    is_ambiguous = len(interpretation.person_ids) > 1 or len(interpretation.project_ids) > 1
+    lacks_project = interpretation.intent == "project_members" and not interpretation.project_ids
+    return is_ambiguous or lacks_project or interpretation.names_unknown_project
 
 
 def list_close_intents(readings: list[Reading]) -> list[Intent]:
@@ -117,8 +123,7 @@ def parse_question(
     if previous:
         slot_words = mask_words(masked_words, project.indexes, PROJECT_MARKER) if project else masked_words
         is_bare_name = set(slot_words) <= {PERSON_MARKER, PROJECT_MARKER} and not has_connective(words)
-        is_awaiting_name = len(previous.person_ids) > 1 or len(previous.project_ids) > 1
-        if is_follow_up(slot_words, previous) and (is_awaiting_name or not is_bare_name):
+        if is_follow_up(slot_words, previous) and (is_awaiting_name(previous) or not is_bare_name):
             return refine_interpretation(previous, language=language, **slots)
 
     readings = get_classifier().rank_intents(masked_words)
@@ -132,7 +137,7 @@ def parse_question(
         topic_words=list_topic_words(words, masked_words),
         **slots,
     )
-    return redirect_colleague_hours(interpretation)
+    return redirect_intent(interpretation)
 
 
 def has_connective(words: list[str]) -> bool:
@@ -156,9 +161,11 @@ def is_calendar_name(word: str) -> bool:
     return word.isdigit() or (period is not None and period[0].startswith("month:"))
 
 
-def redirect_colleague_hours(interpretation: Interpretation) -> Interpretation:
+def redirect_intent(interpretation: Interpretation) -> Interpretation:
     if interpretation.person_ids and interpretation.intent in OWN_HOURS_INTENTS:
         return interpretation.model_copy(update={"intent": "team_hours"})
+    if interpretation.chart_kind == "pie" and interpretation.intent == "tasks_open":
+        return interpretation.model_copy(update={"intent": "tasks_by_status"})
     return interpretation
 
 
@@ -168,4 +175,4 @@ def refine_interpretation(previous: Interpretation, **changes: object) -> Interp
     accepted: dict[str, object] = {"readings": [], "is_unsure": False}
     if "project_ids" in changes:
         accepted["names_unknown_project"] = False
-    return redirect_colleague_hours(previous.model_copy(update=accepted | changes))
+    return redirect_intent(previous.model_copy(update=accepted | changes))

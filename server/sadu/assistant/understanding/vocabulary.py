@@ -9,6 +9,7 @@ from sadu.assistant.understanding.examples import load_examples
 from sadu.assistant.understanding.interpretation import Intent
 from sadu.assistant.understanding.lexicon import (
     CONCEPTS_BY_ENTRY,
+    FILLER_WORDS,
     FUNCTION_WORDS,
     PASSAGE_FRAME_WORDS,
     PERIOD_WORDS,
@@ -24,6 +25,14 @@ MIN_SUBSTITUTED_LENGTH = 7
 MAX_SEARCH_WORDS = 8
 # Words of these concepts name the thing that is searched for, even where an example has them.
 SUBJECT_CONCEPTS = frozenset({"benefit", "document_kind", "policy"})
+FRAME_CONCEPTS: dict[Intent, frozenset[str]] = {
+    "announcements_recent": frozenset({"announcement", "company", "new"}),
+    "document_search": frozenset({"document", "search"}),
+    "document_status": frozenset({"approve", "document", "reject", "status", "submit", "waiting"}),
+    "message_search": frozenset({"message", "say", "search"}),
+    "passage_search": frozenset({"entitled", "quantity"}),
+    "person_lookup": frozenset({"contact", "role", "search"}),
+}
 
 
 @cache
@@ -80,6 +89,12 @@ def is_likely_typo(word: str, keyword: str) -> bool:
 
 
 def list_search_words(topic_words: list[str], intent: Intent) -> list[str]:
-    frame_words = load_frame_words(intent)
-    search_words = [word for word in topic_words if frame_words.isdisjoint(list_word_forms(word))]
+    frame_words = load_frame_words(intent) | FILLER_WORDS
+    frame_concepts = FRAME_CONCEPTS.get(intent, frozenset())
+    search_words = [
+        word
+        for word in topic_words
+        if frame_words.isdisjoint(list_word_forms(word))
+        and frame_concepts.isdisjoint(find_concepts(correct_spelling(word)))
+    ]
     return search_words[:MAX_SEARCH_WORDS]
