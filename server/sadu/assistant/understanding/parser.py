@@ -43,7 +43,8 @@ CHART_KIND_WORDS: dict[ChartKind, re.Pattern[str]] = {
 }
 # "on project Zeta", "في مشروع زيتا" or "the Zeta project", but not "which project took longest".
 NAMED_PROJECT = re.compile(
-    r"(?:^|\b(?:on|in|for|of|is|في|علي|عن|وصل|وضع|حاله|تقدم|انجاز|اعضاء|فريق) )(?:project|مشروع) (?P<name>\S+)"
+    r"(?:^|\b(?:on|in|for|of|is|في|علي|عن|وصل|وضع|حاله|تقدم|انجاز|اعضاء|فريق) )"
+    r"(?:project|مشروع) (?P<name>\S+)"
     r"|\bthe (?P<attribute>\S+) project\b"
 )
 # An own-hours question that names a colleague is about that colleague's hours.
