@@ -67,6 +67,13 @@ def build_coverage(column: SQLColumnExpression[str], terms: Sequence[Term]) -> C
     return sum(shares, start=literal(0.0))
 
 
+def build_candidate_weight(column: SQLColumnExpression[str], terms: Sequence[Term]) -> ColumnElement[float]:
+    weights = (
+        case((term.build_candidate_condition(column), float(term.weight)), else_=0.0) for term in terms
+    )
+    return sum(weights, start=literal(0.0))
+
+
 def build_match_condition(
     column: SQLColumnExpression[str], terms: Sequence[Term], min_coverage: float
 ) -> ColumnElement[bool]:

@@ -4,22 +4,25 @@ import asyncio
 import re
 from collections.abc import Iterator, Sequence
 from dataclasses import dataclass
+from itertools import combinations
 
-from sqlalchemy import func, literal, or_, select, union_all
+from sqlalchemy import Subquery, or_, select, tuple_, union
 
 from sadu.activity.access import select_announcements
 from sadu.activity.models import Announcement
 from sadu.assistant.answers.context import AnswerContext, cite_item, shorten_text
-from sadu.assistant.answers.matching import STRICT_COVERAGE, Term, build_terms
+from sadu.assistant.answers.matching import STRICT_COVERAGE, Term, build_candidate_weight, build_terms
 from sadu.assistant.schemas import AssistantAnswer, AssistantSource
 from sadu.assistant.understanding.words import ARABIC_LETTER
 from sadu.core.formatting import isolate_text
 from sadu.core.schemas import Language
 from sadu.core.search import normalize_text
-from sadu.documents.access import select_documents
+from sadu.documents.access import select_documents, select_pages
 from sadu.documents.models import Document, DocumentPage
+from sadu.users.models import User
 
-MAX_CANDIDATES = 30
+MAX_CANDIDATES = 15
+MAX_NAMED_DOCUMENTS = 5
 MAX_PASSAGE_LENGTH = 450
 MAX_HEADING_WORDS = 7
 SENTENCE_BOUNDARY = re.compile(r"(?<=[.!?؟])\s+")
@@ -100,52 +103,50 @@ def choose_passage(
     return best if best and score_passage(best, terms, language) else None
 
 
+def list_term_combinations(terms: Sequence[Term]) -> list[tuple[Term, ...]]:
+    """All terms, then the specific ones, then those without one of them if the rest can cover enough."""
+    specific_terms = tuple(term for term in terms if term.weight == 1) or tuple(terms)
+    can_omit_one = len(specific_terms) - 1 >= STRICT_COVERAGE * len(specific_terms)
+    subsets = combinations(specific_terms, len(specific_terms) - 1) if can_omit_one else ()
+    return list(dict.fromkeys([tuple(terms), specific_terms, *subsets]))
+
+
+def select_candidate_pages(user: User, terms: Sequence[Term]) -> Subquery:
+    """Each part stops at its limit, so the work does not grow with the number of pages that have a word."""
+    pages = select_pages(user).with_only_columns(DocumentPage.document_id, DocumentPage.number)
+    matches_by_term = {term: term.build_candidate_condition(DocumentPage.search_text) for term in terms}
+    named_ids = (
+        select_documents(user)
+        .with_only_columns(Document.id)
+        .where(or_(*(term.build_candidate_condition(Document.search_text) for term in terms)))
+        .order_by(build_candidate_weight(Document.search_text, terms).desc(), Document.updated_at.desc())
+        .limit(MAX_NAMED_DOCUMENTS)
+    )
+    named_pages = (
+        select(DocumentPage.document_id, DocumentPage.number)
+        .where(DocumentPage.document_id.in_(named_ids))
+        .order_by(build_candidate_weight(DocumentPage.search_text, terms).desc())
+    )
+    matching_pages = (
+        pages.where(*(matches_by_term[term] for term in subset)) for subset in list_term_combinations(terms)
+    )
+    return union(*(query.limit(MAX_CANDIDATES) for query in (named_pages, *matching_pages))).subquery()
+
+
 async def load_page_texts(context: AnswerContext, terms: Sequence[Term]) -> list[tuple[AssistantSource, str]]:
-    """The readable pages with the most terms. Each term is one scan of the trigram index."""
-    key = (DocumentPage.document_id, DocumentPage.number)
-    hits = union_all(
-        *(
-            select(*key, literal(float(term.weight)).label("weight")).where(
-                term.build_candidate_condition(DocumentPage.search_text)
-            )
-            for term in terms
-        )
-    ).subquery()
-    weight = func.sum(hits.c.weight).label("weight")
-    pages = (
-        select(hits.c.document_id, hits.c.number, weight)
-        .group_by(hits.c.document_id, hits.c.number)
-        .subquery()
-    )
-    has_term_in_name = or_(*(term.build_candidate_condition(Document.search_text) for term in terms))
-    candidates = (
-        select_documents(context.user)
-        .join(pages, pages.c.document_id == Document.id)
-        .with_only_columns(Document.id, Document.name, Document.updated_at, pages.c.number)
-        .order_by(pages.c.weight.desc(), has_term_in_name.desc(), Document.updated_at.desc())
-        .limit(MAX_CANDIDATES)
-        .subquery()
-    )
+    candidates = select_candidate_pages(context.user, terms)
     rows = await context.session.execute(
-        select(DocumentPage, candidates.c.name)
-        .join(
-            candidates,
-            (candidates.c.id == DocumentPage.document_id) & (candidates.c.number == DocumentPage.number),
-        )
-        .order_by(candidates.c.updated_at.desc(), DocumentPage.number)
+        select(DocumentPage, Document.name)
+        .join(Document, Document.id == DocumentPage.document_id)
+        .where(tuple_(DocumentPage.document_id, DocumentPage.number).in_(select(candidates)))
+        .order_by(Document.updated_at.desc(), DocumentPage.number)
     )
-    return [
-        (
-            AssistantSource(
-                type="document",
-                id=str(page.document_id),
-                title=name,
-                page=page.number if page.is_paginated else None,
-            ),
-            page.text,
-        )
-        for page, name in rows
-    ]
+    return [(cite_page(page, name), page.text) for page, name in rows]
+
+
+def cite_page(page: DocumentPage, document_name: str) -> AssistantSource:
+    page_number = page.number if page.is_paginated else None
+    return AssistantSource(type="document", id=str(page.document_id), title=document_name, page=page_number)
 
 
 async def load_announcement_texts(

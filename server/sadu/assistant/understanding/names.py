@@ -1,16 +1,17 @@
 """Finds the colleague or project that a question names, despite typos, clitics and a change of script."""
 
 import uuid
+from collections import defaultdict
 from collections.abc import Sequence
 from dataclasses import dataclass
 from functools import lru_cache
 
-from rapidfuzz import fuzz
+from rapidfuzz import fuzz, process
 
 from sadu.assistant.understanding.lexicon import FUNCTION_WORDS, find_concepts
-from sadu.assistant.understanding.transliteration import is_transliteration
+from sadu.assistant.understanding.transliteration import find_transliterations
 from sadu.assistant.understanding.vocabulary import is_known_word
-from sadu.assistant.understanding.words import is_arabic, list_word_forms, split_words
+from sadu.assistant.understanding.words import list_word_forms, split_words
 
 EXACT_SCORE = 100.0
 MIN_FUZZY_SCORE = 82
@@ -44,28 +45,32 @@ def list_name_forms(word: str) -> list[str]:
     return [word, stem] if stem != word and len(stem) > MIN_NAME_LENGTH else [word]
 
 
-def compare_forms(form: str, name_form: str) -> float:
-    if form == name_form:
-        return EXACT_SCORE
-    if is_arabic(form) != is_arabic(name_form):
-        arabic_form, latin_form = (form, name_form) if is_arabic(form) else (name_form, form)
-        is_match = len(form) >= MIN_NAME_LENGTH and is_transliteration(arabic_form, latin_form)
-        return EXACT_SCORE if is_match else 0
-    if len(name_form) < MIN_FUZZY_LENGTH:
-        return 0
-    return fuzz.ratio(form, name_form, score_cutoff=MIN_FUZZY_SCORE)
+def match_form(form: str, name_forms: list[str]) -> dict[str, float]:
+    """Score the `name_forms` that are `form`, a misspelling of it, or its spelling in the other script."""
+    matches = process.extract(form, name_forms, scorer=fuzz.ratio, score_cutoff=MIN_FUZZY_SCORE, limit=None)
+    scores = {
+        name_form: score
+        for name_form, score, _ in matches
+        if score == EXACT_SCORE or len(name_form) >= MIN_FUZZY_LENGTH
+    }
+    if len(form) >= MIN_NAME_LENGTH:
+        scores.update(dict.fromkeys(find_transliterations(form, name_forms), EXACT_SCORE))
+    return scores
 
 
 def score_words(words: list[str], name_words: set[str]) -> dict[str, dict[int, float]]:
     """Map each name word to the indexes of the question words that resemble it, with their scores."""
-    forms = [(index, form) for index, word in enumerate(words) if word for form in list_word_forms(word)]
-    scores: dict[str, dict[int, float]] = {}
+    name_words_by_form = defaultdict(list)
     for name_word in name_words:
         for name_form in list_name_forms(name_word):
-            for index, form in forms:
-                if score := compare_forms(form, name_form):
-                    word_scores = scores.setdefault(name_word, {})
-                    word_scores[index] = max(score, word_scores.get(index, 0))
+            name_words_by_form[name_form].append(name_word)
+    name_forms = list(name_words_by_form)
+    scores: dict[str, dict[int, float]] = defaultdict(dict)
+    for index, word in enumerate(words):
+        for form in list_word_forms(word):
+            for name_form, score in match_form(form, name_forms).items():
+                for name_word in name_words_by_form[name_form]:
+                    scores[name_word][index] = max(score, scores[name_word].get(index, 0))
     return scores
 
 
@@ -78,6 +83,8 @@ def is_distinctive(words: list[str]) -> bool:
 
 
 def find_name(words: list[str], names: Sequence[Name]) -> NameMatch | None:
+    if not any(words):
+        return None
     scores = score_words(words, {word for name in names for word in split_name(name.text)})
     ids_by_rank: dict[tuple[float, bool], list[uuid.UUID]] = {}
     indexes_by_rank: dict[tuple[float, bool], range] = {}

@@ -3,6 +3,8 @@
 import re
 from functools import lru_cache
 
+from sadu.assistant.understanding.words import is_arabic
+
 LATIN_SPELLINGS = {
     "ا": "[aeiou]",
     "ب": "[bp]",
@@ -41,11 +43,24 @@ DOUBLED_LETTER = re.compile(r"(.)\1")
 
 @lru_cache(maxsize=20_000)
 def compile_latin_pattern(arabic_word: str) -> re.Pattern[str]:
-    *letters, last_letter = list(DOUBLED_LETTER.sub(r"\1", arabic_word))
+    *letters, last_letter = list(collapse_doubles(arabic_word))
     spellings = [LATIN_SPELLINGS.get(letter, "") for letter in letters]
     last_spelling = FINAL_SPELLINGS.get(last_letter, LATIN_SPELLINGS.get(last_letter, ""))
     return re.compile(SHORT_VOWEL.join([*spellings, last_spelling]))
 
 
-def is_transliteration(arabic_word: str, latin_word: str) -> bool:
-    return compile_latin_pattern(arabic_word).fullmatch(DOUBLED_LETTER.sub(r"\1", latin_word)) is not None
+@lru_cache(maxsize=20_000)
+def collapse_doubles(word: str) -> str:
+    return DOUBLED_LETTER.sub(r"\1", word)
+
+
+def find_transliterations(word: str, candidates: list[str]) -> list[str]:
+    """Return the `candidates` that spell `word` in the other script."""
+    if is_arabic(word):
+        pattern = compile_latin_pattern(word)
+        return [candidate for candidate in candidates if pattern.fullmatch(collapse_doubles(candidate))]
+    latin_word = collapse_doubles(word)
+    arabic_candidates = filter(is_arabic, candidates)
+    return [
+        candidate for candidate in arabic_candidates if compile_latin_pattern(candidate).fullmatch(latin_word)
+    ]
