@@ -1,5 +1,5 @@
 import { askQuestion, openAssistant, submitQuestion } from '../support/assistant';
-import { captureScreen } from '../support/capture';
+import { capturePrompt, captureScreen } from '../support/capture';
 import { expect, getButton, getText, test } from '../support/fixtures';
 
 const ANSWERS = {
@@ -35,8 +35,7 @@ for (const [name, questions] of Object.entries(ANSWERS)) {
 test('chat picker, confirmation, limit and offline', async ({ openApp }) => {
   const page = await openAssistant(openApp, 'sara');
   await askQuestion(page, 'Hours per project this month');
-  await getButton(page, 'Clear history').click();
-  await captureScreen(page, 'assistant-clear');
+  await capturePrompt(page, 'assistant-clear', getButton(page, 'Clear history'));
   await getButton(page, 'Cancel').last().click();
   await page.getByTestId('assistant-question').fill('How many hours? '.repeat(130));
   await captureScreen(page, 'assistant-too-long');

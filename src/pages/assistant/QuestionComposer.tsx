@@ -100,6 +100,6 @@ const styles = StyleSheet.create({
   length: { paddingHorizontal: GUTTER },
   row: { flexDirection: 'row', alignItems: 'flex-end', gap: 10, paddingHorizontal: GUTTER },
   prompt: { height: TOUCH_TARGET, justifyContent: 'center' },
-  input: { maxHeight: 120 },
+  input: { maxHeight: 116, lineHeight: 24 },
   disabled: { opacity: 0.4 },
 });
