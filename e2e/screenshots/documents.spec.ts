@@ -1,4 +1,4 @@
-import { captureScreen } from '../support/capture';
+import { capturePrompt, captureScreen } from '../support/capture';
 import { chooseFiles, fillScanForm, openDocumentsTab, openRow, scanThreePages } from '../support/documents';
 import { expect, getButton, getText, test } from '../support/fixtures';
 
@@ -34,8 +34,7 @@ test('library', async ({ openApp }) => {
   await captureWith(page, 'Read only', 'folder-read-only');
   await openRow(page, 'Invoices');
   await captureWith(page, 'Uploads here go', 'folder');
-  await getButton(page, 'Add').click();
-  await captureWith(page, 'Upload a file', 'folder-menu');
+  await capturePrompt(page, 'documents-folder-menu', getButton(page, 'Add'));
   await getButton(page, 'New folder').click();
   await getButton(page, 'Save').click();
   await captureWith(page, 'Fill in this field.', 'name');
@@ -82,8 +81,7 @@ test('viewer', async ({ openApp }) => {
   await getButton(page, 'Reject').click();
   await captureWith(page, 'Fill in this field.', 'reject');
   await goBack(page);
-  await getButton(page, 'Share').click();
-  await captureWith(page, 'Share with another app', 'share');
+  await capturePrompt(page, 'documents-share', getButton(page, 'Share'));
   await getButton(page, 'Send a copy to a chat').click();
   await captureWith(page, 'Everyone in the chat', 'share-chat');
   await page.reload();
@@ -108,8 +106,7 @@ test('writer', async ({ openApp }) => {
   await page.unrouteAll();
   await getButton(page, 'Retry').click();
   await captureWith(page, 'PNG', 'viewer-image');
-  await getButton(page, 'More actions').click();
-  await captureWith(page, 'Add a version', 'viewer-menu');
+  await capturePrompt(page, 'documents-viewer-menu', getButton(page, 'More actions'));
   await getButton(page, 'Move').click();
   await captureWith(page, 'Invoices', 'move');
   await goBack(page);

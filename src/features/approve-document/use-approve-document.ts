@@ -2,6 +2,7 @@ import { useMutation, useQueryClient, type UseMutationResult } from '@tanstack/r
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { useConfirmIdentity } from '@/entities/app-lock';
+import { getDocumentTitle } from '@/entities/document';
 import { approveDocument, zDocumentApproval } from '@/shared/api';
 import { useServices } from '@/shared/services';
 import { showToast } from '@/shared/ui';
@@ -19,12 +20,13 @@ export function useApproveDocument(): UseMutationResult<boolean, Error, Approval
   const confirmIdentity = useConfirmIdentity();
   return useMutation({
     async mutationFn({ documentId, documentName, version, sha256, comment }) {
-      if (!(await confirmIdentity(t('documents.approval.confirmReason', { name: documentName })))) {
+      const name = getDocumentTitle(documentName);
+      if (!(await confirmIdentity(t('documents.approval.confirmReason', { name })))) {
         return false;
       }
       await approveDocument({ path: { document_id: documentId }, body: { version, sha256, comment } });
       haptics.trigger('success');
-      showToast(t('documents.approval.approved', { name: documentName }));
+      showToast(t('documents.approval.approved', { name }));
       return true;
     },
     // A refusal means that the version or the step has changed, so the data is stale either way.
