@@ -2,6 +2,8 @@ import { useEffect, useEffectEvent, useRef, useState, type CSSProperties, type R
 import type { PdfViewProps } from '@/shared/services';
 
 const RENDER_SCALE = 2;
+const PAGE_MARGIN = 12;
+const PAGE_STYLE: CSSProperties = { display: 'block', margin: PAGE_MARGIN };
 const SCROLLER_STYLE: CSSProperties = { position: 'absolute', inset: 0, overflow: 'auto', direction: 'ltr' };
 
 async function renderPages(uri: string): Promise<string[]> {
@@ -44,7 +46,7 @@ export function PdfView({ uri, initialPageNumber, zoom, onPageChange, onError }:
 
   function handlePageLoad(image: HTMLImageElement, pageNumber: number): void {
     if (pageNumber === initialPageNumber) {
-      scroller.current?.scrollTo({ top: image.offsetTop - 12 });
+      scroller.current?.scrollTo({ top: image.offsetTop - PAGE_MARGIN });
     }
     reportVisiblePage();
   }
@@ -55,9 +57,8 @@ export function PdfView({ uri, initialPageNumber, zoom, onPageChange, onError }:
         <img
           key={index}
           alt=""
-          data-testid="pdf-page"
           src={pageUri}
-          style={{ display: 'block', width: `calc(${zoom * 100}% - 24px)`, margin: 12 }}
+          style={{ ...PAGE_STYLE, width: `calc(${zoom * 100}% - ${2 * PAGE_MARGIN}px)` }}
           onLoad={event => handlePageLoad(event.currentTarget, index + 1)}
         />
       ))}

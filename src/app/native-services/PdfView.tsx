@@ -1,7 +1,8 @@
 import { useRef, type ReactElement } from 'react';
-import { Linking, StyleSheet } from 'react-native';
+import { Linking } from 'react-native';
 import Pdf from 'react-native-pdf';
 import type { PdfViewProps } from '@/shared/services';
+import { createThemedStyles } from '@/shared/theme';
 
 const FIT_WIDTH = 0;
 const MAX_PINCH_ZOOM = 6;
@@ -28,11 +29,11 @@ export function PdfView({ uri, initialPageNumber, zoom, onPageChange, onError }:
       onPageChanged={reportPage}
       onError={onError}
       onPressLink={url => WEB_LINK.test(url) && Linking.openURL(url)}
-      style={styles.view}
+      style={useStyles().view}
     />
   );
 }
 
-const styles = StyleSheet.create({
-  view: { flex: 1, backgroundColor: 'transparent' },
-});
+const useStyles = createThemedStyles(colors => ({
+  view: { flex: 1, backgroundColor: colors.transparent },
+}));
