@@ -9,6 +9,12 @@ async function captureWith(page, text, name) {
   await captureScreen(page, `documents-${name}`);
 }
 
+/** A validation message keeps the language of its submission, so the form is submitted for each picture. */
+async function captureInvalidForm(page, submitLabel, name) {
+  const submitButton = await getButton(page, submitLabel).elementHandle();
+  await captureScreen(page, `documents-${name}`, () => submitButton.click());
+}
+
 async function goBack(page) {
   await getButton(page, 'Back').click();
 }
@@ -17,7 +23,7 @@ test('library', async ({ openApp }) => {
   const page = await openApp('noura');
   await openDocumentsTab(page);
   await captureWith(page, 'Step 2 of 3', 'library');
-  await getText(page, 'Office floor plan').scrollIntoViewIfNeeded();
+  await getButton(page, 'Show all').scrollIntoViewIfNeeded();
   await captureWith(page, 'Recent', 'library-end');
   await getButton(page, 'Show all').click();
   await captureWith(page, 'Expense Guide', 'recent');
@@ -36,8 +42,7 @@ test('library', async ({ openApp }) => {
   await captureWith(page, 'Uploads here go', 'folder');
   await capturePrompt(page, 'documents-folder-menu', getButton(page, 'Add'));
   await getButton(page, 'New folder').click();
-  await getButton(page, 'Save').click();
-  await captureWith(page, 'Fill in this field.', 'name');
+  await captureInvalidForm(page, 'Save', 'name');
   await goBack(page);
   await getButton(page, 'Library').click();
   await openRow(page, 'Technology');
@@ -78,8 +83,7 @@ test('viewer', async ({ openApp }) => {
   await goBack(page);
   await getButton(page, 'Reject').click();
   await expect(getText(page, 'Reject document')).toBeVisible();
-  await getButton(page, 'Reject').click();
-  await captureWith(page, 'Fill in this field.', 'reject');
+  await captureInvalidForm(page, 'Reject', 'reject');
   await goBack(page);
   await capturePrompt(page, 'documents-share', getButton(page, 'Share'));
   await getButton(page, 'Send a copy to a chat').click();

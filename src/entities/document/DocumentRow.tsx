@@ -6,7 +6,7 @@ import { isolateText } from '@/shared/lib';
 import { useAppNavigation } from '@/shared/navigation';
 import { ListRow, Text, Tile } from '@/shared/ui';
 import { getDocumentIcon, getDocumentTitle, getFileType } from './file-names';
-import { RouteChip } from './RouteChip';
+import { RouteChip, useDescribeRoute } from './RouteChip';
 
 /** The page count or file type, and the size. */
 export function useDescribeFile(): (
@@ -26,19 +26,15 @@ export function useDescribeFile(): (
 type DocumentRowProps = { document: LibraryDocument; onLongPress?: () => void };
 
 export function DocumentRow({ document, onLongPress }: DocumentRowProps): ReactElement {
-  const { t } = useTranslation();
   const { formatRecentTime } = useFormatters();
   const navigation = useAppNavigation();
   const describeFile = useDescribeFile();
+  const describeRoute = useDescribeRoute();
   const { route } = document;
   return (
     <ListRow
       title={getDocumentTitle(document.name)}
-      subtitle={
-        route?.nextApprover
-          ? t('documents.route.waitingFor', { name: route.nextApprover.displayName })
-          : describeFile(document)
-      }
+      subtitle={route?.nextApprover ? describeRoute(route) : describeFile(document)}
       leading={<Tile icon={getDocumentIcon(document.mime)} />}
       trailing={
         route && !route.nextApprover ? (

@@ -14,6 +14,6 @@ export {
   useWritableFolders,
 } from './queries';
 export type { DocumentListName } from './queries';
-export { ROUTE_STATE_ICONS, RouteChip } from './RouteChip';
+export { ROUTE_STATE_ICONS, RouteChip, useDescribeRoute } from './RouteChip';
 export { openFolder } from './open-folder';
 export { RouteNote } from './RouteNote';

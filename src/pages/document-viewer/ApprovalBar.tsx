@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useAccount } from '@/entities/account';
-import { ROUTE_STATE_ICONS } from '@/entities/document';
+import { ROUTE_STATE_ICONS, useDescribeRoute } from '@/entities/document';
 import type { LibraryDocument, RouteProgress } from '@/shared/api';
 import { useAppNavigation } from '@/shared/navigation';
 import { createThemedStyles, GUTTER } from '@/shared/theme';
@@ -19,17 +19,9 @@ export function ApprovalBar({ document, route, isFileLoaded }: ApprovalBarProps)
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useAppNavigation();
+  const describeRoute = useDescribeRoute();
   const isOwnTurn = route.nextApprover?.id === useAccount().userId;
   const { id: documentId, name: documentName, version, sha256 } = document;
-
-  function getTitle(): string {
-    if (!route.nextApprover) {
-      return t(`documents.route.state.${route.state}`);
-    }
-    return isOwnTurn
-      ? t('documents.route.yourTurn')
-      : t('documents.route.waitingFor', { name: route.nextApprover.displayName });
-  }
 
   function openDecision(decision: 'approve' | 'reject'): void {
     navigation.navigate('DocumentDecision', {
@@ -41,7 +33,7 @@ export function ApprovalBar({ document, route, isFileLoaded }: ApprovalBarProps)
   return (
     <View style={styles.bar}>
       <ListRow
-        title={getTitle()}
+        title={describeRoute(route)}
         subtitle={t('documents.route.step', { order: route.activeOrder, total: route.stepCount })}
         leading={<Tile icon={ROUTE_STATE_ICONS[route.state]} />}
         trailing={<Icon name="chevron-right" />}
