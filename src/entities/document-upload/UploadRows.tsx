@@ -40,7 +40,9 @@ function UploadRow({ upload }: { upload: Upload }): ReactElement {
         </Text>
         {error ? (
           <>
-            <ErrorMessage message={translateError(error)} />
+            <ErrorMessage
+              message={errorCode === 'offline' ? t('documents.upload.offline') : translateError(error)}
+            />
             <View style={styles.buttons}>
               <Button
                 isCompact
