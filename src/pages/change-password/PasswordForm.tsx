@@ -2,6 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { NewPasswordField } from '@/features/choose-password';
 import { changePassword, getErrorCode, zPasswordChange, type PasswordChange } from '@/shared/api';
 import { translateError } from '@/shared/i18n';
 import { Button, createFormResolver, FormField } from '@/shared/ui';
@@ -41,16 +42,7 @@ export function PasswordForm({ asksCurrentPassword, onChanged }: PasswordFormPro
           onSubmitEditing={() => form.setFocus('newPassword')}
         />
       )}
-      <FormField
-        control={form.control}
-        name="newPassword"
-        label={t('settings.password.new')}
-        hint={t('settings.password.hint')}
-        isPassword
-        autoComplete="new-password"
-        returnKeyType="done"
-        onSubmitEditing={() => submit()}
-      />
+      <NewPasswordField control={form.control} name="newPassword" onSubmitEditing={() => submit()} />
       <Button label={t('settings.password.save')} isBusy={mutation.isPending} onPress={() => submit()} />
     </>
   );

@@ -2,6 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { NewPasswordField } from '@/features/choose-password';
 import {
   getErrorCode,
   requestPasswordReset,
@@ -16,7 +17,6 @@ import {
   CodeField,
   createFormResolver,
   ErrorMessage,
-  FormField,
   Screen,
   ScreenHeader,
   showToast,
@@ -72,16 +72,7 @@ export function ResetPasswordScreen({ route, navigation }: SignInProps<'ResetPas
       <Text color="textSecondary">{t('signIn.reset.codeMessage', { username })}</Text>
       <CodeField value={code.field.value} onChangeText={changeCode} isInvalid={code.fieldState.invalid} />
       {code.fieldState.error?.message && <ErrorMessage message={code.fieldState.error.message} />}
-      <FormField
-        control={form.control}
-        name="newPassword"
-        label={t('settings.password.new')}
-        hint={t('settings.password.hint')}
-        isPassword
-        autoComplete="new-password"
-        returnKeyType="done"
-        onSubmitEditing={() => submit()}
-      />
+      <NewPasswordField control={form.control} name="newPassword" onSubmitEditing={() => submit()} />
       <Button label={t('settings.password.save')} isBusy={reset.isPending} onPress={() => submit()} />
       <Button
         variant="plain"
