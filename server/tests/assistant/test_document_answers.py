@@ -1,6 +1,7 @@
 import pytest
 
 from dev.settings import PROJECT_DIRECTORY
+from sadu.assistant.answers.passages import MAX_CANDIDATES
 from sadu.documents import administration
 from sadu.documents.tasks import extract_document_text
 from tests.support.assistant import add_text_document, announce, ask, list_questions, list_titles
@@ -102,6 +103,15 @@ async def test_passage_cites_its_page(sara, arabic_policy):
     [source] = (await ask(sara, "كم مدة إجازة الحج؟"))["sources"]
 
     assert (source["title"], source["page"]) == ("سياسة.pdf", 2)
+
+
+async def test_passage_search_finds_a_well_named_document_among_many_matches(sara, folder_id):
+    for index in range(MAX_CANDIDATES + 1):
+        await upload_document(sara, folder_id, f"Memo {index}.txt", b"Annual party.\nLeave early.\nTwo days.")
+    await add_text_document(sara, folder_id, "Leave policy.txt", LEAVE_POLICY)
+    await extract_document_text(sara.runtime)
+
+    assert (await ask(sara, LEAVE_QUESTION))["quote"] == "Every employee gets 21 days a year."
 
 
 async def test_passage_search_covers_announcements(sara, administrator):
