@@ -67,6 +67,18 @@ test('a timer started on one phone is stopped on another', async ({ openApp }) =
   await expect(firstPhone.getByTestId('timer-bar')).toBeHidden();
 });
 
+test('the timer bar shows on every tab', async ({ openApp }) => {
+  const page = await openApp('khalid');
+  await openSegment(page, 'Hub');
+
+  await getButton(page, START_BUTTON).click();
+
+  for (const tab of ['Communication', 'Documents', 'Projects', 'Activity', 'Assistant']) {
+    await page.getByTestId(`tab-${tab}`).click();
+    await expect(page.getByTestId('timer-bar')).toBeInViewport();
+  }
+});
+
 test('a week is entered, submitted, and approved from Activity', async ({ openApp }) => {
   const member = await openApp('reem');
   await openSegment(member, 'Timesheet');

@@ -1,11 +1,17 @@
 import { randomUUID } from 'node:crypto';
-import { captureScreen } from '../support/capture';
+import { capturePrompt, captureScreen } from '../support/capture';
 import { expect, getButton, getText, test } from '../support/fixtures';
 import { findProjectId, getTab, getWeekDay, openSegment } from '../support/projects';
 
 async function captureWhenVisible(page, text, name) {
   await expect(getText(page, text).first()).toBeVisible();
   await captureScreen(page, `projects-${name}`);
+}
+
+/** A toast keeps its language, so it would be English in the Arabic screenshots. */
+async function waitForToastToClose(page, text) {
+  await expect(getText(page, text)).toBeVisible();
+  await expect(getText(page, text)).toBeHidden();
 }
 
 async function closeSheet(page) {
@@ -43,8 +49,7 @@ test('timesheet', async ({ openApp, server }) => {
   const page = await openApp('sara');
   await openSegment(page, 'Timesheet');
   await captureWhenVisible(page, 'Submit week', 'timesheet');
-  await getButton(page, 'Submit week').click();
-  await captureWhenVisible(page, 'project leads', 'submit-confirmation');
+  await capturePrompt(page, 'projects-submit-confirmation', getButton(page, 'Submit week'));
   await getButton(page, 'Cancel').click();
 
   await getButton(page, /^Mobile Banking · Sunday/).click();
@@ -93,6 +98,7 @@ test('time to correct and unsent time', async ({ openApp, server }) => {
 
   await page.context().setOffline(true);
   await getButton(page, 'Stop timer').click();
+  await waitForToastToClose(page, 'Timer stopped');
   await captureWhenVisible(page, 'not sent yet', 'offline');
 });
 
@@ -103,8 +109,8 @@ test('lead', async ({ openApp }) => {
   await getButton(page, /^Team timesheets/).click();
   await getButton(page, 'Previous week').click();
   await getButton(page, /Remind.*Priya/).click();
-  await expect(getText(page, 'Reminder sent')).toBeVisible();
-  await expect(getText(page, 'Reminder sent')).toBeHidden();
+  await waitForToastToClose(page, 'Reminder sent');
+  await getText(page, 'Reminded').scrollIntoViewIfNeeded();
   await captureWhenVisible(page, 'Reminded', 'team');
   await getButton(page, /^Sara Alharbi/)
     .first()
@@ -112,6 +118,21 @@ test('lead', async ({ openApp }) => {
   await captureWhenVisible(page, 'On your projects', 'review');
   await getButton(page, 'Reject').click();
   await captureWhenVisible(page, 'What needs to change', 'rejection');
+});
+
+test('lead without team members', async ({ openApp }) => {
+  const page = await openApp('layla');
+  // Every project in the sample data has members.
+  await page.route('**/weeks/*/team', async route => {
+    const response = await route.fetch();
+    await route.fulfill({ response, json: { ...(await response.json()), members: [] } });
+  });
+  await page.route('**/pending-timesheets', async route =>
+    route.fulfill({ response: await route.fetch(), json: { items: [] } }),
+  );
+  await openSegment(page, 'Timesheet');
+  await getButton(page, /^Team timesheets/).click();
+  await captureWhenVisible(page, 'No team members', 'team-empty');
 });
 
 test('project without tasks', async ({ openApp, server }) => {
@@ -146,6 +167,8 @@ test('loading, error and empty', async ({ openApp }) => {
   await page.unroute('**/tasks');
   await getButton(page, 'Retry').click();
   await captureWhenVisible(page, 'No tasks yet', 'tasks-empty');
+  await page.getByRole('checkbox', { name: 'Done' }).click();
+  await captureWhenVisible(page, 'Show all tasks', 'tasks-filter-empty');
   await getTab(page, 'Hub').click();
   await captureWhenVisible(page, 'No projects yet', 'hub-empty');
   await getTab(page, 'Timesheet').click();

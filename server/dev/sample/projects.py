@@ -4,7 +4,7 @@ from typing import NamedTuple
 from dev.sample.context import Sample
 from dev.sample.projects_time import load_time
 from sadu.projects.models import Project, Task, TaskStatus
-from sadu.projects.schemas import TaskInput
+from sadu.projects.schemas import TaskCreationInput
 from sadu.projects.service import create_project, set_project_members
 from sadu.projects.task_service import create_task, set_task_status
 
@@ -112,7 +112,7 @@ async def load_projects(sample: Sample) -> None:
             await set_project_members(transaction, lead, project, member_ids, [lead.id])
             projects[key] = project
             for title, assignee, status, due_in_days, description in definition.tasks:
-                fields = TaskInput(
+                fields = TaskCreationInput(
                     title=title,
                     description=description,
                     assignee_id=sample.users[assignee].id if assignee else None,

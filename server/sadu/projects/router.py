@@ -7,7 +7,14 @@ from sadu.core.dependencies import CurrentTransaction
 from sadu.core.pagination import Cursor, Page
 from sadu.projects import access, queries, task_service
 from sadu.projects.models import Task, TaskStatus
-from sadu.projects.schemas import ProjectDetail, ProjectSummary, TaskDetail, TaskInput, TaskStatusInput
+from sadu.projects.schemas import (
+    ProjectDetail,
+    ProjectSummary,
+    TaskCreationInput,
+    TaskDetail,
+    TaskInput,
+    TaskStatusInput,
+)
 
 router = APIRouter(tags=["projects"])
 
@@ -35,7 +42,7 @@ async def list_project_tasks(
 
 @router.post("/projects/{project_id}/tasks", status_code=201)
 async def create_task(
-    project_id: uuid.UUID, body: TaskInput, transaction: CurrentTransaction, user: CurrentUser
+    project_id: uuid.UUID, body: TaskCreationInput, transaction: CurrentTransaction, user: CurrentUser
 ) -> TaskDetail:
     project = await access.get_project(transaction, user, project_id)
     task = await task_service.create_task(transaction, user, project, body)

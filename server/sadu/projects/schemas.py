@@ -37,6 +37,12 @@ class TaskInput(Schema):
     due_date: CalendarDate | None = None
 
 
+class TaskCreationInput(TaskInput):
+    """A request that repeats `clientId` updates the task that the first one created."""
+
+    client_id: uuid.UUID = Field(default_factory=uuid.uuid4)
+
+
 class TaskStatusInput(Schema):
     status: TaskStatus
 

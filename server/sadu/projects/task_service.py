@@ -7,14 +7,22 @@ from sadu.projects.access import is_project_lead, select_project_members
 from sadu.projects.activity import TaskAssignment, TaskAssignmentNotice
 from sadu.projects.errors import AssigneeNotMemberError
 from sadu.projects.models import Project, ProjectMember, Task, TaskStatus
-from sadu.projects.schemas import TaskInput
+from sadu.projects.schemas import TaskCreationInput, TaskInput
 from sadu.projects.service import publish_project_change
 from sadu.users.models import User
 
 
-async def create_task(transaction: Transaction, user: User, project: Project, fields: TaskInput) -> Task:
+async def create_task(
+    transaction: Transaction, user: User, project: Project, fields: TaskCreationInput
+) -> Task:
+    # Serializes this request with its own retry, and with a change of the project's members.
+    await transaction.session.refresh(project, with_for_update={"key_share": True})
+    task_id = uuid.uuid5(project.id, f"{user.id}:{fields.client_id}")
+    if task := await transaction.session.get(Task, task_id):
+        await update_task(transaction, user, task, fields)
+        return task
     task = Task(
-        id=uuid.uuid4(),
+        id=task_id,
         project_id=project.id,
         creator_id=user.id,
         assignee_id=None,

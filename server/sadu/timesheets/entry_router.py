@@ -4,19 +4,26 @@ from fastapi import APIRouter
 
 from sadu.auth.dependencies import CurrentUser
 from sadu.core.dependencies import CurrentTransaction
-from sadu.core.pagination import Page
+from sadu.core.pagination import PAGE_SIZE, Page
 from sadu.timesheets import access, entry_service, queries
 from sadu.timesheets.models import TimeConflict
-from sadu.timesheets.schemas import TaskTime, TimeConflictDetail, TimeEntryInput, TimeEntrySummary
+from sadu.timesheets.schemas import (
+    TaskTime,
+    TimeConflictDetail,
+    TimeEntryCreationInput,
+    TimeEntryInput,
+    TimeEntrySummary,
+)
 
 router = APIRouter(tags=["timesheets"])
 
 
 @router.post("/time-entries", status_code=201)
 async def create_time_entry(
-    body: TimeEntryInput, transaction: CurrentTransaction, user: CurrentUser
+    body: TimeEntryCreationInput, transaction: CurrentTransaction, user: CurrentUser
 ) -> TimeEntrySummary:
-    return TimeEntrySummary.model_validate(await entry_service.create_entry(transaction, user, body))
+    entry = await entry_service.create_entry(transaction, user, body.client_id, body, "manual")
+    return TimeEntrySummary.model_validate(entry)
 
 
 @router.put("/time-entries/{entry_id}")
@@ -34,8 +41,9 @@ async def delete_time_entry(entry_id: uuid.UUID, transaction: CurrentTransaction
 
 @router.get("/time-conflicts")
 async def list_time_conflicts(transaction: CurrentTransaction, user: CurrentUser) -> Page[TimeConflictDetail]:
+    """The oldest conflicts, one page at most. The app corrects them in that order."""
     query = access.select_time_conflicts(user).order_by(TimeConflict.date, TimeConflict.id)
-    conflicts = await transaction.session.scalars(query)
+    conflicts = await transaction.session.scalars(query.limit(PAGE_SIZE))
     return Page(items=[TimeConflictDetail.model_validate(conflict) for conflict in conflicts])
 
 

@@ -15,11 +15,24 @@ from sadu.timesheets.weeks import list_timesheets, lock_user_time
 from sadu.users.models import User
 
 
+def build_entry_id(user: User, client_id: uuid.UUID) -> uuid.UUID:
+    """Namespaced by user, so that no `client_id` can name another user's entry."""
+    return uuid.uuid5(user.id, str(client_id))
+
+
 async def create_entry(
-    transaction: Transaction, user: User, fields: TimeEntryInput, source: TimeEntrySource = "manual"
+    transaction: Transaction,
+    user: User,
+    client_id: uuid.UUID,
+    fields: TimeEntryInput,
+    source: TimeEntrySource,
 ) -> TimeEntry:
+    """A repeated `client_id` updates the entry that it first created."""
     await lock_user_time(transaction, user)
-    entry = TimeEntry(id=uuid.uuid4(), user_id=user.id, source=source, created_at=transaction.now)
+    entry_id = build_entry_id(user, client_id)
+    if await transaction.session.get(TimeEntry, entry_id):
+        return await update_entry(transaction, user, entry_id, fields)
+    entry = TimeEntry(id=entry_id, user_id=user.id, source=source, created_at=transaction.now)
     await apply_fields(transaction, user, entry, fields)
     transaction.session.add(entry)
     return entry
@@ -42,8 +55,11 @@ async def resolve_conflict(
     transaction: Transaction, user: User, conflict_id: uuid.UUID, fields: TimeEntryInput
 ) -> TimeEntry:
     """Replace the conflict with an entry. If the entry is refused, the rollback keeps the conflict."""
-    await delete_conflict(transaction, user, conflict_id)
-    return await create_entry(transaction, user, fields, "timer")
+    await lock_user_time(transaction, user)
+    is_retry = await transaction.session.get(TimeEntry, build_entry_id(user, conflict_id)) is not None
+    if not is_retry:
+        await delete_conflict(transaction, user, conflict_id)
+    return await create_entry(transaction, user, conflict_id, fields, "timer")
 
 
 async def delete_conflict(transaction: Transaction, user: User, conflict_id: uuid.UUID) -> None:

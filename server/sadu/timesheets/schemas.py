@@ -29,6 +29,12 @@ class TimeEntryInput(Schema):
     note: Annotated[str, constrain_text(500, min_length=0)] | None = None
 
 
+class TimeEntryCreationInput(TimeEntryInput):
+    """A request that repeats `clientId` updates the entry that the first one created."""
+
+    client_id: uuid.UUID = Field(default_factory=uuid.uuid4)
+
+
 class TimeEntrySummary(Schema):
     id: uuid.UUID
     project_id: uuid.UUID

@@ -66,12 +66,14 @@ async def stop_timer(transaction: Transaction, user: User, stop: TimerStopInput)
     run = await transaction.session.get(TimerRun, (user.id, stop.id))
     if run and run.stopped_at:
         return TimerStopResult(outcome="already_stopped")
-    # A device whose clock is ahead has still measured the right duration.
-    clock_skew = max(stop.stopped_at - transaction.now, timedelta())
-    stopped_at = stop.stopped_at - clock_skew
-    if run is None:
-        started_at = max(stop.started_at - clock_skew, EARLIEST_DEVICE_TIME)
-        run = await begin_run(transaction, user, stop, min(started_at, stopped_at))
+    # The duration is the one that the device showed, also when its clock is ahead of the server's.
+    duration = max(stop.stopped_at - stop.started_at, timedelta())
+    stopped_at = min(stop.stopped_at, transaction.now)
+    started_at = max(stopped_at - duration, EARLIEST_DEVICE_TIME)
+    if run:
+        run.started_at = started_at
+    else:
+        run = await begin_run(transaction, user, stop, started_at)
         stopped_at = min(stopped_at, await find_next_start(transaction, run) or stopped_at)
     return await finish_run(transaction, user, run, stopped_at)
 

@@ -1,3 +1,6 @@
+import asyncio
+import uuid
+
 import pytest
 
 from tests.support.projects import create_task, list_activity_kinds, list_open_actions
@@ -60,6 +63,15 @@ async def test_lead_cannot_assign_a_non_member(layla, noura, banking):
 
 async def test_assignment_is_a_pending_action_of_the_assignee(sara, task_path):
     assert [f"/tasks/{action.ref_id}" for action in await list_open_actions(sara)] == [task_path]
+
+
+async def test_concurrent_retries_create_and_assign_one_task(sara, layla, banking):
+    fields = {"assigneeId": sara.id, "clientId": str(uuid.uuid4())}
+
+    tasks = await asyncio.gather(*(create_task(layla, banking, **fields) for _ in range(3)))
+
+    assert len({task["id"] for task in tasks}) == 1
+    assert len(await list_open_actions(sara)) == 1
 
 
 async def test_self_assignment_is_no_pending_action(sara, banking):

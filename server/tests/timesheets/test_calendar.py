@@ -11,25 +11,28 @@ RIYADH = ZoneInfo("Asia/Riyadh")
 ZONE_NAMES = ["Asia/Riyadh", "Europe/London", "Africa/Cairo", "America/Santiago", "Australia/Lord_Howe"]
 
 
-def split(start, stop, zone=RIYADH):
+def split_local_run(start, stop, zone=RIYADH):
     started_at, stopped_at = (datetime.fromisoformat(time).replace(tzinfo=zone) for time in (start, stop))
     return {str(day): minutes for day, minutes in split_minutes_by_day(started_at, stopped_at, zone).items()}
 
 
 def test_fraction_of_a_second_does_not_move_a_minute_across_midnight():
-    assert split("2027-01-09 23:30:00.4", "2027-01-10 00:20:00.9") == {"2027-01-09": 30, "2027-01-10": 20}
+    assert split_local_run("2027-01-09 23:30:00.4", "2027-01-10 00:20:00.9") == {
+        "2027-01-09": 30,
+        "2027-01-10": 20,
+    }
 
 
 def test_seconds_before_midnight_count_after_it():
-    assert split("2027-01-09 23:59:40", "2027-01-10 00:00:50") == {"2027-01-10": 1}
+    assert split_local_run("2027-01-09 23:59:40", "2027-01-10 00:00:50") == {"2027-01-10": 1}
 
 
 def test_seconds_after_midnight_count_before_it():
-    assert split("2027-01-09 23:58:10", "2027-01-10 00:00:15") == {"2027-01-09": 2}
+    assert split_local_run("2027-01-09 23:58:10", "2027-01-10 00:00:15") == {"2027-01-09": 2}
 
 
 def test_run_under_a_minute_has_no_days():
-    assert split("2027-01-09 23:59:30", "2027-01-10 00:00:29") == {}
+    assert split_local_run("2027-01-09 23:59:30", "2027-01-10 00:00:29") == {}
 
 
 @pytest.mark.parametrize(
@@ -40,7 +43,7 @@ def test_run_under_a_minute_has_no_days():
     ],
 )
 def test_daylight_saving_night_counts_real_minutes(start, stop, expected_minutes):
-    assert list(split(start, stop, ZoneInfo("Europe/London")).values()) == expected_minutes
+    assert list(split_local_run(start, stop, ZoneInfo("Europe/London")).values()) == expected_minutes
 
 
 @given(

@@ -1,4 +1,5 @@
 import asyncio
+import uuid
 
 import pytest
 
@@ -12,6 +13,8 @@ from tests.support.projects import (
     log_time,
     submit_week,
 )
+
+CLIENT_ID = str(uuid.uuid4())
 
 
 @pytest.fixture
@@ -46,6 +49,29 @@ async def test_deleted_entry_leaves_the_week(sara, entry_path):
     await sara.delete(entry_path)
 
     assert (await get_week(sara))["entries"] == []
+
+
+async def test_concurrent_retries_create_one_entry(sara, banking):
+    responses = await asyncio.gather(*(log_time(sara, banking, 800, clientId=CLIENT_ID) for _ in range(3)))
+
+    assert [response.status_code for response in responses] == [201] * 3
+    assert (await get_week(sara))["totalMinutes"] == 800
+
+
+async def test_retry_with_other_minutes_updates_the_entry(sara, banking):
+    await log_time(sara, banking, 60, clientId=CLIENT_ID)
+
+    await log_time(sara, banking, 90, clientId=CLIENT_ID)
+
+    assert list_day_minutes((await get_week(sara))["entries"]) == [(SUNDAY, 90)]
+
+
+async def test_client_id_of_a_colleague_creates_a_separate_entry(sara, omar, banking):
+    await log_time(sara, banking, 60, clientId=CLIENT_ID)
+
+    await log_time(omar, banking, 90, clientId=CLIENT_ID)
+
+    assert [(await get_week(client))["totalMinutes"] for client in (sara, omar)] == [60, 90]
 
 
 async def test_concurrent_entries_cannot_pass_24_hours(sara, banking):

@@ -158,6 +158,22 @@ async def test_device_clock_that_is_ahead_loses_no_minutes(sara, banking):
     assert await list_entry_minutes(sara) == [30]
 
 
+async def test_late_start_from_a_clock_that_is_ahead_loses_no_minutes(sara, run):
+    await stop_timer(sara, run, f"{SUNDAY}T09:20")
+
+    assert await list_entry_minutes(sara) == [80]
+
+
+async def test_late_stop_from_a_clock_that_is_ahead_adds_no_minutes(clock, sara, banking):
+    run = build_run(banking, f"{SUNDAY}T09:02")
+    await start_timer(sara, run)
+    clock.time += timedelta(minutes=8)
+
+    await stop_timer(sara, run, f"{SUNDAY}T09:07")
+
+    assert await list_entry_minutes(sara) == [5]
+
+
 async def test_time_past_24_hours_is_kept_as_a_conflict(sara, conflict_path):
     assert await list_entry_minutes(sara) == [20, 1420]
     assert await list_conflicts(sara) == [("day_full", 40)]
@@ -198,6 +214,15 @@ async def test_resolved_conflict_becomes_an_entry(sara, banking, conflict_path):
     await sara.post(f"{conflict_path}/resolve", json=build_entry(banking, 40, "2027-01-11"))
 
     assert (await list_entry_minutes(sara), await list_conflicts(sara)) == ([20, 40, 1420], [])
+
+
+async def test_retried_correction_succeeds_without_a_second_entry(sara, banking, conflict_path):
+    correction = build_entry(banking, 40, "2027-01-11")
+    await sara.post(f"{conflict_path}/resolve", json=correction)
+
+    response = await sara.post(f"{conflict_path}/resolve", json=correction)
+
+    assert (response.status_code, await list_entry_minutes(sara)) == (201, [20, 40, 1420])
 
 
 async def test_refused_correction_keeps_the_conflict(sara, banking, conflict_path):

@@ -10,6 +10,8 @@ export function ProjectProgress({ project }: { project: ProjectSummary }): React
     project.taskCount === 0
       ? t('projects.project.noTasks')
       : t('projects.project.doneCount', { done: project.doneTaskCount, total: project.taskCount });
+  // From the counts, because `0.58 * 100` is below 58 in floating point.
+  const percent = Math.floor((100 * project.doneTaskCount) / Math.max(1, project.taskCount));
   return (
     <View style={styles.progress}>
       <ProgressBar progress={project.progress} label={summary} />
@@ -18,7 +20,7 @@ export function ProjectProgress({ project }: { project: ProjectSummary }): React
           {summary}
         </Text>
         <Text variant="label" color="foreground">
-          {t('projects.project.percent', { percent: Math.floor(project.progress * 100) })}
+          {t('projects.project.percent', { percent })}
         </Text>
       </View>
     </View>

@@ -1,6 +1,7 @@
 import { v4 as createUuid } from 'uuid';
 import { createStore } from 'zustand';
 import type { Account } from '@/entities/account';
+import { sumMinutes } from '@/entities/timesheet';
 import {
   getErrorCode,
   getTimer,
@@ -118,11 +119,13 @@ export class ProjectTimer {
   }
 
   private async sendStop(run: StoppedRun): Promise<void> {
-    const { conflicts } = await unwrapData(stopTimer({ body: run }));
+    const { outcome, entries, conflicts } = await unwrapData(stopTimer({ body: run }));
     this.save({ unsentStops: this.store.getState().unsentStops.filter(({ id }) => id !== run.id) });
     void this.account.queryClient.invalidateQueries({ queryKey: ['timesheets'] });
     if (conflicts.length > 0) {
       showToast(i18n.t('projects.timer.conflict'), 'error');
+    } else if (outcome !== 'already_stopped' && sumMinutes(entries) < getRunMinutes(run)) {
+      showToast(i18n.t('projects.timer.shortened'), 'info');
     }
   }
 

@@ -9,7 +9,7 @@ export {
 export { RejectionCard } from './RejectionCard';
 export { ReviewList } from './ReviewList';
 export { StateChip } from './StateChip';
-export { formatWeek, getCalendarWeek, isDayInWeek } from './week';
+export { formatWeek, getCalendarWeek, isDayInWeek, sumMinutes } from './week';
 export { WeekGrid } from './WeekGrid';
 export type { GridCell } from './WeekGrid';
 export { WeekNavigator } from './WeekNavigator';

@@ -1,7 +1,8 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { v4 as createUuid } from 'uuid';
 import { z } from 'zod';
 import { ProjectField } from '@/entities/project';
 import { createTask, unwrapData, updateTask, zTaskInput } from '@/shared/api';
@@ -44,11 +45,13 @@ export function TaskFormScreen({ route, navigation }: ScreenProps<'TaskForm'>): 
   const dueDate = useController({ control, name: 'dueDate' }).field;
   const allowLeaving = useDiscardGuard(formState.isDirty);
 
+  // The same for each retry, so that a request whose response was lost adds no second task.
+  const [clientId] = useState(() => createUuid());
   const mutation = useMutation({
     mutationFn: ({ projectId, ...body }: z.output<typeof schema>) =>
       task
         ? unwrapData(updateTask({ path: { task_id: task.id }, body }))
-        : unwrapData(createTask({ path: { project_id: projectId }, body })),
+        : unwrapData(createTask({ path: { project_id: projectId }, body: { ...body, clientId } })),
     onSuccess: () => queryClient.invalidateQueries({ queryKey: ['projects'] }),
     meta: { showsOwnError: true },
   });

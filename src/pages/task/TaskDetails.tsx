@@ -86,7 +86,9 @@ export function TaskDetails({ task }: { task: TaskDetail }): ReactElement {
           variant="outline"
           icon="plus"
           label={t('projects.entry.add')}
-          onPress={() => navigation.navigate('TimeEntry', { projectId, taskId: task.id })}
+          onPress={() =>
+            navigation.navigate('TimeEntry', { projectId, taskId: task.id, taskTitle: task.title })
+          }
         />
       </View>
     </>

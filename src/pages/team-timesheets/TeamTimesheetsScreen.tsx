@@ -2,13 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useProfile } from '@/entities/account';
-import {
-  formatWeek,
-  getCalendarWeek,
-  StateChip,
-  usePendingTimesheets,
-  WeekNavigator,
-} from '@/entities/timesheet';
+import { formatWeek, getCalendarWeek, usePendingTimesheets, WeekNavigator } from '@/entities/timesheet';
 import { Avatar } from '@/entities/user';
 import type { TeamMemberWeek } from '@/shared/api';
 import { useFormatters } from '@/shared/i18n';
@@ -16,7 +10,6 @@ import { useAppNavigation, type ScreenProps } from '@/shared/navigation';
 import { GUTTER } from '@/shared/theme';
 import {
   Button,
-  Chip,
   EmptyState,
   Icon,
   IconButton,
@@ -67,23 +60,27 @@ function MemberRow({ member, onRemind }: { member: TeamMemberWeek; onRemind: () 
     return (
       <ListRow
         {...person}
-        subtitle={hours}
-        trailing={<StateChip state={state} />}
+        subtitle={joinParts(hours, t(`projects.state.${state}`))}
+        trailing={timesheetId ? <Icon name="chevron-right" /> : null}
         onPress={timesheetId ? () => navigation.navigate('TimesheetReview', { timesheetId }) : undefined}
       />
     );
   }
-  const reminder = member.canRemind ? (
-    <IconButton
-      icon="bell"
-      variant="filled"
-      label={t('projects.team.remindMember', { name: user.displayName })}
-      onPress={onRemind}
+  return (
+    <ListRow
+      {...person}
+      subtitle={joinParts(hours, t(`projects.team.${member.canRemind ? state : 'reminded'}`))}
+      trailing={
+        <IconButton
+          icon="bell"
+          variant={member.canRemind ? 'filled' : 'subtle'}
+          label={t('projects.team.remindMember', { name: user.displayName })}
+          isDisabled={!member.canRemind}
+          onPress={onRemind}
+        />
+      }
     />
-  ) : (
-    <Chip icon="check" label={t('projects.team.reminded')} />
   );
-  return <ListRow {...person} subtitle={joinParts(t(`projects.team.${state}`), hours)} trailing={reminder} />;
 }
 
 export function TeamTimesheetsScreen({ route, navigation }: ScreenProps<'TeamTimesheets'>): ReactElement {

@@ -1,8 +1,9 @@
 import { useMutation } from '@tanstack/react-query';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { v4 as createUuid } from 'uuid';
 import { z } from 'zod';
 import { ProjectField } from '@/entities/project';
 import { useRefetchTimesheets } from '@/entities/timesheet';
@@ -67,8 +68,9 @@ export function TimeEntryScreen({ route: { params }, navigation }: ScreenProps<'
   const date = useController({ control, name: 'date' }).field;
   const allowLeaving = useDiscardGuard(formState.isDirty);
   const refetchTimesheets = useRefetchTimesheets();
+  const [clientId] = useState(() => createUuid());
   const saving = useMutation({
-    mutationFn: (body: TimeEntryInput) => saveTime(params, body),
+    mutationFn: (body: TimeEntryInput) => saveTime(params, body, clientId),
     async onSuccess(_result, { minutes, date: day }) {
       await refetchTimesheets();
       showToast(t('projects.entry.saved', { hours: formatMinutes(minutes), date: formatDate(day) }));
@@ -126,7 +128,7 @@ export function TimeEntryScreen({ route: { params }, navigation }: ScreenProps<'
       <TaskField
         projectId={project.field.value}
         value={task.value}
-        fallbackTitle={entry?.taskTitle}
+        fallbackTitle={entry?.taskTitle ?? params.taskTitle}
         onChange={task.onChange}
       />
       <FormField control={control} name="note" label={t('projects.entry.note')} />

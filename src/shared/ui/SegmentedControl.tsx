@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { useWindowDimensions, View, type StyleProp, type ViewStyle } from 'react-native';
 import { createThemedStyles, RADIUS, TOUCH_TARGET } from '@/shared/theme';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -11,6 +11,9 @@ type SegmentedControlProps<Value> = {
   style?: StyleProp<ViewStyle>;
 };
 
+/** Below this width, in points at normal text size, equal segments would truncate their labels. */
+const MIN_EQUAL_SEGMENTS_WIDTH = 380;
+
 export function SegmentedControl<Value>({
   options,
   value,
@@ -18,6 +21,8 @@ export function SegmentedControl<Value>({
   style,
 }: SegmentedControlProps<Value>): ReactElement {
   const styles = useStyles();
+  const { width, fontScale } = useWindowDimensions();
+  const sizeStyle = width / fontScale < MIN_EQUAL_SEGMENTS_WIDTH ? styles.fitted : styles.equal;
   return (
     <View role="tablist" style={[styles.control, style]}>
       {options.map(option => (
@@ -26,7 +31,7 @@ export function SegmentedControl<Value>({
           role="tab"
           aria-selected={option.value === value}
           onPress={() => onChange(option.value)}
-          style={[styles.segment, option.value === value && styles.selected]}
+          style={[styles.segment, sizeStyle, option.value === value && styles.selected]}
         >
           <Text
             variant="title"
@@ -55,6 +60,8 @@ const useStyles = createThemedStyles(colors => ({
     borderRadius: RADIUS.control,
     borderColor: colors.foreground,
   },
-  segment: { flex: 1, minHeight: TOUCH_TARGET, justifyContent: 'center', paddingHorizontal: 4 },
+  equal: { flex: 1 },
+  fitted: { flexGrow: 1, flexShrink: 1 },
+  segment: { minHeight: TOUCH_TARGET, justifyContent: 'center', paddingHorizontal: 4 },
   selected: { backgroundColor: colors.foreground },
 }));

@@ -2,11 +2,13 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import {
   buildEntry,
   buildPage,
+  buildProject,
   buildTask,
   buildTimesheet,
   createProjectServices,
   PROJECT_ID,
 } from '@test/factories/projects';
+import { pressButton } from '@test/press';
 import { getCurrentRoute, renderScreen } from '@test/render';
 import { ProjectsScreen } from '../ProjectsScreen';
 
@@ -33,10 +35,6 @@ async function renderWeek(timesheet = buildTimesheet(ENTRIES), replies = {}) {
   return api;
 }
 
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
-
 describe('My tasks', () => {
   it.each([
     ['2027-01-10', 'Overdue'],
@@ -60,9 +58,11 @@ describe('My tasks', () => {
 });
 
 it("shows each project's progress in the hub", async () => {
-  await renderSegment('hub', {});
+  await renderSegment('hub', {
+    'GET /projects': buildPage([buildProject({ taskCount: 50, doneTaskCount: 29, progress: 0.58 })]),
+  });
 
-  expect(await screen.findByText('25%')).toBeOnTheScreen();
+  expect(await screen.findByText('58%')).toBeOnTheScreen();
 });
 
 describe('Timesheet', () => {

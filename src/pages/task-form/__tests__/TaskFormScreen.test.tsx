@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { buildProject, buildTask, createProjectServices, PROJECT_ID } from '@test/factories/projects';
 import { buildColleague } from '@test/factories/users';
+import { pressButton } from '@test/press';
 import { getCurrentRoute, renderScreen } from '@test/render';
 import { TaskFormScreen } from '../TaskFormScreen';
 
@@ -12,10 +13,6 @@ async function renderForm({ isLead = false, params = { projectId: PROJECT_ID } }
   return services.api;
 }
 
-function pressButton(name) {
-  fireEvent.press(screen.getByRole('button', { name }));
-}
-
 it.each([
   [true, ['Sara', 'Omar']],
   [false, ['Sara']],
@@ -23,7 +20,7 @@ it.each([
   await renderForm({ isLead });
   await screen.findByText('Banking');
 
-  pressButton(/^Assignee: /);
+  await pressButton(/^Assignee: /);
 
   expect(screen.getAllByText(/Sara|Omar/).map(text => text.props.children)).toEqual(expectedNames);
 });
@@ -32,7 +29,7 @@ it('refuses a blank title', async () => {
   await renderForm();
 
   fireEvent.changeText(screen.getByLabelText('Title'), '   ');
-  pressButton('Save');
+  await pressButton('Save');
 
   expect(await screen.findByText('Fill in this field.')).toBeOnTheScreen();
 });
@@ -41,8 +38,8 @@ it('removes a due date', async () => {
   const api = await renderForm({ params: { task: buildTask({ dueDate: '2027-01-12' }) } });
   api.on('PUT /tasks/task', buildTask());
 
-  pressButton('Clear');
-  pressButton('Save');
+  await pressButton('Clear');
+  await pressButton('Save');
 
   await waitFor(() => expect(getCurrentRoute().name).toBe('Home'));
   expect(api.getRequests('PUT /tasks/task')[0].body).toMatchObject({ title: 'Review limits', dueDate: null });

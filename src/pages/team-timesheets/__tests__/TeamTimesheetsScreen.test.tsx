@@ -19,21 +19,21 @@ function buildTeamWeek(remindedIds = []) {
   return { weekStart: '2027-01-10', weekEnd: '2027-01-16', members };
 }
 
-async function remind(buttonName) {
+async function sendReminder(buttonName) {
   const services = createFakeServices();
   services.api
     .on('GET /weeks/2027-01-10/team', buildTeamWeek())
     .on(REMINDER_ROUTE, ({ body }) => buildTeamWeek(body.userIds));
   await renderScreen(TeamTimesheetsScreen, { services, params: { date: '2027-01-13' } });
   fireEvent.press(await screen.findByRole('button', { name: buttonName }));
-  await screen.findAllByText('Reminded');
+  await screen.findAllByText('1:00 · Reminded');
   return services.api.getRequests(REMINDER_ROUTE)[0].body.userIds;
 }
 
 it('reminds one member', async () => {
-  expect(await remind('Remind Omar')).toEqual(['omar']);
+  expect(await sendReminder('Remind Omar')).toEqual(['omar']);
 });
 
 it('reminds everyone who has not submitted', async () => {
-  expect(await remind('Remind all (2)')).toEqual(['omar', 'priya']);
+  expect(await sendReminder('Remind all (2)')).toEqual(['omar', 'priya']);
 });

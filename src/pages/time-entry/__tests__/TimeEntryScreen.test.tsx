@@ -1,5 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { buildEntry, createProjectServices, PROJECT_ID } from '@test/factories/projects';
+import { pressButton } from '@test/press';
 import { getCurrentRoute, renderScreen } from '@test/render';
 import { TimeEntryScreen } from '../TimeEntryScreen';
 
@@ -12,9 +13,9 @@ async function renderForm(params) {
   return services.api;
 }
 
-function saveHours(text) {
+async function saveHours(text) {
   fireEvent.changeText(screen.getByLabelText('Hours'), text);
-  fireEvent.press(screen.getByRole('button', { name: 'Save' }));
+  await pressButton('Save');
 }
 
 function waitForClose() {
@@ -24,7 +25,7 @@ function waitForClose() {
 it('saves hours typed in Arabic digits as minutes', async () => {
   const api = (await renderForm(NEW_ENTRY)).on('POST /time-entries', {});
 
-  saveHours('٧٫٥');
+  await saveHours('٧٫٥');
 
   await waitForClose();
   expect(api.getRequests('POST /time-entries')[0].body).toMatchObject({ ...NEW_ENTRY, minutes: 450 });
@@ -33,7 +34,7 @@ it('saves hours typed in Arabic digits as minutes', async () => {
 it.each(['0', '24:01', 'abc'])('explains why "%s" is no duration', async text => {
   await renderForm(NEW_ENTRY);
 
-  saveHours(text);
+  await saveHours(text);
 
   expect(await screen.findByText(/Enter from 0:01 to 24:00/)).toBeOnTheScreen();
 });
@@ -41,18 +42,31 @@ it.each(['0', '24:01', 'abc'])('explains why "%s" is no duration', async text =>
 it('keeps the input when the day is full', async () => {
   (await renderForm(NEW_ENTRY)).refuse('POST /time-entries', 409, 'day_limit_exceeded');
 
-  saveHours('9');
+  await saveHours('9');
 
   expect(await screen.findByText('That day would pass 24 hours.')).toBeOnTheScreen();
   expect(screen.getByLabelText('Hours')).toHaveDisplayValue('9');
+});
+
+it('repeats the client id when a save is retried', async () => {
+  const api = await renderForm(NEW_ENTRY);
+  await saveHours('2');
+  await screen.findByRole('alert');
+
+  api.on('POST /time-entries', {});
+  await saveHours('2');
+
+  await waitForClose();
+  const [first, second] = api.getRequests('POST /time-entries');
+  expect([first.body.clientId, second.body.clientId]).toEqual([expect.any(String), first.body.clientId]);
 });
 
 it('deletes an entry after a confirmation', async () => {
   const api = await renderForm({ entry: buildEntry('2027-01-11', 60, { id: 'entry' }) });
   api.on('DELETE /time-entries/entry', null);
 
-  fireEvent.press(screen.getByRole('button', { name: 'Delete time' }));
-  fireEvent.press(await screen.findByRole('button', { name: 'Delete' }));
+  await pressButton('Delete time');
+  await pressButton('Delete');
 
   await waitForClose();
   expect(api.getRequests('DELETE /time-entries/entry')).toHaveLength(1);
@@ -65,9 +79,9 @@ it('moves the time of a conflict to another day', async () => {
   const route = 'POST /time-conflicts/conflict/resolve';
   api.on(route, {});
 
-  fireEvent.press(screen.getByRole('button', { name: /^Date: / }));
+  await pressButton(/^Date: /);
   fireEvent.changeText(screen.getByTestId('date-time-input'), '2027-01-12');
-  fireEvent.press(screen.getByRole('button', { name: 'Save' }));
+  await pressButton('Save');
 
   await waitForClose();
   expect(api.getRequests(route)[0].body).toMatchObject({ date: '2027-01-12', minutes: 40 });

@@ -12,6 +12,7 @@ export type ProjectsRoutes = {
     date?: string;
     projectId?: string;
     taskId?: string;
+    taskTitle?: string;
   };
   TimesheetReview: { timesheetId: string };
   TimesheetRejection: { timesheetId: string; ownerName: string };

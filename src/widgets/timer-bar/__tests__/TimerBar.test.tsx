@@ -60,7 +60,7 @@ it('stops offline and says how long the run was', async () => {
   await pressStop();
 
   expect(screen.queryByTestId('timer-bar')).toBeNull();
-  expect(screen.getByText('Stopped at 0:50 on Banking')).toBeOnTheScreen();
+  expect(screen.getByText('Timer stopped: 0:50 on Banking')).toBeOnTheScreen();
 });
 
 it('says that a run under a minute is discarded', async () => {
@@ -79,6 +79,16 @@ it('says that time needs correcting when the server reports a conflict', async (
   await pressStop();
 
   expect(screen.getByText(/Correct it in Timesheet/)).toBeOnTheScreen();
+});
+
+it('says so when a timer on another device has shortened the run', async () => {
+  const { api } = await renderBar(3000);
+  api.on('POST /timer/stop', { outcome: 'recorded', entries: [{ minutes: 5 }], conflicts: [] });
+  api.on('GET /timer', { timer: null });
+
+  await pressStop();
+
+  expect(screen.getByText(/Less time was logged/)).toBeOnTheScreen();
 });
 
 it('schedules a warning for 10 hours after the start', async () => {
