@@ -22,6 +22,7 @@ export default defineConfig({
   },
   projects: [
     { name: 'journeys', testDir: 'e2e/journeys' },
+    { name: 'benchmarks', testDir: 'e2e/benchmarks', timeout: 900_000 },
     { name: 'screenshots', testDir: 'e2e/screenshots', timeout: 600_000, use: { deviceScaleFactor: 2 } },
   ],
   webServer: [
