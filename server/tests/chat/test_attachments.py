@@ -38,8 +38,9 @@ async def test_download_supports_ranges(sara, omar, direct_id):
     assert (response.status_code, response.content) == (206, b"tent")
 
 
-async def test_html_is_not_served_as_a_page(sara, direct_id):
-    upload = (await upload_file(sara, b"<html></html>", "page.html", "text/html")).json()
+@pytest.mark.parametrize(("name", "mime"), [("page.html", "text/html"), ("logo.svg", "image/svg+xml")])
+async def test_markup_is_not_served_as_a_page(sara, direct_id, name, mime):
+    upload = (await upload_file(sara, b"<svg></svg>", name, mime)).json()
     await send_message(sara, direct_id, None, kind="file", attachmentId=upload["id"])
 
     response = await sara.get(upload["url"])

@@ -8,8 +8,14 @@ from sqlalchemy import literal, select
 from sadu.core.search import build_search_condition, find_match_ranges, normalize_text
 from sadu.core.search.normalization import list_source_indexes
 
-# Model-labelled. Each line is a label, a query and a text.
-PAIRS = [line.split("\t") for line in Path(__file__).with_name("pairs.tsv").read_text().splitlines()[1:]]
+
+def load_pairs(file_name):
+    """The pairs are model-labelled. Each line is a label, a query and a text."""
+    return [line.split("\t") for line in Path(__file__).with_name(file_name).read_text().splitlines()[1:]]
+
+
+PAIRS = load_pairs("pairs.tsv")
+HARD_PAIRS = load_pairs("hard_pairs.tsv")
 MIXED_TEXT = st.text("اأبلوئةهعدًَّـﻻﷺ \n١1,aAsß😀%_\\", max_size=30) | st.text(max_size=30)
 
 
@@ -18,8 +24,8 @@ async def is_match(runtime, query, text):
         return await connection.scalar(select(build_search_condition(literal(normalize_text(text)), query)))
 
 
-async def list_mislabelled_pairs(runtime, label):
-    pairs = [(query, text) for pair_label, query, text in PAIRS if pair_label == label]
+async def list_mislabelled_pairs(runtime, label, labelled_pairs=PAIRS):
+    pairs = [(query, text) for pair_label, query, text in labelled_pairs if pair_label == label]
     return [pair for pair in pairs if await is_match(runtime, *pair) != (label == "match")]
 
 
@@ -37,6 +43,11 @@ async def test_related_pairs_match(runtime):
 
 async def test_unrelated_pairs_match_only_by_the_typed_prefix(runtime):
     assert await list_mislabelled_pairs(runtime, "no_match") == [("رقم", "رقمنة")]
+
+
+@pytest.mark.parametrize(("label", "max_error_count"), [("match", 15), ("no_match", 9)])
+async def test_hard_pairs_stay_within_the_documented_error_count(runtime, label, max_error_count):
+    assert len(await list_mislabelled_pairs(runtime, label, HARD_PAIRS)) <= max_error_count
 
 
 @pytest.mark.parametrize("query", ["%", "_", '"', "'", "\\", "***", "(?", "[a", "a{2}", "$1"])

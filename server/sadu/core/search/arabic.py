@@ -12,7 +12,7 @@ MIN_AMBIGUOUS_STEM_LENGTH = 4
 ARTICLE = "(?:[وف]?(?:[بك]?ال|لل))"
 PRONOUN = "(?:ها|هما|هم|هن|كما|كم|كن|نا|ه|ك|ي)"
 WORD_START = "(?<![ء-ي])"
-CLITICS = f"{WORD_START}(?:{ARTICLE}|[وف]?[بل]?|عبدال|عبد)"
+CLITICS = f"{WORD_START}(?:{ARTICLE}|[وف]?[بل]?|عبدال|عبد|ابو)"
 OPTIONAL_ARTICLE = f"{WORD_START}{ARTICLE}?"
 WORD_END = "(?![ء-ي])"
 ANY_ENDING = f"(?:ه|ا|ون|ت?[اي]ن|(?:ا?ت|[وي])?{PRONOUN}|ات|و)?{WORD_END}"
@@ -79,5 +79,7 @@ def list_patterns(word: str) -> list[tuple[str, str]]:
     for stem, prefix in prefixes_by_stem.items():
         substring, pattern = build_stem_pattern(stem)
         patterns.append((substring, prefix + pattern))
+    if word.startswith("ابو") and len(name := word.removeprefix("ابو")) >= MIN_STEM_LENGTH:
+        patterns.append((name, f"{WORD_START}ابو {name}{WORD_END}"))
     # The last alternative finds a word that is still being typed.
     return [*patterns, (word, get_prefix_pattern(word) + word)]

@@ -5,6 +5,7 @@ import re
 from sadu.core.search.lexicon import WORD_FORMS
 
 WORD = re.compile("[a-z]+")
+HYPHENATED_WORD = re.compile("[a-z]+(?:-[a-z]+)+")
 # A word this long is rarely part of an unrelated one, so it also matches inside "AnnualReport".
 MIN_INFIX_LENGTH = 6
 
@@ -24,3 +25,9 @@ def list_patterns(word: str) -> list[tuple[str, str]]:
     patterns = [(form, f"(?<![a-z]){form}(?![a-z])") for form in other_forms]
     word_start = "" if len(word) >= MIN_INFIX_LENGTH else "(?<![a-z])"
     return [*patterns, (word, word_start + word)]
+
+
+def list_hyphenated_patterns(word: str) -> list[tuple[str, str]]:
+    """Like `list_patterns`, for a word that is also written with a space or as one word."""
+    parts = word.split("-")
+    return [(word, word), (max(parts, key=len), "(?<![a-z])" + "[ -]?".join(parts))]

@@ -5,6 +5,10 @@ from functools import lru_cache
 from sadu.core.search import arabic, english
 from sadu.core.search.normalization import normalize_text
 
+# Punctuation that a pasted sentence brings along. Quotes are absent because they match literally.
+TRAILING_PUNCTUATION = ".,:;!?،؛؟"
+ARTICLE_BEFORE_LATIN = re.compile(f"^{arabic.ARTICLE}(?=[a-z])")
+
 
 @dataclass(frozen=True)
 class SearchTerm:
@@ -16,7 +20,13 @@ class SearchTerm:
 
 @lru_cache(maxsize=256)
 def parse_query(query: str) -> list[SearchTerm]:
-    return [build_term(word) for word in dict.fromkeys(normalize_text(query).split())]
+    words = (trim_word(word) for word in normalize_text(query).split())
+    return [build_term(word) for word in dict.fromkeys(words)]
+
+
+def trim_word(word: str) -> str:
+    """Remove trailing punctuation, unless `word` has nothing else, and the article of a word like الـPDF."""
+    return ARTICLE_BEFORE_LATIN.sub("", word.rstrip(TRAILING_PUNCTUATION) or word)
 
 
 def build_term(word: str) -> SearchTerm:
@@ -24,6 +34,8 @@ def build_term(word: str) -> SearchTerm:
         alternatives = arabic.list_patterns(word)
     elif english.WORD.fullmatch(word):
         alternatives = english.list_patterns(word)
+    elif english.HYPHENATED_WORD.fullmatch(word):
+        alternatives = english.list_hyphenated_patterns(word)
     else:
         alternatives = [(word, re.escape(word))]
     substrings = {substring for substring, _ in alternatives}
