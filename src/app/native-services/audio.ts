@@ -1,6 +1,7 @@
 import { CachesDirectoryPath } from '@dr.pogodin/react-native-fs';
 import { createSound, type AudioSet } from 'react-native-nitro-sound';
 import type { AudioPlayer, AudioRecorder } from '@/shared/services';
+import { acquireKeepAwake, releaseKeepAwake } from './keep-awake';
 
 const UPDATE_INTERVAL_SEC = 0.1;
 const SILENCE_DECIBELS = -160;
@@ -36,8 +37,11 @@ export function createAudioRecorder(): AudioRecorder {
         onLevel(currentMetering, currentPosition);
       });
       await getSound().startRecorder(`${CachesDirectoryPath}/recording.m4a`, AUDIO_SETTINGS, true);
+      // The screen's timeout would send the app to the background, which ends a recording or a playback.
+      acquireKeepAwake('recording');
     },
     async stop() {
+      releaseKeepAwake('recording');
       getSound().removeRecordBackListener();
       try {
         return { uri: await getSound().stopRecorder(), name: 'voice-note.m4a', mime: 'audio/mp4' };
@@ -56,6 +60,7 @@ export function createAudioPlayer(): AudioPlayer {
       sound.addPlayBackListener(({ currentPosition }) => onProgress(currentPosition));
       sound.addPlaybackEndListener(onEnd);
       await sound.startPlayer(uri);
+      acquireKeepAwake('playback');
       // Android accepts a position and a speed only once its player exists.
       await Promise.all([sound.seekToPlayer(positionMs), sound.setPlaybackSpeed(speed)]);
     },
@@ -66,6 +71,7 @@ export function createAudioPlayer(): AudioPlayer {
       await getSound().setPlaybackSpeed(speed);
     },
     async stop() {
+      releaseKeepAwake('playback');
       getSound().removePlayBackListener();
       getSound().removePlaybackEndListener();
       await getSound().stopPlayer();

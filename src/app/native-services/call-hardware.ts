@@ -1,9 +1,9 @@
 import notifee, { AndroidForegroundServiceType, AndroidImportance } from '@notifee/react-native';
-import { activateKeepAwake, deactivateKeepAwake } from '@sayem314/react-native-keep-awake';
 import { Platform } from 'react-native';
 import InCallManager from 'react-native-incall-manager';
 import { TaskQueue } from '@/shared/lib';
 import type { CallHardware } from '@/shared/services';
+import { acquireKeepAwake, releaseKeepAwake } from './keep-awake';
 
 const ONGOING_CALL_ID = 'ongoing-call';
 const SYSTEM_SOUND = '_DEFAULT_';
@@ -58,12 +58,12 @@ export function createCallHardware(): CallHardware {
     acquire({ prefersSpeaker, notificationTitle }) {
       isSpeakerDefault = prefersSpeaker;
       InCallManager.start({ media: prefersSpeaker ? 'video' : 'audio' });
-      activateKeepAwake();
+      acquireKeepAwake('call');
       changeService(() => startForegroundService(notificationTitle));
     },
     release() {
       InCallManager.stop();
-      deactivateKeepAwake();
+      releaseKeepAwake('call');
       changeService(async () => {
         await notifee.stopForegroundService();
         finishServiceTask?.();

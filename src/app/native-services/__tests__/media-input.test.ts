@@ -1,9 +1,11 @@
 import { pick } from '@react-native-documents/picker';
+import { activateKeepAwake, deactivateKeepAwake } from '@sayem314/react-native-keep-awake';
 import { Platform } from 'react-native';
 import { launchCamera, launchImageLibrary } from 'react-native-image-picker';
 import { createSound } from 'react-native-nitro-sound';
 import { request } from 'react-native-permissions';
 import { createAudioPlayer, createAudioRecorder } from '../audio';
+import { acquireKeepAwake, releaseKeepAwake } from '../keep-awake';
 import { permissions } from '../permissions';
 import { pickers } from '../pickers';
 
@@ -12,6 +14,10 @@ jest.mock('@react-native-documents/picker', () => ({
   pick: jest.fn(),
   errorCodes: { OPERATION_CANCELED: 'OPERATION_CANCELED' },
   isErrorWithCode: error => 'code' in error,
+}));
+jest.mock('@sayem314/react-native-keep-awake', () => ({
+  activateKeepAwake: jest.fn(),
+  deactivateKeepAwake: jest.fn(),
 }));
 jest.mock('react-native-image-picker', () => ({ launchCamera: jest.fn(), launchImageLibrary: jest.fn() }));
 jest.mock('react-native-nitro-sound', () => ({ createSound: jest.fn() }));
@@ -93,7 +99,29 @@ describe('audio', () => {
     createSound.mockReturnValue(sound);
   });
 
-  afterEach(() => jest.useRealTimers());
+  afterEach(() => {
+    jest.useRealTimers();
+    ['call', 'recording', 'playback'].forEach(releaseKeepAwake);
+  });
+
+  it('keeps the screen awake until a recording stops', async () => {
+    const recorder = createAudioRecorder();
+
+    await recorder.start(listeners);
+    await recorder.stop();
+
+    expect([activateKeepAwake.mock.calls.length, deactivateKeepAwake.mock.calls.length]).toEqual([1, 1]);
+  });
+
+  it('keeps the screen awake for the call that stopped a playback', async () => {
+    const player = createAudioPlayer();
+    await player.play('file:///note.m4a', { positionMs: 0, speed: 1 });
+    acquireKeepAwake('call');
+
+    await player.stop();
+
+    expect(deactivateKeepAwake).not.toHaveBeenCalled();
+  });
 
   it('reports metered levels', async () => {
     await createAudioRecorder().start(listeners);
