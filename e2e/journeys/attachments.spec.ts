@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { getMessage, openChat } from '../support/chat';
 import { expect, getButton, getText, test } from '../support/fixtures';
-import { buildFile, drawPhoto, holdRecordButton, sendFiles } from '../support/media';
+import { buildFile, drawPhoto, holdRecordButton, pickFiles, sendFiles } from '../support/media';
 
 async function openChatWithOmar(openApp) {
   const sara = await openApp('sara');
@@ -53,6 +53,39 @@ test('a tap on the waveform seeks', async ({ openApp }) => {
   await sara.getByRole('slider').click();
 
   await expect(sara.getByRole('slider')).toHaveAttribute('aria-valuenow', /^2[01]$/);
+});
+
+test('a drag along the waveform seeks', async ({ openApp }) => {
+  const sara = await openApp('sara');
+  await openChat(sara, 'Mobile Banking');
+  const slider = sara.getByRole('slider');
+  await slider.hover({ position: { x: 5, y: 20 } });
+  const { x, y, width } = await slider.boundingBox();
+
+  await sara.mouse.down();
+  await sara.mouse.move(x + width / 2, y + 20, { steps: 20 });
+  await sara.mouse.up();
+
+  await expect(slider).toHaveAttribute('aria-valuenow', /^2[01]$/);
+});
+
+test('a photo reaches the peer with its caption', async ({ openApp }) => {
+  const [sara, omar] = [await openChatWithOmar(openApp), await openChatWithSara(openApp)];
+  await sara.getByTestId('composer').fill('The site this morning');
+
+  await sendFiles(sara, 'Photo library', [await drawPhoto(sara, { width: 400, height: 300 })]);
+
+  await expect(getButton(getMessage(omar, 'The site this morning'), 'View photo')).toBeVisible();
+});
+
+test('a picked file is still in the composer after a restart', async ({ openApp }) => {
+  const sara = await openChatWithOmar(openApp);
+  await pickFiles(sara, 'File', [buildFile('minutes.pdf')]);
+
+  await sara.reload();
+  await openChat(sara, 'Omar Haddad');
+
+  await expect(getButton(sara, /^Remove .*minutes\.pdf/)).toBeVisible();
 });
 
 test('a file reaches the peer with its Arabic name and its bytes', async ({ openApp }) => {

@@ -34,11 +34,12 @@ export async function pickFiles(page, source, files) {
   await getButton(page, 'Attach').click();
   const [chooser] = await Promise.all([page.waitForEvent('filechooser'), getButton(page, source).click()]);
   await chooser.setFiles(files);
+  await expect(getButton(page, /^Remove /)).toHaveCount(files.length);
 }
 
 export async function sendFiles(page, source, files) {
   await pickFiles(page, source, files);
-  await getButton(page, new RegExp(`^Send ${files.length} attachment`)).click();
+  await getButton(page, 'Send').click();
 }
 
 /** Leaves the pointer down on the microphone. */

@@ -34,10 +34,11 @@ export const pickers: Pickers = {
   async pickFiles({ allowsMultiple }) {
     try {
       const files = await pick({ mode: 'import', allowMultiSelection: allowsMultiple });
-      return files.map(({ uri, name, type }) => ({
+      return files.map(({ uri, name, type, size }) => ({
         uri,
         name: name ?? 'file',
         mime: type ?? 'application/octet-stream',
+        sizeBytes: size ?? undefined,
       }));
     } catch (error) {
       if (isErrorWithCode(error) && error.code === errorCodes.OPERATION_CANCELED) {

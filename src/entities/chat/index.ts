@@ -16,3 +16,4 @@ export { useConversationMembers, useIsStarred, useStarMutation } from './queries
 export { ConversationAvatar } from './ui/ConversationAvatar';
 export { getMessagePreview, STATUS_ICONS } from './ui/message-preview';
 export { MessageText } from './ui/MessageText';
+export type { MessageContent } from './model/message-content';

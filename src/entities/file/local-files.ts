@@ -23,17 +23,25 @@ async function createUnsentFile(
   writeFile: (path: string) => Promise<void>,
 ): Promise<LocalFile> {
   const path = `unsent/${createUuid()}/${buildDiskName(name)}`;
-  await writeFile(path);
-  const file = { path, name, mime, sizeBytes: (await account.services.files.getSize(path)) ?? 0 };
-  if (file.sizeBytes === 0 || file.sizeBytes > MAX_FILE_BYTES) {
-    await deleteLocalFile(account, file);
-    throw new ApiError(file.sizeBytes === 0 ? 'file_empty' : 'file_too_large');
+  try {
+    await writeFile(path);
+    const sizeBytes = (await account.services.files.getSize(path)) ?? 0;
+    if (sizeBytes === 0 || sizeBytes > MAX_FILE_BYTES) {
+      throw new ApiError(sizeBytes === 0 ? 'file_empty' : 'file_too_large');
+    }
+    return { path, name, mime, sizeBytes };
+  } catch (error) {
+    await deleteLocalFile(account, { path });
+    throw error;
   }
-  return file;
 }
 
 /** Makes `source` durable until `deleteLocalFile` or sign-out. Rejects a size that the server would refuse. */
-export function importFile(account: Account, source: TemporaryFile): Promise<LocalFile> {
+export async function importFile(account: Account, source: TemporaryFile): Promise<LocalFile> {
+  // Android copies a picked file, which for a long video would take minutes and could fill the storage.
+  if ((source.sizeBytes ?? 0) > MAX_FILE_BYTES) {
+    throw new ApiError('file_too_large');
+  }
   return createUnsentFile(account, source, path => account.services.files.importFile(source.uri, path));
 }
 
@@ -45,7 +53,7 @@ export function saveBase64File(
   return createUnsentFile(account, description, path => account.services.files.writeBase64(path, content));
 }
 
-export function deleteLocalFile({ services }: Account, file: LocalFile): Promise<void> {
+export function deleteLocalFile({ services }: Account, file: Pick<LocalFile, 'path'>): Promise<void> {
   return services.files.deleteDirectory(file.path.replace(/\/[^/]*$/, ''));
 }
 

@@ -1,24 +1,23 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAccount } from '@/entities/account';
-import type { PendingAttachment } from '@/entities/attachment';
-import { deleteLocalFile, importFile } from '@/entities/file';
+import { importFile } from '@/entities/file';
 import { ensurePermission } from '@/entities/permission';
 import { translateError } from '@/shared/i18n';
 import type { TemporaryFile } from '@/shared/services';
 import { IconButton, showMenu, showToast } from '@/shared/ui';
-import { SelectionSheet } from './SelectionSheet';
+import { useAttachmentDrafts } from './attachment-drafts';
 
 const MAX_PHOTO_COUNT = 10;
 
-type AttachButtonsProps = { onAttach: (attachments: PendingAttachment[]) => void };
+type AttachButtonsProps = { conversationId: string; showsCamera: boolean };
 
-/** The composer's attach and camera buttons. What the user picks is shown once more before it is sent. */
-export function AttachButtons({ onAttach }: AttachButtonsProps): ReactElement {
+/** The composer's attach and camera buttons. What the user picks goes to the AttachmentTray. */
+export function AttachButtons({ conversationId, showsCamera }: AttachButtonsProps): ReactElement {
   const { t } = useTranslation();
   const account = useAccount();
   const { pickers } = account.services;
-  const [selection, setSelection] = useState<PendingAttachment[]>([]);
+  const drafts = useAttachmentDrafts();
 
   async function importSelection(
     kind: 'image' | 'file',
@@ -31,7 +30,7 @@ export function AttachButtons({ onAttach }: AttachButtonsProps): ReactElement {
     for (const source of sources) {
       try {
         const file = await importFile(account, source);
-        setSelection(current => [...current, { kind, file, width: source.width, height: source.height }]);
+        drafts.addAttachment(conversationId, { kind, file, width: source.width, height: source.height });
       } catch (error) {
         showToast(t('media.attach.refused', { name: source.name, reason: translateError(error) }), 'error');
       }
@@ -60,23 +59,10 @@ export function AttachButtons({ onAttach }: AttachButtonsProps): ReactElement {
     ]);
   }
 
-  function discardAttachments(attachments: PendingAttachment[]): void {
-    setSelection(selection.filter(attachment => !attachments.includes(attachment)));
-    attachments.forEach(({ file }) => deleteLocalFile(account, file));
-  }
-
-  function sendSelection(): void {
-    setSelection([]);
-    onAttach(selection);
-  }
-
   return (
     <>
       <IconButton icon="attachment" label={t('media.attach.open')} onPress={showSources} />
-      <IconButton icon="camera" label={t('media.attach.camera')} onPress={takePhoto} />
-      {selection.length > 0 && (
-        <SelectionSheet attachments={selection} onDiscard={discardAttachments} onSend={sendSelection} />
-      )}
+      {showsCamera && <IconButton icon="camera" label={t('media.attach.camera')} onPress={takePhoto} />}
     </>
   );
 }

@@ -1,1 +1,3 @@
 export { AttachButtons } from './AttachButtons';
+export { useAttachmentDrafts, useDraftAttachments } from './attachment-drafts';
+export { AttachmentTray } from './AttachmentTray';

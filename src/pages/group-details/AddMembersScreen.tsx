@@ -5,7 +5,7 @@ import { useConversation } from '@/entities/chat';
 import { addConversationMembers, type UserSummary } from '@/shared/api';
 import type { ScreenProps } from '@/shared/navigation';
 import { GUTTER } from '@/shared/theme';
-import { Button, Screen, ScreenHeader } from '@/shared/ui';
+import { Button, Screen, ScreenHeader, Text } from '@/shared/ui';
 import { PeoplePicker } from '@/widgets/people-picker';
 import { useGroupMutation } from './use-group-mutation';
 
@@ -18,10 +18,11 @@ export function AddMembersScreen({ route, navigation }: ScreenProps<'AddMembers'
     addConversationMembers({ path, body: { memberIds } }),
   );
   return (
-    <Screen
-      header={<ScreenHeader title={t('media.group.addMembers')} subtitle={t('media.group.historyNote')} />}
-    >
+    <Screen header={<ScreenHeader title={t('media.group.addMembers')} />}>
       <PeoplePicker selectedUsers={users} onChange={setUsers} excludedIds={conversation?.memberIds} />
+      <Text variant="secondary" align="center" style={styles.note}>
+        {t('media.group.historyNote')}
+      </Text>
       <Button
         label={
           users.length > 0
@@ -43,5 +44,6 @@ export function AddMembersScreen({ route, navigation }: ScreenProps<'AddMembers'
 }
 
 const styles = StyleSheet.create({
-  button: { marginHorizontal: GUTTER, marginVertical: 12 },
+  note: { marginHorizontal: GUTTER, marginVertical: 8 },
+  button: { marginHorizontal: GUTTER, marginBottom: 12 },
 });

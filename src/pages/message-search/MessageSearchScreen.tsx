@@ -92,7 +92,7 @@ export function MessageSearchScreen({ route }: ScreenProps<'MessageSearch'>): Re
 }
 
 const useStyles = createThemedStyles(colors => ({
-  field: { marginHorizontal: GUTTER, marginBottom: 4 },
+  field: { marginHorizontal: GUTTER, marginVertical: 4 },
   heading: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -95,7 +95,7 @@ export function SharedMediaScreen({ route }: ScreenProps<'SharedMedia'>): ReactE
 }
 
 const styles = StyleSheet.create({
-  categories: { marginHorizontal: GUTTER, marginBottom: 12 },
+  categories: { marginHorizontal: GUTTER, marginTop: 4, marginBottom: 12 },
   row: { flexDirection: 'row', paddingHorizontal: GUTTER - CELL_PADDING },
   photoCell: { width: `${100 / COLUMN_COUNT}%`, padding: CELL_PADDING },
   photo: { aspectRatio: 1 },

@@ -1,5 +1,12 @@
 /** What a picker, the scanner or a recorder returns. The system may delete it at any time. */
-export type TemporaryFile = { uri: string; name: string; mime: string; width?: number; height?: number };
+export type TemporaryFile = {
+  uri: string;
+  name: string;
+  mime: string;
+  sizeBytes?: number;
+  width?: number;
+  height?: number;
+};
 
 /**
  * A file in the app's private storage. It is plain JSON and stays valid across restarts: `path` is relative,

@@ -148,6 +148,40 @@ it('passes over a message that is still uploading', async () => {
   expect(listServerTexts()).toEqual(['B']);
 });
 
+it('keeps the order of attachments that were sent together', async () => {
+  files.uploadFile
+    .mockImplementationOnce(() => new Promise(resolve => setTimeout(resolve, 2000, { id: 'slow' })))
+    .mockResolvedValueOnce({ id: 'fast' });
+
+  chat.sendContent('team', { uploads: [UPLOAD, UPLOAD] });
+  await advanceSeconds(3);
+
+  expect(services.socketServer.getFrames('message.send')).toMatchObject([
+    { attachmentId: 'slow' },
+    { attachmentId: 'fast' },
+  ]);
+});
+
+it('sends the rest of a batch when its first upload is cancelled', async () => {
+  files.uploadFile.mockReturnValueOnce(new Promise(() => {})).mockResolvedValueOnce({ id: 'second' });
+  chat.sendContent('team', { uploads: [UPLOAD, UPLOAD] });
+  await advanceSeconds(1);
+
+  chat.outbox.removeItem(chat.outbox.store.listItems()[0].id);
+  await advanceSeconds(1);
+
+  expect(services.socketServer.getFrames('message.send')).toMatchObject([{ attachmentId: 'second' }]);
+});
+
+it('puts the quote on the first attachment and the caption on the last', () => {
+  chat.sendContent('team', { uploads: [UPLOAD, UPLOAD], text: 'Plans', replyTo: { id: 'question' } });
+
+  expect(chat.outbox.store.listItems().map(({ replyTo, text }) => [replyTo?.id, text])).toEqual([
+    ['question', undefined],
+    [undefined, 'Plans'],
+  ]);
+});
+
 it('sends the attachment id after the upload', async () => {
   files.uploadFile.mockResolvedValue({ id: 'attachment' });
 

@@ -4,6 +4,7 @@ import type { ChatFiles } from './chat-files';
 import { ChatStore, type ConversationUpdate } from './chat-store';
 import { ChatSync } from './chat-sync';
 import { Drafts } from './drafts';
+import { buildMessages, type MessageContent } from './message-content';
 import { MessageWindow } from './message-window';
 import { Outbox } from './outbox';
 import { OutboxStore, type OutgoingMessage } from './outbox-store';
@@ -76,6 +77,10 @@ export class Chat {
   /** Durable once it returns. */
   sendMessage(message: OutgoingMessage): void {
     this.outbox.enqueueMessage(message);
+  }
+
+  sendContent(conversationId: string, content: MessageContent): void {
+    buildMessages(conversationId, content).forEach(message => this.sendMessage(message));
   }
 
   setOpenConversation(conversationId: string | null): void {

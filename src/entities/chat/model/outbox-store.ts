@@ -10,6 +10,8 @@ export type OutgoingMessage = {
   replyTo?: MessageQuote;
   /** The outbox owns the file from now on, and deletes it when the message leaves the outbox. */
   upload?: PendingAttachment;
+  /** Messages with the same `batchId` keep their order, whichever upload finishes first. */
+  batchId?: string;
 };
 
 export type OutboxItem = OutgoingMessage & {

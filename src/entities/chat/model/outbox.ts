@@ -58,14 +58,17 @@ export class Outbox {
       return;
     }
     const busyConversationIds = new Set<string>();
+    const uploadingBatchIds = new Set<string | undefined>();
     let uploadCount = 0;
     for (const item of this.store.listItems().filter(({ status }) => status === 'sending')) {
-      const { upload } = item;
+      const { upload, batchId } = item;
+      const isWaitingForBatch = batchId !== undefined && uploadingBatchIds.has(batchId);
       if (upload && !item.attachmentId) {
+        uploadingBatchIds.add(batchId);
         if (++uploadCount <= MAX_CONCURRENT_UPLOADS) {
           void this.runAttempt(item, signal => this.uploadAttachment(item, upload, signal));
         }
-      } else if (!busyConversationIds.has(item.conversationId)) {
+      } else if (!isWaitingForBatch && !busyConversationIds.has(item.conversationId)) {
         busyConversationIds.add(item.conversationId);
         void this.runAttempt(item, () => this.sendFrame(item));
       }

@@ -1,9 +1,13 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { PendingAttachment } from '@/entities/attachment';
-import { useChat, type OutgoingMessage } from '@/entities/chat';
-import { AttachButtons } from '@/features/attach-media';
+import { useChat, type MessageContent } from '@/entities/chat';
+import {
+  AttachButtons,
+  AttachmentTray,
+  useAttachmentDrafts,
+  useDraftAttachments,
+} from '@/features/attach-media';
 import { VoiceNoteButton } from '@/features/record-voice-note';
 import type { Message, MessageQuote } from '@/shared/api';
 import { useServices } from '@/shared/services';
@@ -68,20 +72,18 @@ function DraftPrompt({ conversationId }: { conversationId: string }): ReactEleme
   const viewStore = useViewStore();
   const replyTarget = useViewState(state => state.replyTarget);
   const [text, setText] = useDraftText(conversationId);
+  const attachmentDrafts = useAttachmentDrafts();
+  const hasAttachments = useDraftAttachments(conversationId).length > 0;
 
-  function sendMessage(content: Pick<OutgoingMessage, 'kind' | 'text' | 'upload'>): void {
-    chat.sendMessage({ ...content, conversationId, replyTo: replyTarget && buildQuote(replyTarget) });
+  function sendContent(content: Omit<MessageContent, 'replyTo'>): void {
+    chat.sendContent(conversationId, { ...content, replyTo: replyTarget && buildQuote(replyTarget) });
     viewStore.setState({ replyTarget: undefined });
     haptics.trigger('light');
   }
 
-  function sendText(): void {
-    sendMessage({ kind: 'text', text: text.trim() });
+  function sendDraft(): void {
+    sendContent({ text: text.trim(), uploads: attachmentDrafts.takeAttachments(conversationId) });
     setText('');
-  }
-
-  function sendAttachment(upload: PendingAttachment): void {
-    sendMessage({ kind: upload.kind, upload });
   }
 
   function changeText(newText: string): void {
@@ -99,17 +101,22 @@ function DraftPrompt({ conversationId }: { conversationId: string }): ReactEleme
           label={t('chat.composer.replyingTo', { name: replyTarget.sender.displayName })}
         />
       )}
+      <AttachmentTray conversationId={conversationId} />
       <PromptField
         conversationId={conversationId}
         text={text}
         onChangeText={changeText}
-        submitButton={{ icon: 'send', label: t('chat.composer.send'), onPress: sendText }}
+        submitButton={{ icon: 'send', label: t('chat.composer.send'), onPress: sendDraft }}
         focusKey={replyTarget?.id}
+        hasAttachments={hasAttachments}
+        actions={
+          <AttachButtons conversationId={conversationId} showsCamera={text === '' && !hasAttachments} />
+        }
         emptyActions={
-          <>
-            <AttachButtons onAttach={uploads => uploads.forEach(sendAttachment)} />
-            <VoiceNoteButton conversationId={conversationId} onRecorded={sendAttachment} />
-          </>
+          <VoiceNoteButton
+            conversationId={conversationId}
+            onRecorded={note => sendContent({ uploads: [note] })}
+          />
         }
       />
     </>

@@ -13,7 +13,11 @@ type PromptFieldProps = {
   text: string;
   onChangeText: (text: string) => void;
   submitButton: { icon: 'send' | 'check'; label: string; onPress: () => void };
-  /** Shown in place of the submit button while there is no text. */
+  /** With attachments, the text is their caption and may be empty. */
+  hasAttachments?: boolean;
+  /** Shown before the submit button. */
+  actions?: ReactNode;
+  /** Shown in place of the submit button while there is nothing to send. */
   emptyActions?: ReactNode;
   /** The field takes the focus whenever this changes to a value. */
   focusKey?: string;
@@ -25,6 +29,8 @@ export function PromptField({
   text,
   onChangeText,
   submitButton,
+  hasAttachments = false,
+  actions,
   emptyActions,
   focusKey,
 }: PromptFieldProps): ReactElement {
@@ -33,7 +39,7 @@ export function PromptField({
   const [lengthAfterCaret, setLengthAfterCaret] = useState(0);
   const caretIndex = Math.max(text.length - lengthAfterCaret, 0);
   const mentionText = UNFINISHED_MENTION.exec(text.slice(0, caretIndex))?.[1];
-  const isEmpty = text.trim() === '';
+  const isEmpty = text.trim() === '' && !hasAttachments;
   const isTooLong = text.length > MAX_MESSAGE_LENGTH && [...text].length > MAX_MESSAGE_LENGTH;
 
   useEffect(() => {
@@ -66,7 +72,7 @@ export function PromptField({
           ref={inputRef}
           multiline
           aria-label={t('chat.composer.placeholder')}
-          placeholder={t('chat.composer.placeholder')}
+          placeholder={t(hasAttachments ? 'media.attach.caption' : 'chat.composer.placeholder')}
           value={text}
           onChangeText={onChangeText}
           onSelectionChange={({ nativeEvent }) =>
@@ -75,6 +81,7 @@ export function PromptField({
           style={styles.input}
           testID="composer"
         />
+        {actions}
         {isEmpty && emptyActions ? (
           emptyActions
         ) : (
