@@ -14,7 +14,7 @@ type ThumbnailProps = {
   onLongPress?: () => void;
 };
 
-/** Opens the image viewer, or retries if the image did not load. */
+/** Opens the image viewer, or retries if the image did not load. It is dimmed until its message is sent. */
 export function Thumbnail({ attachment, label, style, onLongPress }: ThumbnailProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -32,6 +32,7 @@ export function Thumbnail({ attachment, label, style, onLongPress }: ThumbnailPr
   return (
     <Touchable
       aria-label={isLoadingError ? t('media.image.retry') : label}
+      disabled={'file' in attachment}
       onPress={handlePress}
       onLongPress={onLongPress}
       style={[styles.frame, style]}

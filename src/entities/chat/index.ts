@@ -10,10 +10,10 @@ export {
 export { getChat, chatModule } from './module';
 export { getConversationTitle, getMessageStatus } from './model/conversation';
 export type { LocalConversation } from './model/conversation';
+export type { MessageContent } from './model/message-content';
 export type { MessageWindow } from './model/message-window';
-export type { OutboxItem, OutgoingMessage } from './model/outbox-store';
+export type { OutboxItem } from './model/outbox-store';
 export { useConversationMembers, useIsStarred, useStarMutation } from './queries';
 export { ConversationAvatar } from './ui/ConversationAvatar';
 export { getMessagePreview, STATUS_ICONS } from './ui/message-preview';
 export { MessageText } from './ui/MessageText';
-export type { MessageContent } from './model/message-content';

@@ -118,6 +118,26 @@ it('deletes an interrupted recording on Discard', async () => {
   expect(services.files.contents.size).toBe(0);
 });
 
+it('shares an interrupted recording between two screens of a conversation', async () => {
+  const button = <VoiceNoteButton conversationId="chat" onRecorded={onRecorded} />;
+  await renderScreen(
+    () => (
+      <>
+        {button}
+        {button}
+      </>
+    ),
+    { services },
+  );
+  const [recordButton] = screen.getAllByRole('button', { name: 'Record a voice note' });
+  await act(async () => fireEvent(recordButton, 'accessibilityAction'));
+  await speak(3);
+
+  await act(async () => getListeners().onInterruption());
+
+  expect(await screen.findAllByRole('button', { name: 'Play voice note' })).toHaveLength(2);
+});
+
 it('stops at five minutes', async () => {
   await holdAndSpeak(300.6);
 
