@@ -104,7 +104,12 @@ def upgrade() -> None:
         sa.UniqueConstraint("email", name=op.f("uq_users_email")),
         sa.UniqueConstraint("username", name=op.f("uq_users_username")),
     )
-    op.create_index(op.f("ix_users_organization_id"), "users", ["organization_id"], unique=False)
+    op.create_index(
+        op.f("ix_users_organization_id_display_name_id"),
+        "users",
+        ["organization_id", "display_name", "id"],
+        unique=False,
+    )
     op.create_index(
         "ix_users_search_text",
         "users",
@@ -963,7 +968,7 @@ def downgrade() -> None:
         postgresql_using="gin",
         postgresql_ops={"search_text": "gin_trgm_ops"},
     )
-    op.drop_index(op.f("ix_users_organization_id"), table_name="users")
+    op.drop_index(op.f("ix_users_organization_id_display_name_id"), table_name="users")
     op.drop_table("users")
     op.drop_index(op.f("ix_projects_organization_id"), table_name="projects")
     op.drop_table("projects")

@@ -3,6 +3,7 @@ import uuid
 from pydantic import TypeAdapter
 from sqlalchemy import tuple_
 
+from sadu.core.database import force_custom_plans
 from sadu.core.pagination import PAGE_SIZE, Page, decode_cursor, split_page
 from sadu.core.runtime import Transaction
 from sadu.core.schemas import Title
@@ -55,6 +56,7 @@ async def search_colleagues(
         .limit(PAGE_SIZE + 1)
     )
     if search_query:
+        await force_custom_plans(transaction.session)
         query = query.where(build_search_condition(User.search_text, search_query))
     if cursor:
         query = query.where(tuple_(User.display_name, User.id) > decode_cursor(cursor, SORT_KEY_ADAPTER))

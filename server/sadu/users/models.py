@@ -2,7 +2,7 @@ import uuid
 from datetime import datetime
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import ForeignKey, Text, UniqueConstraint
+from sqlalchemy import ForeignKey, Index, Text, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column
 
 from sadu.core.database import Base, UuidPrimaryKey
@@ -45,10 +45,10 @@ class Department(Base):
 
 class User(Base):
     __tablename__ = "users"
-    __table_args__ = (build_search_index("users"),)
+    __table_args__ = (Index(None, "organization_id", "display_name", "id"), build_search_index("users"))
 
     id: Mapped[UuidPrimaryKey]
-    organization_id: Mapped[uuid.UUID] = mapped_column(ForeignKey("organizations.id"), index=True)
+    organization_id: Mapped[uuid.UUID] = mapped_column(ForeignKey("organizations.id"))
     department_id: Mapped[uuid.UUID | None] = mapped_column(ForeignKey("departments.id"))
     # Lower case, and unique across organizations because sign-in names no organization.
     username: Mapped[str] = mapped_column(unique=True)
