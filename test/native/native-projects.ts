@@ -25,6 +25,7 @@ const IOS_USAGE_KEYS = ['Camera', 'FaceID', 'Microphone', 'PhotoLibrary'].map(
   name => `NS${name}UsageDescription`,
 );
 const FONT_FILES = Object.values(FONTS).map(name => `fonts/${name}.ttf`);
+const IOS_SOURCE_FILES = readdirSync('ios/Sadu').filter(file => /\.(swift|mm?)$/.test(file));
 
 const readText = file => readFileSync(file, 'utf8');
 const listMissing = (expectedItems, items) => expectedItems.filter(item => !items.includes(item));
@@ -156,9 +157,15 @@ test('the Xcode target copies its resources', () => {
 });
 
 test('the Xcode target compiles every source file', () => {
-  const sourceFiles = readdirSync('ios/Sadu').filter(file => /\.(swift|mm?)$/.test(file));
+  assert.deepEqual(listMissing(IOS_SOURCE_FILES, listBuildFiles('PBXSourcesBuildPhase')), []);
+});
 
-  assert.deepEqual(listMissing(sourceFiles, listBuildFiles('PBXSourcesBuildPhase')), []);
+test('every iOS resource that the code loads by name exists', () => {
+  const sources = IOS_SOURCE_FILES.map(file => readText(`ios/Sadu/${file}`)).join('');
+  const names = Array.from(sources.matchAll(/(?:WithName|[Nn]amed): ?@?"(\w+)"/g), ([, name]) => name);
+  const resourceNames = readdirSync('ios/Sadu', { recursive: true }).map(file => path.parse(file).name);
+
+  assert.deepEqual(listMissing(names, resourceNames), []);
 });
 
 test('SQLite is built with SQLCipher', () => {
