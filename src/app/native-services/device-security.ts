@@ -35,7 +35,7 @@ export const deviceSecurity: DeviceSecurity = {
   },
 
   // The library has no bare prompt, so this writes a protected entry and reads it back. On Android only
-  // the RSA storage writes without a prompt, and the patch in patches/ makes each of its reads prompt.
+  // the RSA storage writes without a prompt, and a patch in patches/ makes each of its reads prompt.
   async authenticate(method, authenticationPrompt) {
     const options = { service: SERVICE, accessControl: ACCESS_CONTROLS[method], authenticationPrompt };
     const nonce = createUuid();
