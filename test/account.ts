@@ -1,3 +1,4 @@
+import { cleanup } from '@testing-library/react-native';
 import { AccountManager } from '@/entities/account';
 import { useAppearanceStore } from '@/shared/appearance';
 import { buildProfile, buildSession } from './factories/users';
@@ -5,7 +6,11 @@ import { createFakeServices } from './fakes';
 
 const openManagers = [];
 
-afterEach(() => openManagers.splice(0).forEach(manager => manager.closeAccount()));
+// As in the app, the screens unmount before their account closes.
+afterEach(() => {
+  cleanup();
+  openManagers.splice(0).forEach(manager => manager.closeAccount());
+});
 
 /** Signs in without any screen. Passing the same `services` again is a restart of the app. */
 export async function openAccount({

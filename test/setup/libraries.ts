@@ -1,5 +1,6 @@
 import '@shopify/flash-list/jestSetup';
-import { configure } from '@testing-library/react-native';
+import { notifyManager } from '@tanstack/react-query';
+import { act, configure } from '@testing-library/react-native';
 import { configureGlobal } from 'fast-check';
 import { useDeviceStore } from '@/shared/lib';
 
@@ -11,6 +12,8 @@ jest.mock('react-native-keyboard-controller', () => require('react-native-keyboa
 jest.mock('@gorhom/bottom-sheet', () => ({ __esModule: true, ...require('@gorhom/bottom-sheet/mock') }));
 
 configure({ asyncUtilTimeout: 10_000 });
+// React Query notifies components from a timer, outside the act() scope of the event that caused it.
+notifyManager.setNotifyFunction(notify => act(notify));
 configureGlobal({ seed: 2027, numRuns: 50 });
 
 beforeEach(() => useDeviceStore.setState(useDeviceStore.getInitialState()));

@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { settingsModule, useSettingsStore } from '@/entities/settings';
 import { useDeviceStore } from '@/shared/lib';
 import { createFakeServices } from '@test/fakes';
@@ -128,7 +128,7 @@ it('approves the listed version of a document inline', async () => {
 
 it('approves nothing if app lock is on and the confirmation fails', async () => {
   const { api, deviceSecurity } = await renderActivity({ ...DOCUMENT_ACTION, read: true });
-  useSettingsStore.setState({ appLock: true });
+  act(() => useSettingsStore.setState({ appLock: true }));
   deviceSecurity.authenticate.mockResolvedValue(false);
 
   fireEvent.press(screen.getByRole('button', { name: 'Approve' }));
