@@ -2,7 +2,7 @@ import uuid
 from collections import defaultdict
 from datetime import datetime
 
-from sqlalchemy import func, select
+from sqlalchemy import ARRAY, Uuid, any_, func, literal, select
 from sqlalchemy.dialects.postgresql import insert
 
 from sadu.activity.models import ActivityItem
@@ -23,14 +23,15 @@ async def mail_unseen_items(runtime: Runtime) -> None:
         cutoff = transaction.now - UNSEEN_DELAY
         message_counts = await load_message_counts(transaction, cutoff)
         items = await load_items(transaction, cutoff)
-        for user_id in message_counts.keys() | items.keys():
-            user = await transaction.session.get_one(User, user_id)
-            queue_mail(transaction, build_digest(user, message_counts[user_id], items[user_id]))
-            await transaction.session.execute(
-                insert(MailWatermark)
-                .values(user_id=user_id, covered_until=cutoff)
-                .on_conflict_do_update(index_elements=["user_id"], set_={"covered_until": cutoff})
-            )
+        user_ids = list(message_counts.keys() | items.keys())
+        is_recipient = User.id == any_(literal(user_ids, ARRAY(Uuid)))
+        for user in await transaction.session.scalars(select(User).where(is_recipient)):
+            queue_mail(transaction, build_digest(user, message_counts[user.id], items[user.id]))
+        await transaction.session.execute(
+            insert(MailWatermark)
+            .from_select(["user_id", "covered_until"], select(User.id, literal(cutoff)).where(is_recipient))
+            .on_conflict_do_update(index_elements=["user_id"], set_={"covered_until": cutoff})
+        )
 
 
 async def load_message_counts(

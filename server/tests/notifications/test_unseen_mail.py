@@ -101,6 +101,19 @@ async def test_overlapping_runs_send_one_mail(sara, runtime, clock, collect_mail
     assert len(await collect_mails(after_minutes=0)) == 1
 
 
+async def test_statement_count_does_not_grow_with_recipients(
+    sara, omar, noura, runtime, clock, record_statements
+):
+    for client in (sara, omar, noura):
+        await add_item(client, SampleNotification())
+    clock.advance(minutes=15)
+
+    with record_statements() as statements:
+        await mail_unseen_items(runtime)
+
+    assert len(statements) == 6
+
+
 async def test_next_mail_waits_15_minutes(sara, clock, collect_mails):
     await add_item(sara, SampleNotification())
     clock.advance(minutes=1)
