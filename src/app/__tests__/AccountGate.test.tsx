@@ -1,26 +1,20 @@
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
-import { AppState, BackHandler, TextInput } from 'react-native';
-import { AccountManagerContext } from '@/entities/account';
-import { appLockModule } from '@/entities/app-lock';
-import { settingsModule } from '@/entities/settings';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { AppState, BackHandler, Platform } from 'react-native';
+import { FullWindowOverlay } from 'react-native-screens';
 import { isAppVisible, useDeviceStore } from '@/shared/lib';
 import { openAccount } from '@test/account';
 import { buildProfile } from '@test/factories/users';
 import { createFakeServices } from '@test/fakes';
 import { getCurrentRoute } from '@test/render';
-import { AccountGate } from '../AccountGate';
-import { AccountProviders, NavigationRoot, RootProviders } from '../providers';
+import { renderAccountGate } from '@test/render-account-gate';
 
 const MINUTE_MS = 60_000;
-const Stack = createNativeStackNavigator();
-const HomeScreen = () => <TextInput aria-label="Draft" />;
-const TaskScreen = () => null;
 
 let services;
 let deviceSecurity;
 
 beforeEach(async () => {
+  AppState.currentState = 'active';
   services = createFakeServices();
   deviceSecurity = services.deviceSecurity;
   // The first sign-in erases the phone, so the setting is stored after it.
@@ -30,40 +24,17 @@ beforeEach(async () => {
 
 afterEach(() => jest.restoreAllMocks());
 
-async function startApp(profile = buildProfile()) {
-  const { manager, account } = await openAccount({
-    services,
-    profile,
-    modules: [settingsModule, appLockModule],
-  });
-  render(
-    <RootProviders services={services}>
-      <AccountManagerContext value={manager}>
-        <AccountProviders account={account}>
-          <AccountGate>
-            <NavigationRoot>
-              <Stack.Navigator>
-                <Stack.Screen name="Home" component={HomeScreen} />
-                <Stack.Screen name="Task" component={TaskScreen} />
-              </Stack.Navigator>
-            </NavigationRoot>
-          </AccountGate>
-        </AccountProviders>
-      </AccountManagerContext>
-    </RootProviders>,
-  );
-  return manager;
-}
+const leavePromptOpen = () => deviceSecurity.authenticate.mockReturnValue(new Promise(() => {}));
 
 async function startUnlockedApp() {
-  await startApp();
+  await renderAccountGate(services);
   await screen.findByLabelText('Draft');
-  deviceSecurity.authenticate.mockResolvedValue(false);
+  leavePromptOpen();
 }
 
 async function startLockedApp() {
   deviceSecurity.authenticate.mockResolvedValue(false);
-  const manager = await startApp();
+  const manager = await renderAccountGate(services);
   await screen.findByText("We couldn't confirm it's you.");
   return manager;
 }
@@ -78,6 +49,7 @@ function emitAppState(state) {
   const [, listener] = AppState.addEventListener.mock.calls.findLast(
     ([name, callback]) => name === 'change' && callback.length === 1,
   );
+  AppState.currentState = state;
   return act(async () => listener(state));
 }
 
@@ -135,6 +107,24 @@ describe('locking', () => {
     expect(isLockShown()).toBe(true);
   });
 
+  it('counts the time in the background after an unlock that finished there', async () => {
+    await startLockedApp();
+    await emitAppState('background');
+    await enterPasscode(true);
+
+    deviceSecurity.getUptimeMs.mockReturnValue(6 * MINUTE_MS);
+    leavePromptOpen();
+    await emitAppState('active');
+
+    expect(isLockShown()).toBe(true);
+  });
+
+  it('is drawn above the system screens that iOS presents', async () => {
+    await startLockedApp();
+
+    expect(screen.UNSAFE_queryAllByType(FullWindowOverlay)).toHaveLength(Platform.OS === 'ios' ? 1 : 0);
+  });
+
   it('covers the content as soon as the app leaves the foreground', async () => {
     await startUnlockedApp();
 
@@ -166,6 +156,7 @@ describe('locking', () => {
   it('keeps typed text through a long visit to the camera or a picker', async () => {
     await startUnlockedApp();
     const input = screen.getByLabelText('Draft');
+    deviceSecurity.authenticate.mockResolvedValue(false);
 
     await spendInBackground(6 * MINUTE_MS);
     await screen.findByText("We couldn't confirm it's you.");
@@ -242,7 +233,7 @@ describe('unlocking', () => {
 
   it('allows only sign-out, which erases the lock, once the passcode was removed', async () => {
     deviceSecurity.getAvailability.mockResolvedValue({ biometrics: false, passcode: false });
-    const manager = await startApp();
+    const manager = await renderAccountGate(services);
 
     fireEvent.press(await screen.findByRole('button', { name: 'Sign out' }));
 
@@ -275,14 +266,14 @@ describe('a notification press', () => {
     await services.plainStorage.removeItem('settings');
     services.notifications.press(TARGET);
 
-    await startApp();
+    await renderAccountGate(services);
 
     await waitFor(() => expect(getCurrentRoute().name).toBe('Task'));
   });
 });
 
 it('shows only the password form while a temporary password is in force', async () => {
-  await startApp(buildProfile('sara', { mustChangePassword: true }));
+  await renderAccountGate(services, buildProfile('sara', { mustChangePassword: true }));
 
   await screen.findByText('Choose your own password');
 

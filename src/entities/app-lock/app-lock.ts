@@ -15,14 +15,22 @@ const FAILURE_COUNT_KEY = 'unlock-failure-count';
  */
 type LockStatus = 'unlocked' | 'covered' | 'locked';
 
-export const useLockStore = create<{ status: LockStatus; failureCount: number }>(() => ({
+type LockState = { status: LockStatus; failureCount: number; coveredAtUptimeMs: number };
+
+export const useLockStore = create<LockState>(() => ({
   status: 'unlocked',
   failureCount: 0,
+  coveredAtUptimeMs: 0,
 }));
 
 function setStatus(status: LockStatus): void {
   useLockStore.setState({ status });
   useDeviceStore.setState({ isLocked: status !== 'unlocked' });
+}
+
+function startLockTimeout(deviceSecurity: DeviceSecurity): void {
+  useLockStore.setState({ coveredAtUptimeMs: deviceSecurity.getUptimeMs() });
+  setStatus('covered');
 }
 
 /** A cancelled prompt counts as a failure, because the system reports no single wrong attempt. */
@@ -31,25 +39,24 @@ export async function unlockApp(services: Services, method: AuthenticationMethod
   const isAuthenticated = await services.deviceSecurity.authenticate(method, prompt);
   const failureCount = isAuthenticated ? 0 : useLockStore.getState().failureCount + 1;
   useLockStore.setState({ failureCount });
-  if (isAuthenticated) {
+  if (isAuthenticated && AppState.currentState === 'background') {
+    // The prompt's result can arrive after the app has left the foreground.
+    startLockTimeout(services.deviceSecurity);
+  } else if (isAuthenticated) {
     setStatus('unlocked');
   }
   await services.plainStorage.setItem(FAILURE_COUNT_KEY, String(failureCount));
 }
 
-function createAppStateListener(deviceSecurity: DeviceSecurity): (appState: AppStateStatus) => void {
-  let coveredAtUptimeMs = 0;
-  return appState => {
-    const { appLock, lockTimeoutMin } = useSettingsStore.getState();
-    const { status } = useLockStore.getState();
-    if (appState === 'background' && status === 'unlocked' && appLock) {
-      coveredAtUptimeMs = deviceSecurity.getUptimeMs();
-      setStatus('covered');
-    } else if (appState === 'active' && status === 'covered') {
-      const elapsedMs = deviceSecurity.getUptimeMs() - coveredAtUptimeMs;
-      setStatus(elapsedMs >= lockTimeoutMin * 60_000 ? 'locked' : 'unlocked');
-    }
-  };
+function handleAppStateChange(deviceSecurity: DeviceSecurity, appState: AppStateStatus): void {
+  const { appLock, lockTimeoutMin } = useSettingsStore.getState();
+  const { status, coveredAtUptimeMs } = useLockStore.getState();
+  if (appState === 'background' && status === 'unlocked' && appLock) {
+    startLockTimeout(deviceSecurity);
+  } else if (appState === 'active' && status === 'covered') {
+    const elapsedMs = deviceSecurity.getUptimeMs() - coveredAtUptimeMs;
+    setStatus(elapsedMs >= lockTimeoutMin * 60_000 ? 'locked' : 'unlocked');
+  }
 }
 
 /** Starts after `settingsModule`. */
@@ -59,7 +66,9 @@ export const appLockModule: AccountModule = {
     setStatus(appLock ? 'locked' : 'unlocked');
     deviceSecurity.setContentProtected(appLock);
     useLockStore.setState({ failureCount: Number(await plainStorage.getItem(FAILURE_COUNT_KEY)) });
-    const subscription = AppState.addEventListener('change', createAppStateListener(deviceSecurity));
+    const subscription = AppState.addEventListener('change', appState =>
+      handleAppStateChange(deviceSecurity, appState),
+    );
     const unsubscribe = useSettingsStore.subscribe(settings =>
       deviceSecurity.setContentProtected(settings.appLock),
     );

@@ -1,8 +1,12 @@
-import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { Fragment, type ReactElement, type ReactNode } from 'react';
+import { Platform, View } from 'react-native';
+import { FullWindowOverlay } from 'react-native-screens';
 import { useLockStore } from '@/entities/app-lock';
 import { createThemedStyles } from '@/shared/theme';
 import { LockScreen } from './LockScreen';
+
+// iOS presents pickers, the scanner and file previews above the root view. Android opens other activities.
+const TopLayer = Platform.OS === 'ios' ? FullWindowOverlay : Fragment;
 
 /** The content stays mounted under the lock, so that forms, scans and calls survive it. */
 export function LockGate({ children }: { children: ReactNode }): ReactElement {
@@ -15,9 +19,10 @@ export function LockGate({ children }: { children: ReactNode }): ReactElement {
         {children}
       </View>
       {isHidden && (
-        <View style={styles.cover} testID="lock-cover">
-          {status === 'locked' && <LockScreen />}
-        </View>
+        // The key remounts the layer above whatever was presented while the app was covered.
+        <TopLayer key={status}>
+          <View style={styles.cover}>{status === 'locked' && <LockScreen />}</View>
+        </TopLayer>
       )}
     </>
   );
