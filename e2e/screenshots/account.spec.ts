@@ -1,5 +1,5 @@
 import { capturePrompt, captureScreen } from '../support/capture';
-import { answerSystemPrompt, enableAppLock } from '../support/device';
+import { answerSystemPrompt, enableAppLock, setForeground } from '../support/device';
 import { expect, getButton, getText, PASSWORD, submitCredentials, test } from '../support/fixtures';
 
 async function openActivity(page) {
@@ -13,6 +13,15 @@ function dismissPrompt(page) {
 
 function denyNotifications(page) {
   return page.addInitScript(() => localStorage.setItem('notifications:permission', 'denied'));
+}
+
+async function removePasscode(page) {
+  await page.evaluate(() => {
+    window.preview.services.deviceSecurity.getAvailability = async () => ({
+      biometrics: false,
+      passcode: false,
+    });
+  });
 }
 
 test('activity', async ({ openApp }) => {
@@ -105,16 +114,12 @@ test('settings', async ({ openApp, server }) => {
 
 test('settings on a phone with no passcode', async ({ openApp }) => {
   const page = await openApp('majed');
-  await page.evaluate(() => {
-    window.preview.services.deviceSecurity.getAvailability = async () => ({
-      biometrics: false,
-      passcode: false,
-    });
-  });
+  await removePasscode(page);
   await getButton(page, 'Settings').click();
   await page.getByRole('switch', { name: 'App lock' }).click();
   await getButton(page, 'Sign out').scrollIntoViewIfNeeded();
   await captureScreen(page, 'settings-no-passcode');
+  await capturePrompt(page, 'settings-sign-out', getButton(page, 'Sign out'));
 });
 
 test('lock', async ({ openApp }) => {
@@ -130,6 +135,17 @@ test('lock', async ({ openApp }) => {
   await captureScreen(page, 'lock-sign-out');
 });
 
+test('lock after the passcode was removed', async ({ openApp }) => {
+  const page = await openApp('majed', { prepare: newPage => newPage.clock.install() });
+  await enableAppLock(page);
+  await setForeground(page, false);
+  await removePasscode(page);
+  await page.clock.fastForward('06:00');
+  await setForeground(page, true);
+  await expect(getText(page, 'This phone no longer has a passcode')).toBeVisible();
+  await captureScreen(page, 'lock-no-passcode');
+});
+
 test('password reset', async ({ openApp, server }) => {
   const page = await openApp();
   await page.getByTestId('username').fill(server.getUsername('sara'));
@@ -138,6 +154,11 @@ test('password reset', async ({ openApp, server }) => {
   await getButton(page, 'Email me a code').click();
   await page.getByLabel('One-time code').fill('1234');
   await captureScreen(page, 'password-reset');
+  await page.getByLabel('One-time code').fill('123456');
+  await page.getByLabel('New password').fill('quiet desert morning');
+  await captureScreen(page, 'password-reset-wrong-code', () =>
+    getButton(page, /Save password|حفظ كلمة المرور/).click(),
+  );
 });
 
 test('temporary password', async ({ openApp, server }) => {

@@ -31,7 +31,7 @@ export function ActivitySummary({
       <Tile icon={icon} />
       <View style={styles.content}>
         <View style={styles.line}>
-          <Text variant={isRead ? 'body' : 'title'} numberOfLines={2} style={styles.text}>
+          <Text variant={isRead ? 'body' : 'title'} numberOfLines={3} style={styles.text}>
             {title}
           </Text>
           <Text variant="caption" style={styles.time}>

@@ -19,7 +19,7 @@ export function ProfileCard(): ReactElement {
           <Text variant="secondary">{profile.organization.name}</Text>
         </View>
       </View>
-      <Text variant="secondary" selectable>
+      <Text variant="secondary" numberOfLines={1} adjustsFontSizeToFit selectable>
         {profile.email}
       </Text>
     </Card>
