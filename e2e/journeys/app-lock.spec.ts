@@ -1,5 +1,5 @@
 import { openChat, sendText } from '../support/chat';
-import { answerSystemPrompt, enableAppLock, setForeground } from '../support/device';
+import { answerSystemPrompt, enableAppLock, openDeepLink, setForeground } from '../support/device';
 import { expect, getButton, getText, test } from '../support/fixtures';
 
 const installClock = page => page.clock.install();
@@ -41,6 +41,23 @@ test('keeps typed text through the lock', async ({ openApp }) => {
   await answerSystemPrompt(page, true);
 
   await expect(page.getByRole('textbox', { name: 'Search announcements' })).toHaveValue('insurance');
+});
+
+test('a deep link waits for the unlock', async ({ openApp, server }) => {
+  const page = await openApp('sara');
+  const callApi = await server.signIn('sara');
+  const [announcement] = (await callApi('GET', '/announcements?query=Ramadan')).items;
+  await enableAppLock(page);
+  await page.reload();
+  await answerSystemPrompt(page, false);
+
+  await openDeepLink(page, `sadu://announcement/${announcement.id}`);
+
+  await expect(getText(page, 'Sadu is locked')).toBeVisible();
+  await expect(page.getByText('You may work remotely')).toHaveCount(0);
+  await getButton(page, 'Use passcode').click();
+  await answerSystemPrompt(page, true);
+  await expect(getText(page, 'You may work remotely')).toBeVisible();
 });
 
 test('an open conversation sends no read receipt while locked', async ({ openApp }) => {

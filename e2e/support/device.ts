@@ -24,6 +24,17 @@ export async function setForeground(page, isForeground) {
   );
 }
 
+export async function openDeepLink(page, url) {
+  await page.evaluate(
+    hash =>
+      new Promise(resolve => {
+        addEventListener('hashchange', () => resolve(), { once: true });
+        location.hash = hash;
+      }),
+    url,
+  );
+}
+
 /** The tray is collapsed, so assert on text or count, not on visibility. */
 export function getNotifications(page) {
   return page.getByTestId('notification');

@@ -5,7 +5,7 @@ import { TemporaryPasswordScreen } from '@/pages/change-password';
 import { LockGate } from '@/pages/lock';
 import { useDeviceStore } from '@/shared/lib';
 import { useServices, type NotificationTarget } from '@/shared/services';
-import { subscribeToDeepLinks } from './deep-links';
+import { parseDeepLink } from './deep-links';
 import { NavigationRoot } from './providers';
 
 /**
@@ -13,13 +13,16 @@ import { NavigationRoot } from './providers';
  * navigator is ready by then.
  */
 function TargetRouter({ children }: { children: ReactNode }): ReactNode {
-  const { notifications } = useServices();
+  const { notifications, subscribeToLinks } = useServices();
   const markRead = useMarkRead();
   const isLocked = useDeviceStore(state => state.isLocked);
   const [target, setTarget] = useState<NotificationTarget | null>(null);
 
   useEffect(() => notifications.subscribeToPresses(setTarget), [notifications]);
-  useEffect(() => subscribeToDeepLinks(setTarget), []);
+  useEffect(
+    () => subscribeToLinks(url => setTarget(previous => parseDeepLink(url) ?? previous)),
+    [subscribeToLinks],
+  );
 
   useEffect(() => {
     if (target && !isLocked) {

@@ -8,6 +8,7 @@ export function createFakeAccountServices() {
     notifications: new FakeNotifications(),
     pushChannel,
     createPushChannel: () => pushChannel,
+    subscribeToLinks: jest.fn(() => () => {}),
     deviceSecurity: {
       getAvailability: jest.fn(async () => ({ biometrics: true, passcode: true })),
       authenticate: jest.fn(async () => true),

@@ -3,6 +3,7 @@ import type { AccountServices } from '@/shared/services';
 // eslint-disable-next-line no-restricted-imports -- package.json is build configuration, outside the layers
 import { version } from '../../../package.json';
 import { deviceSecurity } from './device-security';
+import { subscribeToLinks } from './links';
 import { createNotifeeNotifications } from './notifications';
 
 export function createNativeAccountServices(): AccountServices {
@@ -11,5 +12,6 @@ export function createNativeAccountServices(): AccountServices {
     notifications: createNotifeeNotifications(),
     createPushChannel: createSocketPushChannel,
     deviceSecurity,
+    subscribeToLinks,
   };
 }

@@ -52,4 +52,6 @@ export type AccountServices = {
   notifications: Notifications;
   createPushChannel: (socket: RealtimeSocket) => PushChannel;
   deviceSecurity: DeviceSecurity;
+  /** Reports each URL that opens the app, the one that launched it included. */
+  subscribeToLinks: (listener: (url: string) => void) => () => void;
 };
