@@ -61,8 +61,11 @@ test('timesheet', async ({ openApp, server }) => {
   await captureWhenVisible(page, 'Delete time', 'entry-edit');
   await getButton(page, 'Back').click();
   await getButton(page, 'Add time').click();
-  await getButton(page, 'Save').click();
-  await captureWhenVisible(page, 'Enter from', 'entry-invalid');
+  // A validation message keeps its language until the next validation.
+  await captureScreen(page, 'projects-entry-invalid', async language => {
+    await getButton(page, language === 'ar' ? 'حفظ' : 'Save').click();
+    await page.getByRole('alert').first().scrollIntoViewIfNeeded();
+  });
   await getButton(page, 'Back').click();
 
   for (const [text, name] of [

@@ -31,7 +31,7 @@ export function TaskRow({ task, subtitle }: TaskRowProps): ReactElement {
           {task.title}
         </Text>
         <View style={styles.details}>
-          <Text variant="secondary" numberOfLines={1} style={styles.texts}>
+          <Text variant="secondary" numberOfLines={1} style={styles.subtitle}>
             {subtitle}
           </Text>
           {task.dueDate && !isDone ? <DueMark dueDate={task.dueDate} /> : null}
@@ -50,5 +50,14 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
   },
   texts: { flex: 1 },
-  details: { minHeight: 26, marginTop: 2, flexDirection: 'row', alignItems: 'center', gap: 8 },
+  details: {
+    minHeight: 26,
+    marginTop: 2,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 8,
+    rowGap: 4,
+  },
+  subtitle: { flexGrow: 1, flexShrink: 1 },
 });

@@ -58,6 +58,11 @@ export function WeekGrid({
     );
   }
 
+  /** Arabic has no short weekday names, so its calendars drop the definite article to save width. */
+  function formatWeekday(day: string): string {
+    return formatDate(day, { weekday: 'short' }).replace(/^ال/, '');
+  }
+
   function describeDay(day: string, minutes: number): string {
     return joinParts(formatDate(day, { weekday: 'long', day: 'numeric' }), formatMinutes(minutes));
   }
@@ -87,7 +92,7 @@ export function WeekGrid({
       <View aria-hidden style={styles.row}>
         {days.map(day => (
           <View key={day} style={[styles.column, day === today && styles.today]}>
-            {[formatDate(day, { weekday: 'short' }), formatDate(day, { day: 'numeric' })].map(text => (
+            {[formatWeekday(day), formatDate(day, { day: 'numeric' })].map(text => (
               <Text
                 key={text}
                 variant="caption"

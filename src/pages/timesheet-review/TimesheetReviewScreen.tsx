@@ -35,13 +35,14 @@ function Review({ timesheetId, timesheet }: ReviewProps): ReactElement {
         leading={<Avatar user={timesheet.user} />}
         title={ownerName}
         subtitle={formatWeek(timesheet, useFormatters())}
-        trailing={<StateChip state={timesheet.state} />}
         style={styles.owner}
       />
       <RejectionCard timesheet={timesheet} />
       <WeekGrid timesheet={timesheet} onPressCell={setOpenCell} />
       <View style={styles.total}>
-        <WeekTotal label={t('projects.review.total')} minutes={timesheet.totalMinutes} />
+        <WeekTotal label={t('projects.review.total')} minutes={timesheet.totalMinutes}>
+          <StateChip state={timesheet.state} />
+        </WeekTotal>
       </View>
       {timesheet.state !== 'rejected' && <ReviewList reviews={timesheet.reviews} />}
       {timesheet.canDecide && (
