@@ -10,6 +10,7 @@ const ANSWERS = {
     list: 'What are my open tasks?',
     passage: 'How many days of annual leave do I get?',
     choices: 'Who is on the project?',
+    unsure: 'The weekly one',
     'out-of-scope': 'Tell me a joke',
   },
   noura: {
@@ -17,6 +18,7 @@ const ANSWERS = {
     'arabic-pie': 'كرسم دائري',
     'arabic-line': 'ساعاتي يوم بيوم الشهر الماضي',
     'arabic-passage': 'كم يوم اجازتي السنوية',
+    'arabic-period': 'كم ساعة سجلت في رجب',
     'arabic-summary': 'وش فاتني؟',
     'arabic-progress': 'وين وصلت مشاريعي',
   },

@@ -28,6 +28,7 @@ from dev.settings import (
 )
 from dev.stand_ins import AdjustableClock, ConsoleMailer, PrintingSmtpHandler
 from sadu.app import UVICORN_OPTIONS, create_app
+from sadu.assistant.understanding.classifier import start_training
 from sadu.core.clock import SystemClock
 from sadu.core.database import create_engine
 from sadu.migration import build_alembic_config
@@ -80,6 +81,7 @@ def run_api(scratch: Annotated[str, typer.Option(help="Suffix of an empty databa
     clock, mailer = AdjustableClock(), ConsoleMailer(database_url)
     app = create_app(build_settings(database_url), clock, mailer)
     app.include_router(create_dev_router(clock, mailer))
+    start_training()
     uvicorn.run(app, host="127.0.0.1", port=API_PORT, log_level="warning", **UVICORN_OPTIONS)
 
 

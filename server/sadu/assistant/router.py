@@ -1,8 +1,7 @@
-from fastapi import APIRouter, BackgroundTasks
+from fastapi import APIRouter
 
 from sadu.assistant import history, service
 from sadu.assistant.schemas import AssistantQuestion, AssistantTurn
-from sadu.assistant.understanding.classifier import get_classifier
 from sadu.auth.dependencies import CurrentUser
 from sadu.core.dependencies import CurrentTransaction
 from sadu.core.pagination import Cursor, Page
@@ -19,14 +18,9 @@ async def ask_assistant(
 
 @router.get("/assistant/turns")
 async def list_assistant_turns(
-    transaction: CurrentTransaction,
-    user: CurrentUser,
-    background_tasks: BackgroundTasks,
-    cursor: Cursor = None,
+    transaction: CurrentTransaction, user: CurrentUser, cursor: Cursor = None
 ) -> Page[AssistantTurn]:
     """Newest first."""
-    # The app loads the history when the tab opens, so a new process trains while the user types.
-    background_tasks.add_task(get_classifier)
     return await history.list_turns(transaction, user, cursor)
 
 

@@ -120,3 +120,17 @@ async def test_timer_status_counts_from_the_start(sara, banking, clock):
         turn["answerText"]
         == "Your timer has been running on Banking for 1 hour 24 minutes, since today 09:00."
     )
+
+
+async def test_timesheet_status_leads_with_the_week_that_awaits_approval(sara, entries):
+    await submit_week(sara, "2027-01-03")
+
+    turn = await ask(sara, "has my timesheet been approved")
+
+    assert turn["summary"] == "Your timesheet for 3 – 9 Jan is waiting for approval."
+
+
+async def test_timer_question_about_a_colleague_says_whose_timer_it_is(sara, omar):
+    turn = await ask(sara, "does Omar have a timer running")
+
+    assert turn["summary"] == "I can check only your own. You have no timer running."

@@ -8,8 +8,10 @@ from hypothesis import given, strategies
 
 from sadu.assistant.accuracy import interpret_questions, print_accuracy
 from sadu.assistant.answers.catalog import HANDLERS
+from sadu.assistant.understanding.examples import load_examples
 from sadu.assistant.understanding.names import Name
 from sadu.assistant.understanding.parser import Directory, parse_question
+from sadu.assistant.understanding.words import split_words
 
 EVALUATION_PATH = Path(__file__).parents[2] / "evaluation" / "assistant-questions.jsonl"
 PROJECTS = ["Mobile Banking", "Staff Portal", "Riyadh Data Center", "Jeddah Data Center", "بوابة الموظفين"]
@@ -213,3 +215,10 @@ def test_importing_the_assistant_does_not_import_scikit_learn():
     )
 
     assert output.strip() == "False"
+
+
+def test_no_evaluation_question_is_a_training_example():
+    examples = {tuple(split_words(example.template)) for example in load_examples()}
+    questions = [label.question for label, _ in interpret_questions(EVALUATION_PATH)]
+
+    assert [question for question in questions if tuple(split_words(question)) in examples] == []

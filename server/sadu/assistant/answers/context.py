@@ -11,6 +11,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sadu.assistant.answers.date_ranges import DateRange, describe_period, resolve_period
 from sadu.assistant.answers.wording import Writer
 from sadu.assistant.schemas import AssistantSource, SourceType
+from sadu.assistant.understanding.compound_periods import UNCLEAR_PERIOD
 from sadu.assistant.understanding.interpretation import Interpretation
 from sadu.assistant.understanding.vocabulary import list_search_words
 from sadu.core.formatting import isolate_text
@@ -44,7 +45,13 @@ class AnswerContext:
 
     def get_period(self, default_name: str, *, is_future: bool = False) -> DateRange:
         name = self.interpretation.period or default_name
+        is_future = is_future and not self.interpretation.is_past_tense
         return resolve_period(name, self.writer.today, self.organization.week_start, is_future=is_future)
+
+    def find_search_period(self) -> DateRange | None:
+        """A search needs no period, and an unclear one may be its subject: "messages about Ramadan"."""
+        name = self.interpretation.period
+        return None if name is None or name == UNCLEAR_PERIOD else self.get_period(name)
 
     def describe_scope(self, period: DateRange | None = None) -> str:
         """The project and the period of an answer, each after a space."""
@@ -59,7 +66,7 @@ class AnswerContext:
         if total_count <= MAX_LISTED_ITEMS:
             return ""
         count = self.writer.format_number(MAX_LISTED_ITEMS)
-        return self.writer.choose_text(f" Here are the first {count}.", f" إليك أول {count}.")
+        return self.writer.choose_text(f" Here are the first {count}.", f" تظهر هنا أول {count} نتائج.")
 
     async def fetch_listed_rows(
         self, query: Select[*tuple[Any, ...]]

@@ -1,5 +1,6 @@
 """Resolves a period name to days, and describes them."""
 
+import re
 from calendar import monthrange
 from dataclasses import dataclass
 from datetime import date, datetime, time
@@ -8,8 +9,12 @@ from zoneinfo import ZoneInfo
 from sqlalchemy import ColumnElement, SQLColumnExpression, and_
 
 from sadu.assistant.answers.wording import DAYS, Phrase, Writer
+from sadu.assistant.understanding.compound_periods import UNCLEAR_PERIOD
 from sadu.timesheets.calendar import DAY, get_calendar_week
 
+MAX_RANGE_DAYS = 2 * 366
+# A name that states no week or year.
+RECURRING_NAME = re.compile(r"(?:weekday|month|quarter|date:\d+):\d+")
 OFFSETS = {"last": -1, "this": 0, "next": 1}
 DAY_OFFSETS = {"yesterday": -1, "today": 0, "tomorrow": 1}
 MONTHS_BY_UNIT = {"month": 1, "quarter": 3, "year": 12}
@@ -21,6 +26,10 @@ PERIOD_PHRASES = {
     "this_week": Phrase("this week", "هذا الأسبوع"),
     "next_week": Phrase("next week", "الأسبوع القادم"),
 }
+
+
+class UnclearPeriodError(ValueError):
+    """The question states a period that cannot be resolved, so no other period may stand in for it."""
 
 
 @dataclass(frozen=True)
@@ -95,6 +104,8 @@ def find_span(name: str, today: date, week_start: int, *, is_future: bool) -> tu
             return today, today + (int(count) - 1) * DAY
         case ["weeks", "ago", count]:
             return get_week_span(-int(count))
+        case ["months", "ago", count]:
+            return get_month_span(today.year, today.month - int(count))
         case ["month", month]:
             return find_month_span(int(month), 1, today, is_future=is_future)
         case ["month", month, year]:
@@ -112,10 +123,48 @@ def find_span(name: str, today: date, week_start: int, *, is_future: bool) -> tu
     raise ValueError(f"name: {name!r} is not a period name")
 
 
+def find_bounds(name: str, today: date, week_start: int, *, is_future: bool) -> tuple[date, date]:
+    inner_name, _, outer_name = name.partition("@")
+    if outer_name:
+        outer_start, _ = find_span(outer_name, today, week_start, is_future=is_future)
+        return find_bounds(inner_name, outer_start, week_start, is_future=True)
+    day = find_day(name, today, is_future=is_future)
+    return (day, day) if day else find_span(name, today, week_start, is_future=is_future)
+
+
+def find_range_bounds(
+    first_name: str, last_name: str, today: date, week_start: int, *, is_future: bool
+) -> tuple[date, date]:
+    """An end that states no week or year is the occurrence nearest to the other end."""
+    if RECURRING_NAME.fullmatch(last_name):
+        start, _ = find_bounds(first_name, today, week_start, is_future=is_future)
+        return start, find_bounds(last_name, start, week_start, is_future=True)[1]
+    _, end = find_bounds(last_name, today, week_start, is_future=is_future)
+    reference_day = end if RECURRING_NAME.fullmatch(first_name) else today
+    return find_bounds(first_name, reference_day, week_start, is_future=False)[0], end
+
+
+def find_compound_bounds(name: str, today: date, week_start: int, *, is_future: bool) -> tuple[date, date]:
+    match re.split(r"(\.\.|/)", name):
+        case [first_name, "..", last_name]:
+            return find_range_bounds(first_name, last_name, today, week_start, is_future=is_future)
+        case ["since", "/", first_name]:
+            return find_bounds(first_name, today, week_start, is_future=False)[0], today
+        case ["until", "/", last_name] if is_future:
+            return today, find_bounds(last_name, today, week_start, is_future=True)[1]
+        case ["before", "/", next_name] if is_future:
+            return today, find_bounds(next_name, today, week_start, is_future=True)[0] - DAY
+    raise UnclearPeriodError(f"name: {name!r} states no first day")
+
+
 def resolve_period(name: str, today: date, week_start: int, *, is_future: bool = False) -> DateRange:
     """`is_future` decides which June, or which Monday, a name without a year or a week means."""
-    day = find_day(name, today, is_future=is_future)
-    return DateRange(name, *((day, day) if day else find_span(name, today, week_start, is_future=is_future)))
+    if name != UNCLEAR_PERIOD and ".." not in name and "/" not in name:
+        return DateRange(name, *find_bounds(name, today, week_start, is_future=is_future))
+    period = DateRange("range", *find_compound_bounds(name, today, week_start, is_future=is_future))
+    if not 1 <= period.day_count <= MAX_RANGE_DAYS:
+        raise UnclearPeriodError(f"name: {name!r} has {period.day_count} days, not 1 to {MAX_RANGE_DAYS}")
+    return period
 
 
 def format_dates(period: DateRange, writer: Writer) -> str:
@@ -146,4 +195,6 @@ def describe_period(period: DateRange, writer: Writer) -> str:
         return writer.choose_text(f"in the next {days} ({dates})", f"خلال {days} ({dates})")
     if period.day_count == 1:
         return writer.choose_text(f"on {dates}", f"يوم {dates}")
+    if "–" in dates:
+        return writer.choose_text(f"during {dates}", f"في الفترة {dates}")
     return writer.choose_text(f"in {dates}", f"في {dates}")

@@ -4,6 +4,7 @@ from collections.abc import Sequence
 
 from sadu.assistant.answers.catalog import HANDLERS
 from sadu.assistant.answers.context import MAX_LISTED_ITEMS, AnswerContext
+from sadu.assistant.answers.date_ranges import UnclearPeriodError
 from sadu.assistant.answers.projects import ask_for_project
 from sadu.assistant.answers.suggestions import list_suggestions
 from sadu.assistant.answers.wording import Writer
@@ -38,6 +39,16 @@ def ask_for_person(people: Sequence[User], writer: Writer) -> AssistantAnswer:
     return AssistantAnswer(summary=summary, choices=choices)
 
 
+def ask_for_period(writer: Writer) -> AssistantAnswer:
+    """The reply is a follow-up, so it keeps the rest of the question."""
+    summary = writer.choose_text(
+        "Which period do you mean? Type one period in Gregorian dates, such as “last week” or “3 to 9 May”.",
+        "أي فترة تقصد؟ اكتب فترة واحدة بالتاريخ الميلادي، مثل «الأسبوع الماضي» أو «من ٣ إلى ٩ مايو».",
+    )
+    periods = [writer.choose_text("This week", "هذا الأسبوع"), writer.choose_text("This month", "هذا الشهر")]
+    return AssistantAnswer(summary=summary, suggestions=periods)
+
+
 async def resolve_and_answer(
     transaction: Transaction, user: User, interpretation: Interpretation, writer: Writer
 ) -> AssistantAnswer:
@@ -63,9 +74,12 @@ async def resolve_and_answer(
             return ask_for_person(people, writer)
     organization = await get_organization(transaction, user)
     project, person = next(iter(projects), None), next(iter(people), None)
-    return await handler.answer(
-        AnswerContext(transaction, user, organization, interpretation, writer, project, person)
-    )
+    try:
+        return await handler.answer(
+            AnswerContext(transaction, user, organization, interpretation, writer, project, person)
+        )
+    except UnclearPeriodError:
+        return ask_for_period(writer)
 
 
 async def answer_question(
@@ -75,7 +89,8 @@ async def answer_question(
     writer = Writer(interpretation.language, zone, transaction.now.astimezone(zone).date())
     if interpretation.is_unsure:
         summary = writer.choose_text(
-            "I am not sure what you mean. Is it one of these?", "لست متأكدًا مما تقصد. هل هو أحد هذه؟"
+            "I am not sure what you mean. Is it one of these?",
+            "لم أفهم سؤالك تمامًا. هل تقصد أحد هذه الأسئلة؟",
         )
         return AssistantAnswer(summary=summary, choices=list_reading_choices(interpretation.readings, writer))
     answer = await resolve_and_answer(transaction, user, interpretation, writer)

@@ -232,7 +232,7 @@ async def answer_team_hours(context: AnswerContext) -> AssistantAnswer:
     sources = [cite_item("project", project.id, project.name) for project in led_projects[:MAX_LISTED_ITEMS]]
     if not points:
         summary = writer.choose_text(
-            f"{subject} logged no time{scope}.", f"لا ساعات مسجّلة لدى {subject}{scope}."
+            f"{subject} logged no time{scope}.", f"لا توجد ساعات مسجّلة لدى {subject}{scope}."
         )
         return AssistantAnswer(summary=summary, sources=sources)
     total = writer.format_duration(sum(minutes for _, minutes in points))

@@ -52,14 +52,15 @@ def describe_meeting_time(context: AnswerContext, meeting: Meeting) -> str:
 
 
 async def answer_meetings_list(context: AnswerContext) -> AssistantAnswer:
-    writer, period = context.writer, context.get_period("next_7_days", is_future=True)
+    default_name = "last_7_days" if context.interpretation.is_past_tense else "next_7_days"
+    writer, period = context.writer, context.get_period(default_name, is_future=True)
     rows, total_count = await context.fetch_listed_rows(
         select_asked_meetings(context).where(period.build_time_condition(Meeting.start_at, writer.zone))
     )
     scope = describe_person(context, "with", "مع") + context.describe_scope(period)
     if not rows:
         return AssistantAnswer(
-            summary=writer.choose_text(f"You have no meetings{scope}.", f"لا اجتماعات لديك{scope}.")
+            summary=writer.choose_text(f"You have no meetings{scope}.", f"ليست لديك اجتماعات{scope}.")
         )
     count = writer.format_count(total_count, MEETINGS)
     if period.end < writer.today:
@@ -119,7 +120,7 @@ async def answer_meeting_next(context: AnswerContext) -> AssistantAnswer:
     scope = describe_person(context, "with", "مع") + context.describe_scope(period)
     return AssistantAnswer(
         summary=context.writer.choose_text(
-            f"You have no upcoming meetings{scope}.", f"لا اجتماعات قادمة لديك{scope}."
+            f"You have no upcoming meetings{scope}.", f"ليست لديك اجتماعات قادمة{scope}."
         )
     )
 
@@ -139,7 +140,9 @@ async def answer_missed_calls(context: AnswerContext) -> AssistantAnswer:
     scope = describe_person(context, "from", "من") + context.describe_scope(period)
     if not rows:
         return AssistantAnswer(
-            summary=writer.choose_text(f"You have no missed calls{scope}.", f"لا مكالمات فائتة لديك{scope}.")
+            summary=writer.choose_text(
+                f"You have no missed calls{scope}.", f"ليست لديك مكالمات فائتة{scope}."
+            )
         )
     count = writer.format_count(total_count, MISSED_CALLS)
     callers = {caller.id: caller.display_name for _, caller, _ in rows}

@@ -4,6 +4,7 @@ from sadu.assistant.answers.context import MAX_LISTED_ITEMS, AnswerContext, shor
 from sadu.assistant.answers.matching import LOOSE_COVERAGE, build_coverage, build_match_condition, build_terms
 from sadu.assistant.answers.meetings import describe_person
 from sadu.assistant.schemas import AssistantAnswer, AssistantListItem, AssistantSource
+from sadu.assistant.understanding.periods import is_calendar_name
 from sadu.attachments.models import Attachment
 from sadu.chat.access import build_visible_condition
 from sadu.chat.models import Conversation, Message
@@ -22,10 +23,11 @@ async def answer_message_search(context: AnswerContext) -> AssistantAnswer:
     )
     if context.person:
         query = query.where(Message.sender_id == context.person.id)
-    period = context.get_period("today") if context.interpretation.period else None
+    period = context.find_search_period()
     if period:
         query = query.where(period.build_time_condition(Message.sent_at, writer.zone))
-    if terms := build_terms(context.search_words):
+    search_words = [word for word in context.search_words if not (period and is_calendar_name(word))]
+    if terms := build_terms(search_words):
         query = query.where(build_match_condition(Message.search_text, terms, LOOSE_COVERAGE))
         query = query.order_by(build_coverage(Message.search_text, terms).desc())
     rows = (

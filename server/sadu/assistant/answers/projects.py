@@ -92,7 +92,7 @@ def describe_membership(
             if context.project
             else writer.choose_text("any of your projects", "مشاريعك")
         )
-        summary = writer.choose_text(f"{name} is not on {names}.", f"لا تضم قائمة أعضاء {names} {name}.")
+        summary = writer.choose_text(f"{name} is not on {names}.", f"لم أجد {name} بين أعضاء {names}.")
     sources = [
         cite_item("project", project.id, project.name)
         for project in (projects if context.project else shared_projects)

@@ -156,9 +156,13 @@ async def answer_tasks_by_status(context: AnswerContext) -> AssistantAnswer:
         .where(Project.id.in_(tasks.with_only_columns(Task.project_id)))
         .order_by(Project.name)
     )
+    period_note = writer.choose_text(
+        " This is the status now; I cannot limit it to a period.",
+        " هذه حالتها الآن، ولا يمكنني حصرها في فترة.",
+    )
     breakdown = separator.join(f"{point.value_text} {point.label.lower()}" for point in series)
     return AssistantAnswer(
-        summary=f"{opening}: {breakdown}.",
+        summary=f"{opening}: {breakdown}.{period_note if context.interpretation.period else ''}",
         emphasis=total,
         chart=AssistantChart(
             kind=context.interpretation.chart_kind or "pie",

@@ -21,6 +21,14 @@ STATE_PHRASES: dict[TimesheetState, Phrase] = {
     "approved": Phrase("approved", "معتمد"),
     "rejected": Phrase("rejected", "مرفوض"),
 }
+UNSETTLED_STATES: frozenset[TimesheetState] = frozenset({"submitted", "rejected"})
+
+
+def describe_own_scope(context: AnswerContext) -> str:
+    """A sentence that precedes the answer if the question names a colleague."""
+    if set(context.interpretation.person_ids) <= {context.user.id}:
+        return ""
+    return context.writer.choose_text("I can check only your own. ", "يمكنني الاطلاع على ما يخصك فقط. ")
 
 
 async def list_asked_timesheets(context: AnswerContext) -> list[Timesheet]:
@@ -62,11 +70,12 @@ async def answer_timesheet_status(context: AnswerContext) -> AssistantAnswer:
     writer = context.writer
     timesheets = await list_asked_timesheets(context)
     items = [await describe_timesheet(context, timesheet) for timesheet in timesheets]
-    week, state = items[0].title, writer.choose_text(*STATE_PHRASES[timesheets[0].state])
+    # A week that awaits a decision or a correction matters more than the current draft.
+    index = next((index for index, item in enumerate(timesheets) if item.state in UNSETTLED_STATES), 0)
+    week, state = items[index].title, writer.choose_text(*STATE_PHRASES[timesheets[index].state])
     return AssistantAnswer(
-        summary=writer.choose_text(
-            f"Your timesheet for {week} is {state}.", f"سجل ساعاتك لأسبوع {week} {state}."
-        ),
+        summary=describe_own_scope(context)
+        + writer.choose_text(f"Your timesheet for {week} is {state}.", f"سجل ساعاتك لأسبوع {week} {state}."),
         emphasis=state,
         items=items,
         sources=[
@@ -80,7 +89,8 @@ async def answer_timer_status(context: AnswerContext) -> AssistantAnswer:
     writer = context.writer
     timer = await context.session.scalar(select_running_timer(context.user))
     if timer is None:
-        return AssistantAnswer(summary=writer.choose_text("No timer is running.", "لا يوجد مؤقت يعمل الآن."))
+        summary = writer.choose_text("You have no timer running.", "ليس لديك مؤقت يعمل الآن.")
+        return AssistantAnswer(summary=describe_own_scope(context) + summary)
     project = await context.session.scalar(
         select_projects(context.user).where(Project.id == timer.project_id)
     )
@@ -88,7 +98,8 @@ async def answer_timer_status(context: AnswerContext) -> AssistantAnswer:
     start = writer.format_moment(timer.started_at)
     scope = f" {writer.choose_text('on', 'على')} {isolate_text(project.name)}" if project else ""
     return AssistantAnswer(
-        summary=writer.choose_text(
+        summary=describe_own_scope(context)
+        + writer.choose_text(
             f"Your timer has been running{scope} for {elapsed}, since {start}.",
             f"مؤقتك يعمل{scope} منذ {elapsed}، وقد بدأ {start}.",
         ),

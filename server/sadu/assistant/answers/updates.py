@@ -55,7 +55,7 @@ async def answer_announcements_recent(context: AnswerContext) -> AssistantAnswer
     """Newest first, after those that have the words of the question."""
     writer = context.writer
     query = select_announcements(context.user)
-    period = context.get_period("today") if context.interpretation.period else None
+    period = context.find_search_period()
     if period:
         query = query.where(period.build_time_condition(Announcement.published_at, writer.zone))
     if terms := build_terms(context.search_words):

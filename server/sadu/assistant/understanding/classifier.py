@@ -1,4 +1,4 @@
-"""A linear intent classifier, trained from the examples when a process first needs it."""
+"""A linear intent classifier, trained from the examples once in each process."""
 
 import threading
 from collections.abc import Sequence
@@ -91,3 +91,8 @@ def get_classifier() -> IntentClassifier:
     """The first call trains for a few seconds, so call it off the event loop."""
     with TRAINING_LOCK:
         return train_classifier()
+
+
+def start_training() -> None:
+    """Train in a thread, so that the process serves other requests meanwhile."""
+    threading.Thread(target=get_classifier, name="classifier-training", daemon=True).start()

@@ -43,6 +43,8 @@ class Interpretation(BaseModel):
     readings: list[Intent] = []
     is_unsure: bool = False
     period: str | None = None
+    # "Which meetings did I have in May?" is about the last May, not the next.
+    is_past_tense: bool = False
     chart_kind: ChartKind | None = None
     # More than one id means that the name is ambiguous.
     project_ids: list[uuid.UUID] = []

@@ -6,17 +6,19 @@ from dataclasses import dataclass
 from itertools import pairwise
 
 from sadu.assistant.understanding.classifier import Reading, get_classifier
+from sadu.assistant.understanding.compound_periods import extract_period
 from sadu.assistant.understanding.interpretation import ChartKind, Intent, Interpretation
 from sadu.assistant.understanding.language import detect_language
 from sadu.assistant.understanding.lexicon import (
     CONNECTIVES,
     FOLLOW_UP_WORDS,
     FUNCTION_WORDS,
+    PAST_TENSE_WORDS,
     find_concepts,
     is_listed,
 )
 from sadu.assistant.understanding.names import Name, NameMatch, find_name
-from sadu.assistant.understanding.periods import find_period
+from sadu.assistant.understanding.periods import is_calendar_name
 from sadu.assistant.understanding.vocabulary import correct_spelling, is_known_word
 from sadu.assistant.understanding.words import (
     MARKERS,
@@ -111,8 +113,7 @@ def parse_question(
     if project and (project.is_complete or len(project.indexes) > 1):
         named_words = mask_words(named_words, project.indexes, PROJECT_MARKER)
     corrected_words = [correct_spelling(word) for word in named_words]
-    period, period_indexes = find_period(corrected_words) or (None, range(0))
-    masked_words = mask_words(corrected_words, period_indexes, PERIOD_MARKER)
+    period, masked_words = extract_period(corrected_words)
     slots = {
         "period": period,
         "chart_kind": find_chart_kind(masked_words),
@@ -134,6 +135,7 @@ def parse_question(
         language=language or detect_language(words) or default_language,
         readings=close_intents,
         is_unsure=len(close_intents) > 1 and readings[0].score < MIN_ANSWER_SCORE,
+        is_past_tense=any(is_listed(word, PAST_TENSE_WORDS) for word in words),
         names_unknown_project=project is None and has_unknown_project_name(masked_words),
         topic_words=list_topic_words(words, masked_words),
         **slots,
@@ -155,11 +157,6 @@ def list_topic_words(words: list[str], masked_words: list[str]) -> list[str]:
         and not is_listed(word, FUNCTION_WORDS)
     ]
     return list(dict.fromkeys(topic_words))
-
-
-def is_calendar_name(word: str) -> bool:
-    period = find_period([word])
-    return word.isdigit() or (period is not None and period[0].startswith("month:"))
 
 
 def redirect_intent(interpretation: Interpretation) -> Interpretation:

@@ -2,7 +2,8 @@
 
 A period name is `today`, `yesterday`, `tomorrow`, `day:<offset>`, `<last|next>_<count>_days`,
 `<this|last|next>_<week|month|quarter|year>`, `month:<1-12>[:<year>]`, `date:<month>:<day>`,
-`quarter:<1-4>`, `year:<year>`, `weekday:<0-6>[:last|:next]` with Sunday as 0, or `weeks_ago:<count>`.
+`quarter:<1-4>`, `year:<year>`, `weekday:<0-6>[:last|:next]` with Sunday as 0, or
+`<weeks|months>_ago:<count>`. Some phrases, such as "3 to 9 May", yield a name of `compound_periods`.
 """
 
 import re
@@ -27,13 +28,13 @@ MONTHS = [
     "december|dec|ديسمبر",
 ]
 WEEKDAYS = [
-    "sunday|الاحد",
-    "monday|الاثنين|الاتنين",
-    "tuesday|الثلاثاء|الثلاثا|الثلوث",
-    "wednesday|الاربعاء|الاربعا|الربوع",
-    "thursday|الخميس",
-    "friday|الجمعه",
-    "saturday|السبت",
+    "sunday|[ال]لاحد",
+    "monday|mon|[ال]ل(?:اثنين|اتنين)",
+    "tuesday|tues?|[ال]ل(?:ثلاثاء|ثلاثا|ثلوث)",
+    "wednesday|wed|[ال]ل(?:اربعاء|اربعا|ربوع)",
+    "thursday|thu|thurs|[ال]لخميس",
+    "friday|fri|[ال]لجمعه",
+    "saturday|[ال]لسبت",
 ]
 QUARTERS = ["first|الاول", "second|الثاني", "third|الثالث", "fourth|الرابع"]
 UNITS = {
@@ -68,6 +69,11 @@ COUNT = f"(?P<count>[0-9]{{1,3}}|{'|'.join(COUNTS)})"
 # An Arabic dual carries its own count.
 SPAN = f"(?:{ARTICLE} ?)?(?:{COUNT} |(?=[^ ]+ين\\b))(?P<span_unit>{'|'.join(DAYS_BY_UNIT)})"
 DAY_OF_MONTH = "(?P<day>[12][0-9]|3[01]|0?[1-9])(?: (?:st|nd|rd|th))?"
+FIRST_DAY = DAY_OF_MONTH.replace("<day>", "<first_day>")
+MONTH_NUMBER = "(?P<number>1[0-2]|0?[1-9])"
+RANGE_CONNECTOR = "to|until|till|through|thru|up to|الي|حتي|لين|الين|لغايه|ل"
+# The tokenizer drops a dash, so "3-9" has no connector.
+DAY_RANGE = f"{FIRST_DAY} (?:(?:{RANGE_CONNECTOR}|and|و) )?(?:the )?{DAY_OF_MONTH}"
 # After these words, "اليوم" means "the day".
 DAY_QUALIFIER = "(?:الذي|الاطول|الاكثر|اللي (?:اشتغلت|داومت|سجلت))"
 YEAR = "(?P<year>20[0-9]{2})"
@@ -95,6 +101,7 @@ FIELD_PARSERS: dict[str, Callable[[re.Match[str]], object]] = {
     "count": parse_count,
     "span_unit": parse_day_count,
     "day": lambda match: int(match["day"]),
+    "first_day": lambda match: int(match["first_day"]),
     "number": lambda match: int(match["number"]),
     "year": lambda match: match["year"],
 }
@@ -104,16 +111,30 @@ PERIOD_PHRASES = [
     ("day:-2", "day before yesterday|(?:اول|قبل) (?:امس|البارح|البارحه)|قبل يومين"),
     ("day:2", "day after tomorrow|(?:بعد|عقب) (?:غد|الغد|بكره|بكرا|باكر|يومين)"),
     ("weeks_ago:2", "week before last|قبل اسبوعين|الاسبوع قبل الماضي"),
+    ("weeks_ago:1", "a week ago|قبل اسبوع"),
     ("weeks_ago:{count}", f"{COUNT} weeks? ago"),
-    ("last_{span_unit}_days", f"(?:last|past|previous|اخر) {SPAN}"),
+    ("weeks_ago:{count}", f"قبل {COUNT} اسابيع"),
+    ("months_ago:2", "month before last|قبل شهرين|الشهر (?:اللي |الذي )?قبل (?:الماضي|اللي فات)"),
+    ("months_ago:1", "a month ago|قبل شهر$"),
+    ("months_ago:{count}", f"{COUNT} months? ago"),
+    ("months_ago:{count}", f"قبل {COUNT} (?:شهور|اشهر)"),
+    ("day:-{count}", f"{COUNT} days? ago"),
+    ("day:-{count}", f"قبل {COUNT} (?:ايام|يوم|يوما)"),
+    ("day:{count}", f"(?:بعد|عقب) {COUNT} (?:ايام|يوم|يوما)"),
+    ("last_{span_unit}_days", f"(?:last|past|previous|اخر|منذ) {SPAN}"),
     ("last_{span_unit}_days", f"{SPAN} {PAST}"),
     ("next_{span_unit}_days", f"(?:next|coming|within) {SPAN}"),
     ("next_{span_unit}_days", f"{SPAN} {FUTURE}"),
+    ("until/day:{span_unit}", f"in {SPAN}"),
+    ("date:{number}:{day}@year:{year}", f"{YEAR} {MONTH_NUMBER} {DAY_OF_MONTH}"),
+    ("date:{number}:{day}@year:{year}", f"{DAY_OF_MONTH} {MONTH_NUMBER} {YEAR}"),
+    ("date:{month}:{first_day}..date:{month}:{day}", f"{DAY_RANGE} (?:of )?{MONTH}"),
+    ("date:{month}:{first_day}..date:{month}:{day}", f"{MONTH} {DAY_RANGE}"),
     ("date:{month}:{day}", f"{DAY_OF_MONTH} (?:of )?{MONTH}"),
     ("date:{month}:{day}", f"{MONTH} {DAY_OF_MONTH}"),
     ("month:{month}:{year}", f"(?:شهر )?{MONTH} {YEAR}"),
     ("month:{month}", f"(?:شهر )?{MONTH}(?: {PAST})?"),
-    ("month:{number}", "شهر (?P<number>1[0-2]|[1-9])"),
+    ("month:{number}", f"شهر {MONTH_NUMBER}"),
     ("quarter:{number}", "q (?P<number>[1-4])"),
     ("quarter:{quarter}", f"(?:الربع |(?=[a-z]+ quarter))(?P<quarter>{'|'.join(QUARTERS)})(?: quarter)?"),
     ("weekday:{weekday}:last", f"last {WEEKDAY}"),
@@ -121,9 +142,9 @@ PERIOD_PHRASES = [
     ("weekday:{weekday}:next", f"next {WEEKDAY}"),
     ("weekday:{weekday}:next", f"{WEEKDAY} {FUTURE}"),
     ("weekday:{weekday}", WEEKDAY),
-    ("last_7_days", "past week|اخر اسبوع"),
-    ("last_30_days", "past month|اخر شهر"),
-    ("last_{unit}", f"(?:last|lst|previous|prev|prior|past) (?:calendar )?{UNIT}"),
+    ("last_7_days", "past week|(?:اخر|منذ) اسبوع"),
+    ("last_30_days", "past month|اخر شهر|منذ شهر$"),
+    ("last_{unit}", f"(?:last|lst|previous|prev|prior|past) (?:calendar )?{UNIT}(?! of)"),
     ("last_{unit}", f"{ARTICLE}?{UNIT} {PAST}"),
     ("next_{unit}", f"(?:next|nxt|coming|following) {UNIT}"),
     ("next_{unit}", f"{ARTICLE}?{UNIT} {FUTURE}"),
@@ -136,7 +157,7 @@ PERIOD_PHRASES = [
     ("today", "todays?|tdy|tonight|this (?:morning|afternoon|evening)"),
     (
         "today",
-        f"(?<!حسب )(?:ال|لل|هال)يوم(?! {DAY_QUALIFIER})|الليله",
+        f"(?<!حسب )(?<!في )(?:ال|لل|هال)يوم(?! {DAY_QUALIFIER})|الليله",
     ),
     ("this_year", "ytd"),
     ("this_month", "mtd"),
@@ -145,7 +166,7 @@ PERIOD_PHRASES = [
 ]
 # A conjunction or a preposition may be attached to the first word, but "بالسنه" means "per year".
 PERIOD_PATTERNS = [
-    (name, re.compile(f"(?<![^ ])و?(?:[لف]|ب(?!ال(?:يوم|سنه|شهر|اسبوع)$))?(?:{phrase})(?![^ ])"))
+    (name, re.compile(f"(?<![^ ])و?(?:[لف]|ب(?!اليوم|ال(?:سنه|شهر|اسبوع)$))?(?:{phrase})(?![^ ])"))
     for name, phrase in PERIOD_PHRASES
 ]
 
@@ -158,3 +179,8 @@ def find_period(words: list[str]) -> tuple[str, range] | None:
             fields = {field: FIELD_PARSERS[field](match) for field in match.groupdict()}
             return name.format_map(fields), indexes
     return None
+
+
+def is_calendar_name(word: str) -> bool:
+    period = find_period([word])
+    return word.isdigit() or (period is not None and period[0].startswith("month:"))

@@ -9,6 +9,7 @@ from sadu.assistant.understanding.examples import load_examples
 from sadu.assistant.understanding.interpretation import Intent
 from sadu.assistant.understanding.lexicon import (
     CONCEPTS_BY_ENTRY,
+    EXPANSIONS,
     FILLER_WORDS,
     FUNCTION_WORDS,
     PASSAGE_FRAME_WORDS,
@@ -97,4 +98,4 @@ def list_search_words(topic_words: list[str], intent: Intent) -> list[str]:
         if frame_words.isdisjoint(list_word_forms(word))
         and frame_concepts.isdisjoint(find_concepts(correct_spelling(word)))
     ]
-    return search_words[:MAX_SEARCH_WORDS]
+    return " ".join(EXPANSIONS.get(word, word) for word in search_words).split()[:MAX_SEARCH_WORDS]
