@@ -15,6 +15,18 @@ async function captureInvalidForm(page, submitLabel, name) {
   await captureScreen(page, `documents-${name}`, () => submitButton.click());
 }
 
+/** A confirmation keeps the language that it opened in, so it is opened from the menu in each. */
+async function captureDeleteDialog(page) {
+  const menuButton = await getButton(page, 'More actions').elementHandle();
+  await captureScreen(page, 'documents-delete', async language => {
+    if (language === 'en') {
+      await getButton(page, 'Cancel').click();
+    }
+    await menuButton.click();
+    await getButton(page, language === 'en' ? 'Delete' : 'حذف').click();
+  });
+}
+
 async function goBack(page) {
   await getButton(page, 'Back').click();
 }
@@ -121,9 +133,7 @@ test('writer', async ({ openApp }) => {
     buffer: Buffer.from('damaged'),
   });
   await captureWith(page, "Can't show this file", 'viewer-unreadable');
-  await getButton(page, 'More actions').click();
-  await getButton(page, 'Delete').click();
-  await captureWith(page, 'An administrator can restore it', 'delete');
+  await captureDeleteDialog(page);
 });
 
 test('scanner', async ({ openApp }) => {

@@ -127,7 +127,6 @@ async def upload_document(sample: Sample, item: SampleDocument, folder: Folder) 
     async with sample.begin(timedelta(hours=item.age_hours)) as transaction:
         document = await service.add_document(transaction, sample.users[item.uploader], folder.id, file)
         version = await access.get_current_version(transaction, document)
-        version.extraction_started_at = transaction.now
         await save_text(transaction, version.id, extract_cached_text(path, item.source))
         if item.approvers:
             approver_ids = [sample.users[username].id for username in item.approvers]

@@ -46,6 +46,7 @@ MESSAGE_BY_ERROR_CODE = {
     "password_change_required": Message("Replace your temporary password in the Sadu app first."),
     "rate_limited": Message("Too many attempts. Wait a few minutes and try again."),
     "request_too_large": Message("The form is too large."),
+    "self_approval": Message("Nobody can approve their own document. Choose another approver."),
     "service_unavailable": Message("The server is unavailable. Try again shortly."),
     "step_not_active": Message("This step has already been decided."),
 }

@@ -8,7 +8,7 @@ from sqlalchemy import Select, select
 from sadu.core.errors import ForbiddenError, NotFoundError
 from sadu.core.runtime import Transaction
 from sadu.documents import access, folders, routing
-from sadu.documents.errors import DuplicateApproverError, StepNotActiveError
+from sadu.documents.errors import DuplicateApproverError, SelfApprovalError, StepNotActiveError
 from sadu.documents.folders import record_change
 from sadu.documents.models import ApprovalRoute, Document, Folder, FolderPermission, RoutingStep
 from sadu.documents.names import find_free_name, set_name
@@ -207,6 +207,9 @@ async def reassign_step(
     document = await get_document(transaction, administrator, route.document_id)
     if step.state != "pending":
         raise StepNotActiveError(f"Step {step_id} is {step.state}, not pending")
+    version = await access.get_current_version(transaction, document)
+    if approver_id in (route.submitter_id, version.uploader_id):
+        raise SelfApprovalError(f"User {approver_id} uploaded or submitted document {document.id}")
     if approver_id in document.approver_ids:
         raise DuplicateApproverError(f"User {approver_id} is already on this route")
     username = await describe_approvers(transaction, administrator, [approver_id])

@@ -28,3 +28,9 @@ class StepNotActiveError(ApiError):
 class DuplicateApproverError(ApiError):
     code = "duplicate_approver"
     status_code = 422
+
+
+class SelfApprovalError(ApiError):
+    """The step, or the whole route, would be decided by the document's uploader or submitter."""
+
+    code = "self_approval"

@@ -115,7 +115,7 @@ async def load_folder_detail(
 ) -> LibraryFolderDetail:
     folder = await access.get_folder(transaction, user, folder_id)
     lineage = await list_lineage(transaction, folder.id)
-    approver_ids = get_inherited_approver_ids(lineage)
+    approver_ids = [user_id for user_id in get_inherited_approver_ids(lineage) if user_id != user.id]
     approvers = await transaction.session.scalars(select(User).where(User.id.in_(approver_ids)))
     return LibraryFolderDetail(
         id=folder.id,

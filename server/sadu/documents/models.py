@@ -71,7 +71,7 @@ class DocumentVersion(Base):
     __table_args__ = (
         UniqueConstraint("document_id", "number"),
         UniqueConstraint("uploader_id", "client_upload_id"),
-        Index(None, "created_at", postgresql_where=text("extraction_started_at IS NULL")),
+        Index(None, "extraction_due_at", postgresql_where=text("extraction_due_at IS NOT NULL")),
     )
 
     id: Mapped[UuidPrimaryKey]
@@ -86,7 +86,9 @@ class DocumentVersion(Base):
     uploader_id: Mapped[uuid.UUID] = mapped_column(ForeignKey("users.id"))
     client_upload_id: Mapped[uuid.UUID | None]
     created_at: Mapped[datetime]
-    extraction_started_at: Mapped[datetime | None]
+    # The time of the next attempt. Null once the text is saved or no attempt is left.
+    extraction_due_at: Mapped[datetime | None]
+    extraction_attempt_count: Mapped[int] = mapped_column(default=0)
 
 
 class DocumentPage(Base):

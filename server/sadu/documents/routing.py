@@ -10,7 +10,7 @@ from sadu.core.errors import ForbiddenError
 from sadu.core.runtime import Transaction
 from sadu.documents import access
 from sadu.documents.activity import DocumentApprovalRequest, DocumentApproved, DocumentRejected
-from sadu.documents.errors import DocumentChangedError, StepNotActiveError
+from sadu.documents.errors import DocumentChangedError, SelfApprovalError, StepNotActiveError
 from sadu.documents.folders import get_inherited_approver_ids, list_lineage, record_change
 from sadu.documents.models import ApprovalRoute, Document, DocumentVersion, RoutingStep, StepState
 from sadu.documents.schemas import DocumentApproval, DocumentRejection
@@ -53,6 +53,32 @@ async def skip_pending_steps(transaction: Transaction, route: ApprovalRoute) -> 
     )
 
 
+async def start_route(transaction: Transaction, document: Document, submitter_id: uuid.UUID) -> None:
+    """The uploader and the submitter get no step, so that nobody approves their own document."""
+    version = await access.get_current_version(transaction, document)
+    approver_ids = [
+        user_id for user_id in document.approver_ids if user_id not in (submitter_id, version.uploader_id)
+    ]
+    if not approver_ids:
+        raise SelfApprovalError("The route has no approver other than the uploader and the submitter")
+    route = ApprovalRoute(
+        document_id=document.id,
+        version_id=version.id,
+        submitter_id=submitter_id,
+        state="pending",
+        is_current=True,
+        active_order=1,
+        step_count=len(approver_ids),
+        created_at=transaction.now,
+    )
+    transaction.session.add(route)
+    await transaction.session.flush()
+    transaction.session.add_all(
+        RoutingStep(route_id=route.id, approver_id=approver_id, order=order, state="pending")
+        for order, approver_id in enumerate(approver_ids, start=1)
+    )
+
+
 async def restart_route(transaction: Transaction, document: Document, submitter_id: uuid.UUID) -> None:
     """Retire the current route, and send the current version through `document.approver_ids`, if any."""
     previous_route = await find_current_route(transaction, document)
@@ -62,22 +88,7 @@ async def restart_route(transaction: Transaction, document: Document, submitter_
             previous_route.state = "cancelled"
         await skip_pending_steps(transaction, previous_route)
     if document.approver_ids:
-        route = ApprovalRoute(
-            document_id=document.id,
-            version_id=(await access.get_current_version(transaction, document)).id,
-            submitter_id=submitter_id,
-            state="pending",
-            is_current=True,
-            active_order=1,
-            step_count=len(document.approver_ids),
-            created_at=transaction.now,
-        )
-        transaction.session.add(route)
-        await transaction.session.flush()
-        transaction.session.add_all(
-            RoutingStep(route_id=route.id, approver_id=approver_id, order=order, state="pending")
-            for order, approver_id in enumerate(document.approver_ids, start=1)
-        )
+        await start_route(transaction, document, submitter_id)
     await request_approval(transaction, document)
 
 

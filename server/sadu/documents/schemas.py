@@ -37,7 +37,7 @@ class LibraryFolderDetail(FolderLink):
     can_manage: bool
     # The readable folders above this one, outermost first.
     ancestors: list[FolderLink]
-    # The route that an upload here enters.
+    # The approvers of an upload here by this user.
     approvers: list[UserSummary]
 
 

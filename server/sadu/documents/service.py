@@ -54,6 +54,7 @@ async def insert_version(
             uploader_id=user.id,
             client_upload_id=file.client_upload_id,
             created_at=transaction.now,
+            extraction_due_at=transaction.now,
         )
     )
     await routing.submit_document(transaction, user, document)

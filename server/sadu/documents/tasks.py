@@ -1,8 +1,9 @@
 import asyncio
 import uuid
+from datetime import timedelta
 
 import structlog
-from sqlalchemy import select
+from sqlalchemy import delete, select
 
 from sadu.core.runtime import Runtime, Transaction
 from sadu.core.search import normalize_text
@@ -12,20 +13,25 @@ from sadu.documents.models import Document, DocumentPage, DocumentVersion
 
 logger = structlog.get_logger()
 
+MAX_ATTEMPT_COUNT = 3
+RETRY_DELAY = timedelta(minutes=10)
+
 
 async def claim_next_version(runtime: Runtime) -> tuple[DocumentVersion, Document] | None:
-    """The claim commits before extraction, so that a file which crashes the worker is not tried again."""
+    """The claim commits before extraction, so that an attempt counts even if the file crashes the worker."""
     async with runtime.begin() as transaction:
         result = await transaction.session.execute(
             select(DocumentVersion, Document)
             .join(Document, Document.id == DocumentVersion.document_id)
-            .where(DocumentVersion.extraction_started_at.is_(None))
-            .order_by(DocumentVersion.created_at)
+            .where(DocumentVersion.extraction_due_at <= transaction.now)
+            .order_by(DocumentVersion.extraction_due_at)
             .limit(1)
             .with_for_update(of=DocumentVersion, skip_locked=True, key_share=True)
         )
         for version, document in result:
-            version.extraction_started_at = transaction.now
+            version.extraction_attempt_count += 1
+            has_attempts_left = version.extraction_attempt_count < MAX_ATTEMPT_COUNT
+            version.extraction_due_at = transaction.now + RETRY_DELAY if has_attempts_left else None
             return version, document
         return None
 
@@ -35,9 +41,11 @@ async def save_text(transaction: Transaction, version_id: uuid.UUID, extracted_t
     document = await transaction.session.get_one(Document, version.document_id)
     await lock_library(transaction, document.organization_id)
     await transaction.session.refresh(document)
-    version.page_count = extracted_text.page_count
+    version.page_count, version.extraction_due_at = extracted_text.page_count, None
     if version.number != document.version_number:
         return
+    # An attempt that outlasts RETRY_DELAY overlaps the next one.
+    await transaction.session.execute(delete(DocumentPage).where(DocumentPage.document_id == document.id))
     transaction.session.add_all(
         DocumentPage(
             document_id=document.id,

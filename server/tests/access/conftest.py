@@ -63,15 +63,18 @@ async def communication_rows(sara, layla, khalid):  # noqa: F811
 
 
 @pytest.fixture
-async def library_rows(runtime, administrator, sara):
+async def library_rows(runtime, administrator, sara, khalid):  # noqa: F811
+    """Khalid uploads the document, because Sara could not approve her own."""
     async with runtime.begin() as transaction:
         parent = await administration.create_folder(transaction, administrator.user, None, MARKER)
         folder = await administration.create_folder(transaction, administrator.user, parent.id, MARKER)
-        grant = FolderGrant(user_id=sara.id, can_write=True)
-        await administration.grant_permission(transaction, administrator.user, parent.id, grant)
-        await administration.set_folder_route(transaction, administrator.user, folder.id, [sara.user.id])
+        for writer in (sara, khalid):
+            grant = FolderGrant(user_id=writer.id, can_write=True)
+            await administration.grant_permission(transaction, administrator.user, parent.id, grant)
+        approver_ids = [sara.user.id, khalid.user.id]
+        await administration.set_folder_route(transaction, administrator.user, folder.id, approver_ids)
     document = await get_document(
-        sara, await upload_document(sara, folder.id, f"{MARKER}.txt", MARKER.encode())
+        sara, await upload_document(khalid, folder.id, f"{MARKER}.txt", MARKER.encode())
     )
     return {
         "parent_folder_id": parent.id,

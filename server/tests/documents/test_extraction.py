@@ -1,13 +1,15 @@
 import io
 from pathlib import Path
+from unittest.mock import Mock
 
 import docx
 import pytest
 from pypdf import PdfWriter
 
 from dev.sample.documents import DATA_DIRECTORY
-from sadu.documents import search
+from sadu.documents import search, tasks
 from sadu.documents.extraction import extract_text
+from sadu.documents.extraction.reading_order import read_line
 from sadu.documents.tasks import extract_document_text
 from tests.support.documents import get_document, list_items, search_names, upload_document, upload_version
 
@@ -54,6 +56,13 @@ def test_pdf_line_is_extracted_as_it_was_typed(expected_line):
     assert expected_line in extract_lines(MIXED_DIRECTION_PDF)
 
 
+@pytest.mark.parametrize(("printed_phrase", "expected_phrase"), [("GB 11", "11 GB"), ("iOS 18", "iOS 18")])
+def test_only_a_unit_follows_its_number_in_an_arabic_line(printed_phrase, expected_phrase):
+    glyphs = [*reversed(" فقط"), *printed_phrase, *reversed("يتطلب ")]
+
+    assert read_line(glyphs, True) == f"يتطلب {expected_phrase} فقط"
+
+
 def test_wrapped_lines_are_joined_into_their_paragraph():
     assert (
         "يستحق الموظف إجازة سنوية مدفوعة الأجر مدتها ٢١ يومًا، وتزاد إلى ٣٠ يومًا "
@@ -98,6 +107,27 @@ async def test_unreadable_pdf_is_kept_and_found_by_name(add_document, sara, buil
 
     assert await search_names(sara, "secret") == ["Secret.pdf"]
     assert (await get_document(sara, document))["pageCount"] is None
+
+
+async def test_extraction_that_a_worker_abandoned_is_retried(runtime, clock, sara, folder_id):
+    await upload_document(sara, folder_id, "Notes.txt", b"apples")
+    await tasks.claim_next_version(runtime)
+
+    clock.advance(seconds=tasks.RETRY_DELAY.total_seconds())
+    await extract_document_text(runtime)
+
+    assert await search_names(sara, "apples") == ["Notes.txt"]
+
+
+async def test_failing_extraction_stops_after_three_attempts(runtime, clock, sara, folder_id, monkeypatch):
+    monkeypatch.setattr(tasks, "extract_text", Mock(side_effect=OSError))
+    await upload_document(sara, folder_id)
+
+    for _ in range(5):
+        await extract_document_text(runtime)
+        clock.advance(days=1)
+
+    assert tasks.extract_text.call_count == 3
 
 
 async def test_text_of_a_replaced_version_is_not_found(add_document, runtime, sara):

@@ -73,6 +73,8 @@ export function LibraryOverview(): ReactElement {
   const { t } = useTranslation();
   const query = useSubfolders();
   const folders = getPageItems(query.data);
+  // An approver can have documents without any folder.
+  const hasDocuments = getPageItems(useDocumentList('recent').data).length > 0;
   return (
     <QueryList
       query={{ ...query, refetch: useRefetchLibrary() }}
@@ -95,11 +97,13 @@ export function LibraryOverview(): ReactElement {
         </>
       }
       empty={
-        <EmptyState
-          illustration="content-files-folder-open"
-          title={t('documents.library.emptyTitle')}
-          message={t('documents.library.emptyMessage')}
-        />
+        hasDocuments ? null : (
+          <EmptyState
+            illustration="content-files-folder-open"
+            title={t('documents.library.emptyTitle')}
+            message={t('documents.library.emptyMessage')}
+          />
+        )
       }
     />
   );

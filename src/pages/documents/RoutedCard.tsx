@@ -17,10 +17,12 @@ export function RoutedCard({ document }: { document: LibraryDocument }): ReactEl
     route && (
       <Card style={styles.card}>
         <View style={styles.heading}>
-          <Icon name={getDocumentIcon(document.mime)} />
-          <Text variant="title" numberOfLines={2} style={styles.title}>
-            {getDocumentTitle(document.name)}
-          </Text>
+          <View style={styles.name}>
+            <Icon name={getDocumentIcon(document.mime)} />
+            <Text variant="title" numberOfLines={2} style={styles.title}>
+              {getDocumentTitle(document.name)}
+            </Text>
+          </View>
           <Chip label={t('documents.route.step', { order: route.activeOrder, total: route.stepCount })} />
         </View>
         <Text variant="secondary">
@@ -41,6 +43,13 @@ export function RoutedCard({ document }: { document: LibraryDocument }): ReactEl
 
 const styles = StyleSheet.create({
   card: { marginHorizontal: GUTTER, marginTop: 4, marginBottom: 6 },
-  heading: { flexDirection: 'row', alignItems: 'center', gap: 8 },
-  title: { flex: 1 },
+  heading: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: 8,
+  },
+  name: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: 8 },
+  title: { flexShrink: 1 },
 });

@@ -33,7 +33,7 @@ function SearchResultRow({
       <Tile icon={getDocumentIcon(document.mime)} />
       <View style={styles.texts}>
         <View style={styles.heading}>
-          <Text variant="title" numberOfLines={1} style={styles.texts}>
+          <Text variant="title" numberOfLines={2} style={styles.texts}>
             {getDocumentTitle(document.name)}
           </Text>
           {pageNumber !== null && (

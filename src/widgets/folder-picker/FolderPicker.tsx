@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useWritableFolders } from '@/entities/document';
 import type { WritableFolder } from '@/shared/api';
-import { isolateText } from '@/shared/lib';
+import { foldText, isolateText } from '@/shared/lib';
 import { GUTTER } from '@/shared/theme';
 import { EmptyState, Icon, ListRow, QueryList, SearchField, Tile } from '@/shared/ui';
 
@@ -23,9 +23,10 @@ export function FolderPicker({ selectedId, excludedId, onPick }: FolderPickerPro
     const path = [...folder.ancestors, folder];
     return (
       path.every(({ id }) => id !== excludedId) &&
-      path.some(({ name }) => name.toLowerCase().includes(searchText.trim().toLowerCase()))
+      path.some(({ name }) => foldText(name).includes(foldText(searchText)))
     );
   });
+  const emptyState = searchText ? 'noMatch' : 'empty';
   return (
     <>
       <SearchField
@@ -55,8 +56,8 @@ export function FolderPicker({ selectedId, excludedId, onPick }: FolderPickerPro
         empty={
           <EmptyState
             illustration="content-files-folder-open"
-            title={t('documents.destination.emptyTitle')}
-            message={t('documents.destination.emptyMessage')}
+            title={t(`documents.destination.${emptyState}Title`)}
+            message={t(`documents.destination.${emptyState}Message`)}
           />
         }
       />

@@ -9,6 +9,8 @@ from collections.abc import Sequence
 CLASS_LETTERS = {"R": "R", "AL": "R", "L": "L", "EN": "E", "AN": "A", "CS": "S", "ET": "T"}
 LEFT_TO_RIGHT_RUN = re.compile(r"E*L(?:[^RA]*[LE])?T?|[EA]+(?:S[EA]+)*")
 RIGHT_TO_LEFT_RUN = re.compile(r"[RA](?:[^L]*[RA])?")
+# In right-to-left text, "11 GB" and "GB 11" print alike. Only the meaning of the word tells them apart.
+UNIT_BEFORE_NUMBER = re.compile(r"^([KMGT]B|[KMG]bps|[MG]Hz|kg|[kcm]m|kWh?) +([0-9.,]+)$")
 
 
 def classify_glyphs(glyphs: Sequence[str]) -> str:
@@ -25,7 +27,8 @@ def read_right_to_left(glyphs: Sequence[str]) -> str:
     parts: list[str] = []
     previous_end = 0
     for run in LEFT_TO_RIGHT_RUN.finditer(classify_glyphs(glyphs)):
-        parts += [*glyphs[previous_end : run.start()], "".join(glyphs[run.start() : run.end()])]
+        phrase = "".join(glyphs[run.start() : run.end()])
+        parts += [*glyphs[previous_end : run.start()], UNIT_BEFORE_NUMBER.sub(r"\2 \1", phrase)]
         previous_end = run.end()
     return "".join(reversed([*parts, *glyphs[previous_end:]]))
 

@@ -35,6 +35,16 @@ describe('Documents tab', () => {
     expect(getCurrentRoute()).toEqual({ name: 'Document', params: { documentId: 'contract' } });
   });
 
+  it('is not empty for an approver without folders', async () => {
+    const services = createLibraryServices();
+    services.api.on('GET /folders', buildPage()).on('GET /documents/recent', buildPage(buildDocument()));
+    await renderScreen(DocumentsScreen, { services });
+
+    await screen.findByText('Contract');
+
+    expect(screen.queryByText('No documents yet')).toBeNull();
+  });
+
   it('opens a search result at the page that matched', async () => {
     const services = createLibraryServices();
     const result = { document: buildDocument(), pageNumber: 2, excerpt: 'late fee', excerptMatches: [] };
@@ -131,4 +141,21 @@ it('offers neither a folder nor its subfolders as its own destination', async ()
   await screen.findByText('Legal');
 
   expect(screen.getAllByRole('radio')).toHaveLength(1);
+});
+
+it('finds a destination whatever the spelling of its hamza', async () => {
+  const services = createLibraryServices();
+  services.api.on(
+    'GET /writable-folders',
+    buildPage(buildFolder('leave', { name: 'الإجازات' }), buildFolder('legal')),
+  );
+  await renderScreen(MoveLibraryItemScreen, {
+    services,
+    params: { kind: 'document', id: 'contract', name: 'Contract' },
+  });
+  await screen.findByText('Legal');
+
+  fireEvent.changeText(screen.getByLabelText('Search folders'), 'اجازات');
+
+  expect(screen.getByRole('radio')).toHaveTextContent(/الإجازات/);
 });
