@@ -116,8 +116,11 @@ test('writer', async ({ openApp }) => {
   const page = await openApp('sara');
   await openDocumentsTab(page);
   await openRow(page, 'Technology');
-  await page.route('**/versions/1', route => route.abort());
+  const heldRoutes = [];
+  await page.route('**/versions/1', route => heldRoutes.push(route));
   await openRow(page, 'Office floor plan');
+  await captureWith(page, 'Downloading', 'viewer-downloading');
+  await heldRoutes[0].abort();
   await captureWith(page, "Couldn't load this", 'viewer-error');
   await page.unrouteAll();
   await getButton(page, 'Retry').click();
@@ -159,6 +162,14 @@ test('scanner', async ({ openApp }) => {
   await captureWith(page, 'Uploading', 'uploading');
   await heldRoutes[0].abort();
   await captureWith(page, 'Retry', 'upload-failed');
+  await getButton(page, 'Retry').click();
+  await expect.poll(() => heldRoutes).toHaveLength(2);
+  await heldRoutes[1].fulfill({
+    status: 403,
+    json: { code: 'forbidden' },
+    headers: { 'Access-Control-Allow-Origin': '*' },
+  });
+  await captureWith(page, "You don't have permission", 'upload-refused');
 });
 
 test('camera permission', async ({ openApp }) => {

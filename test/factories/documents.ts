@@ -23,13 +23,12 @@ export function buildFolder(id, overrides = {}) {
 }
 
 export function buildDocument(overrides = {}) {
-  const { version = 1, mime = 'application/pdf', sha256 = SHA256 } = overrides;
-  const file = { mime, sizeBytes: 2048, sha256 };
+  const { version = 1, name = 'Contract.pdf', mime = 'application/pdf', sha256 = SHA256 } = overrides;
+  const file = { name, mime, sizeBytes: 2048, sha256 };
   return {
     ...file,
     id: 'contract',
     folderId: 'finance',
-    name: 'Contract.pdf',
     pageCount: 2,
     version,
     updatedAt: CREATED_AT,

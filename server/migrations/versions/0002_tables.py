@@ -518,6 +518,7 @@ def upgrade() -> None:
         sa.Column("document_id", sa.Uuid(), nullable=False),
         sa.Column("number", sa.Integer(), nullable=False),
         sa.Column("storage_key", sa.Text(), nullable=False),
+        sa.Column("extension", sa.Text(), nullable=False),
         sa.Column("mime", sa.Text(), nullable=False),
         sa.Column("size_bytes", sa.Integer(), nullable=False),
         sa.Column("sha256", sa.Text(), nullable=False),
@@ -525,7 +526,8 @@ def upgrade() -> None:
         sa.Column("uploader_id", sa.Uuid(), nullable=False),
         sa.Column("client_upload_id", sa.Uuid(), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
-        sa.Column("extraction_started_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("extraction_due_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("extraction_attempt_count", sa.Integer(), nullable=False),
         sa.ForeignKeyConstraint(
             ["document_id"], ["documents.id"], name=op.f("fk_document_versions_document_id")
         ),
@@ -537,11 +539,11 @@ def upgrade() -> None:
         ),
     )
     op.create_index(
-        op.f("ix_document_versions_created_at"),
+        op.f("ix_document_versions_extraction_due_at"),
         "document_versions",
-        ["created_at"],
+        ["extraction_due_at"],
         unique=False,
-        postgresql_where=sa.text("extraction_started_at IS NULL"),
+        postgresql_where=sa.text("extraction_due_at IS NOT NULL"),
     )
     op.create_table(
         "meeting_participants",
@@ -884,9 +886,9 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_meeting_participants_user_id"), table_name="meeting_participants")
     op.drop_table("meeting_participants")
     op.drop_index(
-        op.f("ix_document_versions_created_at"),
+        op.f("ix_document_versions_extraction_due_at"),
         table_name="document_versions",
-        postgresql_where=sa.text("extraction_started_at IS NULL"),
+        postgresql_where=sa.text("extraction_due_at IS NOT NULL"),
     )
     op.drop_table("document_versions")
     op.drop_index(

@@ -14,6 +14,7 @@ from sadu.documents import access
 from sadu.documents.folder_queries import SORT_KEY_ADAPTER, list_readable_links
 from sadu.documents.folders import list_lineage
 from sadu.documents.models import ApprovalRoute, Document, DocumentVersion, RoutingStep
+from sadu.documents.names import build_version_name
 from sadu.documents.schemas import (
     DocumentVersionEntry,
     LibraryDocument,
@@ -198,6 +199,7 @@ async def load_document_detail(
         versions=[
             DocumentVersionEntry(
                 number=version.number,
+                name=build_version_name(document, version),
                 mime=version.mime,
                 size_bytes=version.size_bytes,
                 sha256=version.sha256,

@@ -10,6 +10,7 @@ from sadu.core.dependencies import CurrentRuntime, CurrentTransaction
 from sadu.core.pagination import Cursor, Page
 from sadu.core.schemas import SearchQuery
 from sadu.documents import access, document_queries, routing, search, service, sharing
+from sadu.documents.names import build_version_name
 from sadu.documents.schemas import (
     MAX_VERSION_NUMBER,
     DocumentApproval,
@@ -90,7 +91,8 @@ async def download_document_version(
 ) -> FileResponse:
     document = await access.get_document(transaction, user, document_id)
     version = await access.get_version(transaction, user, document_id, version_number)
-    return transaction.runtime.storage.build_response(version.storage_key, document.name, version.mime)
+    name = build_version_name(document, version)
+    return transaction.runtime.storage.build_response(version.storage_key, name, version.mime)
 
 
 @router.post("/documents/{document_id}/versions", status_code=201)

@@ -78,6 +78,8 @@ class DocumentVersion(Base):
     document_id: Mapped[uuid.UUID] = mapped_column(ForeignKey("documents.id"))
     number: Mapped[int]
     storage_key: Mapped[str]
+    # With its dot. The document's name ends in that of the current version.
+    extension: Mapped[str] = mapped_column(default="")
     mime: Mapped[str]
     size_bytes: Mapped[int]
     sha256: Mapped[str]

@@ -8,13 +8,20 @@ from sqlalchemy import Select, select
 from sadu.core.runtime import Transaction
 from sadu.core.search import normalize_text
 from sadu.documents.errors import NameTakenError
-from sadu.documents.models import Document, Folder
+from sadu.documents.models import Document, DocumentVersion, Folder
 
 
 def set_name(item: Folder | Document, name: str) -> None:
     item.name = name
     item.name_key = name.casefold()
     item.search_text = normalize_text(name)
+
+
+def build_version_name(document: Document, version: DocumentVersion) -> str:
+    """An earlier version keeps its own extension, by which other apps choose how to open it."""
+    if version.number == document.version_number:
+        return document.name
+    return PurePosixPath(document.name).stem + version.extension
 
 
 def select_sibling_keys(item: Folder | Document, folder_id: uuid.UUID | None) -> Select[str]:

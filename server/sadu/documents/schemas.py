@@ -99,6 +99,7 @@ class RouteTimeline(Schema):
 
 class DocumentVersionEntry(Schema):
     number: int
+    name: str
     mime: str
     size_bytes: int
     sha256: str

@@ -48,6 +48,7 @@ async def insert_version(
             document_id=document.id,
             number=document.version_number,
             storage_key=file.stored_file.key,
+            extension=PurePosixPath(file.name).suffix,
             mime=file.mime,
             size_bytes=file.stored_file.size_bytes,
             sha256=file.stored_file.sha256,

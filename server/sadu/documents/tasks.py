@@ -10,6 +10,7 @@ from sadu.core.search import normalize_text
 from sadu.documents.access import lock_library
 from sadu.documents.extraction import ExtractedText, extract_text
 from sadu.documents.models import Document, DocumentPage, DocumentVersion
+from sadu.documents.names import build_version_name
 
 logger = structlog.get_logger()
 
@@ -65,7 +66,9 @@ async def extract_document_text(runtime: Runtime) -> None:
         version, document = claim
         path = runtime.storage.get_path(version.storage_key)
         try:
-            extracted_text = await asyncio.to_thread(extract_text, path, document.name)
+            extracted_text = await asyncio.to_thread(
+                extract_text, path, build_version_name(document, version)
+            )
         except Exception as error:  # The parsers raise many unrelated types on damaged input.
             logger.warning("text_extraction_failed", version_id=str(version.id), error=type(error).__name__)
             continue

@@ -84,6 +84,15 @@ async def test_new_version_keeps_the_name_and_changes_the_extension(sara, folder
     assert (document["name"], document["mime"]) == ("Contract.pdf", "application/pdf")
 
 
+async def test_earlier_version_keeps_its_extension(sara, folder_id):
+    document = await upload_version(sara, await upload_document(sara, folder_id), "signed.pdf")
+
+    download = await sara.get(f"/documents/{document['id']}/versions/1")
+
+    assert [version["name"] for version in document["versions"]] == ["Contract.pdf", "Contract.txt"]
+    assert "Contract.txt" in download.headers["content-disposition"]
+
+
 async def test_deleted_document_leaves_lists_and_counts(sara, folder_id):
     document = await upload_document(sara, folder_id)
 

@@ -1,11 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Breadcrumbs, getDocumentIcon, getDocumentTitle, useDocument } from '@/entities/document';
 import type { LibraryDocumentDetail } from '@/shared/api';
 import { useFormatters } from '@/shared/i18n';
 import { isolateText } from '@/shared/lib';
 import { useAppNavigation, type ScreenProps } from '@/shared/navigation';
-import { Chip, ListRow, QueryView, Screen, ScreenHeader, SectionLabel, Tile } from '@/shared/ui';
+import { GUTTER } from '@/shared/theme';
+import { Chip, ListRow, QueryView, Screen, ScreenHeader, SectionLabel, Text, Tile } from '@/shared/ui';
 import { Timeline } from './Timeline';
 
 function DocumentDetails({ document }: { document: LibraryDocumentDetail }): ReactElement {
@@ -14,6 +16,9 @@ function DocumentDetails({ document }: { document: LibraryDocumentDetail }): Rea
   const navigation = useAppNavigation();
   return (
     <>
+      <Text variant="heading" style={styles.name}>
+        {getDocumentTitle(document.name)}
+      </Text>
       {document.routes.length > 0 && <SectionLabel>{t('documents.details.approvals')}</SectionLabel>}
       {document.routes.map(route => (
         <Timeline key={route.id} route={route} />
@@ -49,15 +54,13 @@ function DocumentDetails({ document }: { document: LibraryDocumentDetail }): Rea
 export function DocumentDetailsScreen({ route }: ScreenProps<'DocumentDetails'>): ReactElement {
   const { t } = useTranslation();
   const query = useDocument(route.params.documentId);
-  const header = (
-    <ScreenHeader
-      title={t('documents.details.title')}
-      subtitle={query.data && getDocumentTitle(query.data.name)}
-    />
-  );
   return (
-    <Screen layout="scroll" header={header}>
+    <Screen layout="scroll" header={<ScreenHeader title={t('documents.details.title')} />}>
       <QueryView query={query}>{document => <DocumentDetails document={document} />}</QueryView>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  name: { paddingHorizontal: GUTTER },
+});

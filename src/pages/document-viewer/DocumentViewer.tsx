@@ -39,7 +39,7 @@ export function DocumentViewer({ document, version, initialPageNumber }: Documen
   const navigation = useAppNavigation();
   const describeFile = useDescribeFile();
   const buildActions = useDocumentActions(navigation.goBack);
-  const { query, progress } = useDocumentFile(document, version);
+  const { query, progress } = useDocumentFile(document.id, version);
   const [isPickingChat, setIsPickingChat] = useState(false);
   const isCurrent = version.number === document.version;
   const title = getDocumentTitle(document.name);
@@ -128,7 +128,7 @@ export function DocumentViewer({ document, version, initialPageNumber }: Documen
       )}
       {isPickingChat && (
         <ChatPicker
-          title={t('documents.share.toChat')}
+          title={t('documents.share.pickerTitle')}
           note={t('documents.share.note')}
           onPick={conversationId => {
             setIsPickingChat(false);

@@ -60,12 +60,8 @@ function TimelineEvent({ status, name, time, comment, isLast }: EventProps): Rea
       </View>
       <View style={styles.texts}>
         <Text variant="title">{name}</Text>
-        <Text variant="secondary">
-          {joinParts(
-            t(`documents.route.status.${status}`),
-            time && `${formatDate(time)} ${formatTime(time)}`,
-          )}
-        </Text>
+        <Text variant="secondary">{t(`documents.route.status.${status}`)}</Text>
+        {time ? <Text variant="secondary">{joinParts(formatDate(time), formatTime(time))}</Text> : null}
         {comment ? (
           <View style={styles.comment}>
             <Text align="content">{comment}</Text>

@@ -13,20 +13,17 @@ function getVersionUrl(documentId: string, version: DocumentVersionEntry): strin
 
 /** Downloads a version once. Afterwards it opens from the phone, with or without a network. */
 export function useDocumentFile(
-  { id, name }: LibraryDocumentDetail,
+  documentId: string,
   version: DocumentVersionEntry,
 ): { query: UseQueryResult<DocumentFile>; progress: number } {
   const account = useAccount();
   const [progress, setProgress] = useState(0);
-  const url = getVersionUrl(id, version);
+  const { name, mime } = version;
+  const url = getVersionUrl(documentId, version);
   const query = useQuery({
     queryKey: ['files', url, name],
     async queryFn({ signal }) {
-      const file = await downloadFile(
-        account,
-        { url, name, mime: version.mime },
-        { signal, onProgress: setProgress },
-      );
+      const file = await downloadFile(account, { url, name, mime }, { signal, onProgress: setProgress });
       return { file, uri: await account.services.files.getUri(file.path) };
     },
     // The system can evict the file while no viewer shows it.
