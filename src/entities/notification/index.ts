@@ -1,4 +1,3 @@
 export { notificationModule } from './module';
 export { getNotifier, useNotifier } from './notifier';
-export type { ScheduledNotification } from './notifier';
-export { requestNotificationPermission, useNotificationPermission } from './permission';
+export { useNotificationPermission } from './permission';

@@ -9,7 +9,7 @@ const LOG_RETENTION_MS = 24 * 60 * 60 * 1000;
 // iOS keeps only 64 scheduled notifications per app.
 const MAX_SCHEDULED_COUNT = 60;
 
-export type ScheduledNotification = LocalNotification & { time: Date };
+type ScheduledNotification = LocalNotification & { time: Date };
 
 /** Remembers a scheduled id after it has fired, so that the server's push with that id stays silent. */
 type ScheduleLog = Record<string, { channel: NotificationChannel; timeMs: number; isPushed?: boolean }>;

@@ -1,2 +1,1 @@
 export { settingsModule, useSettingsStore } from './settings';
-export type { Settings } from './settings';

@@ -5,7 +5,7 @@ import { setShowsHijriDate } from '@/shared/i18n';
 const STORAGE_KEY = 'settings';
 
 /** The settings of the account on this phone. Language and theme belong to the device instead. */
-export type Settings = {
+type Settings = {
   appLock: boolean;
   lockTimeoutMin: number;
   notifyChat: boolean;
