@@ -1,12 +1,22 @@
 import { TurboModuleRegistry } from 'react-native';
 import type { PlatformServices } from '@/shared/services';
 
+const STACK_FRAME = /^\s+at /;
+
 /** An error's message can quote user text, so a report keeps only the type and the stack frames. */
 function redactError(error: unknown): Error {
-  const source = error instanceof Error ? error : new Error();
-  const redactedError = new Error(source.name);
-  redactedError.stack = source.stack?.replace(source.message, '');
+  const { name, message, stack = '' } = error instanceof Error ? error : new Error();
+  const messageLines = new Set(message.split('\n'));
+  const frames = stack.split('\n').filter(line => STACK_FRAME.test(line) && !messageLines.has(line));
+  const redactedError = new Error(name);
+  redactedError.stack = [name, ...frames].join('\n');
   return redactedError;
+}
+
+/** React Native turns an uncaught error into a native crash, which Crashlytics reports with its message. */
+export function redactUncaughtErrors(): void {
+  const handleError = ErrorUtils.getGlobalHandler();
+  ErrorUtils.setGlobalHandler((error, isFatal) => handleError(redactError(error), isFatal));
 }
 
 export const crashReporter: PlatformServices['crashReporter'] = {

@@ -1,5 +1,7 @@
+import { Platform } from 'react-native';
 import {
   ACCESSIBLE,
+  ERROR_CODE,
   getGenericPassword,
   resetGenericPassword,
   setGenericPassword,
@@ -7,9 +9,17 @@ import {
 } from 'react-native-keychain';
 import type { KeyValueStorage } from '@/shared/services';
 
+/** Android's Keystore can lose a key, and its item then fails to decrypt on every read. */
+function ignoreUndecryptableItem(error: { code?: string }): false {
+  if (Platform.OS === 'android' && error.code === ERROR_CODE.INTERNAL_ERROR) {
+    return false;
+  }
+  throw error;
+}
+
 export const keychainStorage: KeyValueStorage = {
   async getItem(key) {
-    const credentials = await getGenericPassword({ service: `sadu.${key}` });
+    const credentials = await getGenericPassword({ service: `sadu.${key}` }).catch(ignoreUndecryptableItem);
     return credentials ? credentials.password : null;
   },
   async setItem(key, value) {

@@ -4,7 +4,7 @@ import NetInfo from '@react-native-community/netinfo';
 import { Platform } from 'react-native';
 import { trigger } from 'react-native-haptic-feedback';
 import { openWebSocket, type PlatformServices } from '@/shared/services';
-import { crashReporter } from './crash-reporter';
+import { crashReporter, redactUncaughtErrors } from './crash-reporter';
 import { keychainStorage } from './keychain-storage';
 import { getServerUrl } from './server-url';
 import { encryptedSqlite } from './sqlite';
@@ -23,6 +23,9 @@ function getDeviceName(): string {
 }
 
 export function createNativePlatformServices(): PlatformServices {
+  if (!__DEV__) {
+    redactUncaughtErrors();
+  }
   // The default reachability check calls a public host, which an intranet may block.
   NetInfo.configure({ reachabilityShouldRun: () => false });
   return {

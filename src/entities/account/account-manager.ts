@@ -49,8 +49,8 @@ export class AccountManager {
 
   async restore(): Promise<void> {
     const [ownerId] = await Promise.all([getOwnerId(this.services), this.session.restore()]);
-    if (ownerId === null) {
-      // The iOS keychain outlives an uninstall.
+    if (ownerId === null || !(await hasDatabaseKey(this.services))) {
+      // The iOS keychain outlives an uninstall, and the database is unreadable without its key.
       await this.endSession();
     } else if (this.session.accessToken === null) {
       this.store.setState({ status: 'signedOut' }, true);
@@ -125,7 +125,8 @@ export class AccountManager {
     this.closeAccount();
     await this.session.clear();
     if (endCode !== 'session_expired') {
-      await eraseAccountData(this.services, this.modules);
+      // The owner is removed first, so the next start or sign-in repeats a failed erasure.
+      await eraseAccountData(this.services, this.modules).catch(this.services.crashReporter.reportError);
     }
     this.store.setState({ status: 'signedOut', endCode }, true);
   }

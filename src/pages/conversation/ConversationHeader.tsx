@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { useStore } from 'zustand';
 import { useAccount } from '@/entities/account';
 import {
@@ -15,6 +16,9 @@ import { useConversationMenu } from '@/features/conversation-preferences';
 import { useFormatters } from '@/shared/i18n';
 import { useAppNavigation } from '@/shared/navigation';
 import { IconButton, ScreenHeader } from '@/shared/ui';
+
+/** On a narrower screen, the avatar would leave the title only a few letters. */
+const MIN_WIDTH_FOR_AVATAR = 360;
 
 function useSubtitle({ id, peer, memberIds, memberCount }: LocalConversation): string {
   const { t } = useTranslation();
@@ -41,6 +45,7 @@ function StoredConversationHeader({ conversation }: { conversation: LocalConvers
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const showConversationMenu = useConversationMenu();
+  const showsAvatar = useWindowDimensions().width >= MIN_WIDTH_FOR_AVATAR;
   const { id: conversationId, peer } = conversation;
   const openSearch = (): void => navigation.navigate('MessageSearch', { conversationId });
   const openDetails = (): void =>
@@ -60,7 +65,7 @@ function StoredConversationHeader({ conversation }: { conversation: LocalConvers
     <ScreenHeader
       title={getConversationTitle(conversation)}
       subtitle={useSubtitle(conversation)}
-      leading={<ConversationAvatar conversation={conversation} size={34} />}
+      leading={showsAvatar && <ConversationAvatar conversation={conversation} size={34} />}
       onPressTitle={openDetails}
       actions={
         <>

@@ -1,13 +1,13 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useEffect, useMemo, type ReactElement } from 'react';
+import { useCallback, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'zustand';
 import { useChat, useConversation } from '@/entities/chat';
 import type { ScreenProps } from '@/shared/navigation';
-import { EmptyState, Screen, ScreenHeader, SkeletonRows } from '@/shared/ui';
+import { Screen } from '@/shared/ui';
 import { Composer } from './composer/Composer';
 import { ConversationHeader } from './ConversationHeader';
 import { ForwardPicker } from './ForwardPicker';
+import { MissingConversation } from './MissingConversation';
 import { ReadersSheet } from './ReadersSheet';
 import { Timeline } from './timeline/Timeline';
 import { createViewStore, ViewContext } from './view-state';
@@ -38,34 +38,6 @@ function ConversationView({ conversationId, sequence }: ConversationViewProps): 
       <ForwardPicker />
       <ReadersSheet />
     </ViewContext>
-  );
-}
-
-/** A notification or a link can name a conversation that is not stored yet, or that the user has left. */
-function MissingConversation({
-  conversationId,
-  onClose,
-}: {
-  conversationId: string;
-  onClose: () => void;
-}): ReactElement {
-  const { t } = useTranslation();
-  const { sync } = useChat();
-  const isSettled = useStore(sync.status, ({ hasListed, error }) => hasListed || error !== null);
-  useEffect(() => void sync.pullChanges(conversationId), [sync, conversationId]);
-  return (
-    <Screen header={<ScreenHeader title={t('common.segments.chats')} />}>
-      {isSettled ? (
-        <EmptyState
-          illustration="interface-essential-message"
-          title={t('chat.missing.title')}
-          message={t('chat.missing.message')}
-          action={{ label: t('chat.missing.action'), onPress: onClose }}
-        />
-      ) : (
-        <SkeletonRows />
-      )}
-    </Screen>
   );
 }
 

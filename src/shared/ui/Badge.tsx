@@ -14,7 +14,7 @@ export function Badge({ count, testID }: { count: number; testID?: string }): Re
   }
   return (
     <View style={styles.badge} testID={testID}>
-      <Text variant="label" color="onBadge" align="center" maxFontSizeMultiplier={1.2}>
+      <Text variant="label" color="onBadge" align="center" maxFontSizeMultiplier={1.2} style={styles.count}>
         {formatNumber(count > MAX_COUNT ? `${MAX_COUNT}+` : count)}
       </Text>
     </View>
@@ -30,4 +30,6 @@ const useStyles = createThemedStyles(colors => ({
     justifyContent: 'center',
     backgroundColor: colors.badge,
   },
+  // Digits need none of the Arabic face's tall line, which would stretch the circle.
+  count: { lineHeight: 16 },
 }));

@@ -22,8 +22,11 @@ import { Badge, Icon, Text, Touchable } from '@/shared/ui';
 type ConversationRowProps = { conversation: LocalConversation };
 type Preview = { prefix?: string; isDraft?: boolean; text: string; status?: keyof typeof STATUS_ICONS };
 
+/** Names such as عبد الله and Abu Bakr are two words. */
+const FIRST_NAME = /^((عبد|[أا]بو|[أا]م|abd|abdul|abu|umm) )?\S+/i;
+
 function getFirstName(displayName: string): string {
-  return displayName.split(' ')[0] ?? displayName;
+  return FIRST_NAME.exec(displayName)?.[0] ?? displayName;
 }
 
 function usePreview(conversation: LocalConversation): Preview {

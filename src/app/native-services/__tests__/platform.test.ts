@@ -1,5 +1,6 @@
 import { unlink } from '@dr.pogodin/react-native-fs';
 import { isSQLCipher, open } from '@op-engineering/op-sqlite';
+import { Platform } from 'react-native';
 import { getGenericPassword, setGenericPassword } from 'react-native-keychain';
 import { keychainStorage } from '../keychain-storage';
 import { encryptedSqlite } from '../sqlite';
@@ -13,6 +14,7 @@ jest.mock('@op-engineering/op-sqlite', () => ({
 }));
 jest.mock('react-native-keychain', () => ({
   ACCESSIBLE: { AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 'this device only' },
+  ERROR_CODE: { INTERNAL_ERROR: 'E_INTERNAL_ERROR' },
   STORAGE_TYPE: {},
   getGenericPassword: jest.fn(),
   setGenericPassword: jest.fn(),
@@ -45,4 +47,17 @@ it('reads a missing keychain item as null', async () => {
   getGenericPassword.mockResolvedValue(false);
 
   expect(await keychainStorage.getItem('session')).toBeNull();
+});
+
+it('reads an item that Android cannot decrypt as null', async () => {
+  const platform = jest.replaceProperty(Platform, 'OS', 'android');
+  getGenericPassword.mockRejectedValue({ code: 'E_INTERNAL_ERROR' });
+
+  expect(await keychainStorage.getItem('session').finally(platform.restore)).toBeNull();
+});
+
+it('rejects when the keychain is unavailable', async () => {
+  getGenericPassword.mockRejectedValue({ code: 'E_STORAGE_ACCESS_ERROR' });
+
+  await expect(keychainStorage.getItem('session')).rejects.toEqual({ code: 'E_STORAGE_ACCESS_ERROR' });
 });

@@ -104,3 +104,37 @@ it('erases the tokens and the database key at sign-out, even offline', async () 
 
   expect(services.secureStorage.items.size).toBe(0);
 });
+
+it('reaches sign-in when erasing the data fails', async () => {
+  const { manager } = await openAccount({
+    modules: [{ erase: jest.fn().mockResolvedValueOnce().mockRejectedValue(new Error('EBUSY')) }],
+  });
+
+  await manager.signOut();
+
+  expect(manager.store.getState().status).toBe('signedOut');
+});
+
+describe('after a restart', () => {
+  async function restartApp(changeStorage) {
+    const { services, manager } = await openAccount();
+    manager.closeAccount();
+    await changeStorage?.(services);
+    await manager.restore();
+    return manager.store.getState().status;
+  }
+
+  it('opens the account without the server', async () => {
+    expect(await restartApp(({ api }) => api.handlers.clear())).toBe('signedIn');
+  });
+
+  it('ignores a session that outlived an uninstall', async () => {
+    expect(await restartApp(({ plainStorage }) => plainStorage.items.clear())).toBe('signedOut');
+  });
+
+  it('asks for a sign-in when the database key is lost', async () => {
+    expect(await restartApp(({ secureStorage }) => secureStorage.removeItem('database-key'))).toBe(
+      'signedOut',
+    );
+  });
+});

@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import { waitFor } from '@testing-library/react-native';
 import { openAccount } from '@test/account';
 import { createFakeServices } from '@test/fakes';
 import { FakeChatServer } from '@test/fakes/chat-server';
@@ -55,6 +56,17 @@ it('finds a lost last event on the heartbeat', async () => {
   await flushPromises();
 
   expect(readMessages(chat)).toEqual(team.messages);
+});
+
+it('repeats a lost read receipt on the heartbeat', async () => {
+  const { services, chat, publish } = await startChat();
+  const countReceipts = () => services.socketServer.getFrames('message.read').length;
+  chat.receipts.markRead('team', 3);
+  await waitFor(() => expect(countReceipts()).toBe(1));
+
+  publish({ type: 'pong' });
+
+  await waitFor(() => expect(countReceipts()).toBe(2));
 });
 
 it('takes only the newest page when it is far behind', async () => {

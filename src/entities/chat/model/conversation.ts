@@ -96,11 +96,11 @@ export function isUnreadMessage(conversation: Conversation, message: Message, us
   return message.senderId !== userId && message.sequence > conversation.readSequence;
 }
 
-/** Whether the server has something that the local copy lacks. */
+/** Whether the server has something that the local copy lacks, or lacks the user's read receipt. */
 export function isOutdated(local: LocalConversation, remote: ConversationVersion): boolean {
   return (
     remote.version !== local.cursor ||
-    remote.readSequence > local.readSequence ||
+    remote.readSequence !== local.readSequence ||
     remote.othersDeliveredSequence > local.othersDeliveredSequence ||
     remote.othersReadSequence > local.othersReadSequence ||
     remote.isMuted !== local.isMuted ||

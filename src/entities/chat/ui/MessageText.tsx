@@ -1,14 +1,25 @@
 import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { Linking, Text as Span } from 'react-native';
+import { i18n } from '@/shared/i18n';
 import { getTextDirection, isolateText } from '@/shared/lib';
 import { createThemedStyles } from '@/shared/theme';
-import { Text } from '@/shared/ui';
+import { showToast, Text } from '@/shared/ui';
 import { splitMessageText, type MessageToken } from './message-tokens';
 
 const RIGHT_TO_LEFT_MARK = '\u200f';
 
+type MessageTextProps = {
+  text: string;
+  /** A link takes the touch from its row, so it needs the row's handler. */
+  onLongPress?: () => void;
+};
+
+function openLink(url: string): void {
+  Linking.openURL(url).catch(() => showToast(i18n.t('chat.linkFailed'), 'error'));
+}
+
 /** A message's text, with links and mentions, in its own direction. */
-export function MessageText({ text }: { text: string }): ReactElement {
+export function MessageText({ text, onLongPress }: MessageTextProps): ReactElement {
   const styles = useStyles();
   const tokens = useMemo(() => splitMessageText(text), [text]);
   const isRightToLeft = getTextDirection(text) === 'rtl';
@@ -17,7 +28,13 @@ export function MessageText({ text }: { text: string }): ReactElement {
     const content = isRightToLeft ? isolateText(token.text) : token.text;
     if (token.type === 'link') {
       return (
-        <Span key={index} role="link" onPress={() => Linking.openURL(token.url)} style={styles.link}>
+        <Span
+          key={index}
+          role="link"
+          onPress={() => openLink(token.url)}
+          onLongPress={onLongPress}
+          style={styles.link}
+        >
           {content}
         </Span>
       );

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 import { createFakeServices } from '@test/fakes';
 import { Refusal } from '@test/fakes/api';
 import { FakeChatServer } from '@test/fakes/chat-server';
@@ -30,6 +31,8 @@ async function renderConversation(options = {}) {
     fireEvent(screen.getByTestId('timeline-frame'), 'layout', { nativeEvent: { layout: { height: 900 } } });
     fireEvent(timeline, 'contentSizeChange', 400, 900);
   }
+  // React Query notifies the rows of their stars and readers in a timer.
+  await act(() => new Promise(resolve => setTimeout(resolve)));
   return rendered;
 }
 
@@ -152,6 +155,54 @@ it('completes a mention from the picker', async () => {
   fireEvent.press(await screen.findByRole('button', { name: /@omar/ }));
 
   expect(screen.getByTestId('composer')).toHaveDisplayValue('Ask @omar ');
+});
+
+it('keeps the caret at the end of a mention after a backspace', async () => {
+  await renderConversation();
+  fireEvent.changeText(screen.getByTestId('composer'), '@omx');
+  const { onChangeText, onSelectionChange } = screen.getByTestId('composer').props;
+  act(() => {
+    onChangeText('@om');
+    onSelectionChange({ nativeEvent: { selection: { start: 3, end: 3 } } });
+  });
+
+  fireEvent.press(await screen.findByRole('button', { name: /@omar/ }));
+
+  expect(screen.getByTestId('composer')).toHaveDisplayValue('@omar ');
+});
+
+it('explains a link that no app opens', async () => {
+  jest.spyOn(Linking, 'openURL').mockRejectedValue(new Error('No activity found'));
+  team.addMessage({ text: 'omar@example.com' });
+  await renderConversation();
+
+  fireEvent.press(await screen.findByRole('link'));
+
+  expect(await screen.findByText('No app on this phone opens this link.')).toBeOnTheScreen();
+});
+
+describe('a conversation that is not stored', () => {
+  function renderUnknownConversation() {
+    return renderScreen(ConversationScreen, {
+      services,
+      modules: [chatModule],
+      params: { conversationId: 'unknown' },
+    });
+  }
+
+  it('is unavailable when the server does not know it', async () => {
+    services.api.refuse('GET /conversations/unknown', 404, 'not_found');
+
+    await renderUnknownConversation();
+
+    expect(await screen.findByText("This chat isn't available")).toBeOnTheScreen();
+  });
+
+  it('offers Retry when the server does not answer', async () => {
+    await renderUnknownConversation();
+
+    expect(await screen.findByRole('button', { name: 'Retry' })).toBeOnTheScreen();
+  });
 });
 
 it('restores the draft after a restart', async () => {

@@ -46,7 +46,8 @@ function EditPrompt({ message }: { message: Message }): ReactElement {
   const [text, setText] = useState(message.text ?? '');
 
   async function saveEdit(): Promise<void> {
-    if (text === message.text || (await sendFrame({ type: 'message.edit', messageId: message.id, text }))) {
+    const frame = { type: 'message.edit', messageId: message.id, text: text.trim() } as const;
+    if (frame.text === message.text || (await sendFrame(frame))) {
       viewStore.setState({ editTarget: undefined });
     }
   }

@@ -36,6 +36,8 @@ export function PromptField({
 }: PromptFieldProps): ReactElement {
   const { t } = useTranslation();
   const inputRef = useRef<TextInput>(null);
+  // A selection event can follow its text change before the next render.
+  const latestText = useRef(text);
   const [lengthAfterCaret, setLengthAfterCaret] = useState(0);
   const caretIndex = Math.max(text.length - lengthAfterCaret, 0);
   const mentionText = UNFINISHED_MENTION.exec(text.slice(0, caretIndex))?.[1];
@@ -47,6 +49,15 @@ export function PromptField({
       inputRef.current?.focus();
     }
   }, [focusKey]);
+
+  useEffect(() => {
+    latestText.current = text;
+  }, [text]);
+
+  function changeText(newText: string): void {
+    latestText.current = newText;
+    onChangeText(newText);
+  }
 
   function insertMention(username: string): void {
     const textBeforeName = text.slice(0, caretIndex - (mentionText?.length ?? 0));
@@ -74,9 +85,9 @@ export function PromptField({
           aria-label={t('chat.composer.placeholder')}
           placeholder={t(hasAttachments ? 'media.attach.caption' : 'chat.composer.placeholder')}
           value={text}
-          onChangeText={onChangeText}
+          onChangeText={changeText}
           onSelectionChange={({ nativeEvent }) =>
-            setLengthAfterCaret(Math.max(text.length - nativeEvent.selection.end, 0))
+            setLengthAfterCaret(Math.max(latestText.current.length - nativeEvent.selection.end, 0))
           }
           style={styles.input}
           testID="composer"

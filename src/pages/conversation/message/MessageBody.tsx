@@ -45,6 +45,7 @@ export function MessageBody({ message, onLongPress }: MessageBodyProps): ReactEl
       {replyTo && (
         <Touchable
           onPress={() => viewStore.setState({ jump: { sequence: replyTo.sequence } })}
+          onLongPress={onLongPress}
           style={styles.quoteTarget}
         >
           <Quote quote={replyTo} />
@@ -59,7 +60,7 @@ export function MessageBody({ message, onLongPress }: MessageBodyProps): ReactEl
           onLongPress={onLongPress}
         />
       )}
-      {text ? <MessageText text={text} /> : null}
+      {text ? <MessageText text={text} onLongPress={onLongPress} /> : null}
     </>
   );
 }

@@ -4,6 +4,7 @@ import { AccountManager, AccountManagerContext } from '@/entities/account';
 import { useAppearanceStore } from '@/shared/appearance';
 import { buildProfile, buildSession } from '@test/factories/users';
 import { createFakeServices } from '@test/fakes';
+import { pressButton } from '@test/press';
 import { SignInFlow } from '..';
 
 const RESET_ROUTE = 'POST /auth/password/reset';
@@ -33,18 +34,13 @@ async function fillField(label, text) {
   fireEvent.changeText(await screen.findByLabelText(label), text);
 }
 
-async function pressButton(name) {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
+async function submitCredentials() {
+  await fillField('Username or email', 'sara');
+  await fillField('Password', 'palm trees at dawn');
+  await pressButton('Sign in');
 }
 
 describe('signing in', () => {
-  async function submitCredentials() {
-    await fillField('Username or email', 'sara');
-    await fillField('Password', 'palm trees at dawn');
-    await pressButton('Sign in');
-  }
-
   it.each([
     [401, 'invalid_credentials', /username or password is incorrect/],
     [403, 'account_disabled', /account is disabled/],
@@ -62,10 +58,56 @@ describe('signing in', () => {
     expect(await screen.findByText(/You're offline/)).toBeOnTheScreen();
   });
 
-  it('answers a challenge with a code in Arabic-Indic digits', async () => {
-    api.on('POST /auth/login', { challengeId: 'challenge', maskedEmail: 's•••@example.com' });
-    api.on('POST /auth/otp', buildSession());
+  it('opens the account with valid credentials', async () => {
+    api.on('POST /auth/login', buildSession());
+
     await submitCredentials();
+
+    await waitFor(() => expect(manager.store.getState().status).toBe('signedIn'));
+  });
+
+  it('requires both fields', async () => {
+    await pressButton('Sign in');
+
+    expect(await screen.findAllByText('Fill in this field.')).toHaveLength(2);
+  });
+
+  it('explains why the previous session ended', async () => {
+    act(() => manager.store.setState({ status: 'signedOut', endCode: 'account_disabled' }, true));
+
+    expect(await screen.findByText(/account is disabled/)).toBeOnTheScreen();
+  });
+});
+
+describe('entering the one-time code', () => {
+  beforeEach(async () => {
+    api.on('POST /auth/login', { challengeId: 'challenge', maskedEmail: 's•••@example.com' });
+    await submitCredentials();
+  });
+
+  it.each([
+    ['invalid_code', 'That code is incorrect.'],
+    ['code_expired', /That code has expired/],
+  ])('explains %s', async (code, expectedText) => {
+    api.refuse('POST /auth/otp', 401, code);
+
+    await fillField('One-time code', '123456');
+
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  });
+
+  it('clears the field for a resent code', async () => {
+    api.on('POST /auth/otp/resend', {});
+    await fillField('One-time code', '123');
+
+    await pressButton('Send a new code');
+
+    await screen.findByText('A new code is on its way.');
+    expect(screen.getByLabelText('One-time code')).toHaveDisplayValue('');
+  });
+
+  it('accepts Arabic-Indic digits', async () => {
+    api.on('POST /auth/otp', buildSession());
 
     await fillField('One-time code', '١٢٣٤٥٦');
 

@@ -48,6 +48,14 @@ it('announces the unread count and the mention', async () => {
   expect(await screen.findByRole('button', { name: /^Team · 2 unread · mentions you/ })).toBeOnTheScreen();
 });
 
+it('keeps a two-word first name whole in the preview', async () => {
+  server.addConversation().addMessage({ sender: { id: 'abdullah', displayName: 'عبد الله الشمري' } });
+
+  await renderList();
+
+  expect(await screen.findByText('عبد الله')).toBeOnTheScreen();
+});
+
 it('opens a chat', async () => {
   server.addConversation();
   await renderList();
