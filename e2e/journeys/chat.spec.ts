@@ -119,3 +119,16 @@ test('history pages in as the user scrolls, and the button returns to the latest
 
   await expect(getMessage(page, 'الخزائن الأربع')).toBeInViewport();
 });
+
+test('muting and pinning a chat reach the other device', async ({ openApp }) => {
+  const phone = await openApp('sara');
+  const tablet = await openApp('sara');
+
+  for (const action of ['Mute', 'Pin to top']) {
+    await getButton(phone, /^Layla Mansour/).click({ delay: 700 });
+    await getButton(phone, action).click();
+    await expect(getButton(phone, action)).toBeHidden();
+  }
+
+  await expect(getButton(tablet, /^Layla Mansour .* muted · pinned/)).toBeVisible();
+});

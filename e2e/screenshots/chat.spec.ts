@@ -1,5 +1,6 @@
 import { capturePrompt, captureScreen } from '../support/capture';
 import { getMessage, openChat, pressMessage, sendText } from '../support/chat';
+import { createPeerGroup } from '../support/conversation-peer';
 import { expect, getButton, getText, test } from '../support/fixtures';
 
 test('chats list', async ({ openApp }) => {
@@ -108,4 +109,13 @@ test('long history', async ({ openApp }) => {
   await page.mouse.wheel(0, -1500);
   await expect(getButton(page, 'Jump to latest')).toBeVisible();
   await captureScreen(page, 'conversation-history');
+});
+
+test('removal from an open group', async ({ openApp, server }) => {
+  const group = await createPeerGroup(server);
+  const page = await openApp('sara');
+  await openChat(page, 'Release log');
+  await group.removeSara();
+  await expect(getText(page, "This chat isn't available")).toBeVisible();
+  await captureScreen(page, 'conversation-unavailable');
 });

@@ -135,10 +135,23 @@ it('extends a window at an old message in both directions', async () => {
   messageWindow.open();
   await flushPromises();
 
-  await messageWindow.loadOlder();
-  await messageWindow.loadNewer();
+  await Promise.all([messageWindow.loadOlder(), messageWindow.loadNewer()]);
 
   expect(messageWindow.state.getState().messages).toEqual(team.messages.slice(225, 375));
+});
+
+it('loads the first page of a window on retry', async () => {
+  const { services, chat, team } = await startChat(1000);
+  const { handlers } = services.api;
+  services.api.handlers = new Map();
+  const messageWindow = chat.createWindow('team', 300);
+  messageWindow.open();
+  await flushPromises();
+  services.api.handlers = handlers;
+
+  await messageWindow.retryLoading();
+
+  expect(messageWindow.state.getState().messages).toEqual(team.messages.slice(275, 325));
 });
 
 const SERVER_CHANGES = {

@@ -8,7 +8,6 @@ type WindowState = {
   messages: Message[];
   /** Whether the window ends at the newest message, and so grows with each new one. */
   isAtLatest: boolean;
-  isLoading: boolean;
   /** Whether the first page is still incomplete. */
   isPending: boolean;
   error: unknown;
@@ -19,12 +18,13 @@ export class MessageWindow {
   readonly state = createStore<WindowState>(() => ({
     messages: [],
     isAtLatest: false,
-    isLoading: false,
     isPending: true,
     error: null,
   }));
   private firstSequence: number;
   private lastSequence: number;
+  /** The last sequence of each page in flight. An older and a newer page can load together. */
+  private readonly loadingPages = new Set<number>();
 
   /** Reads the first page from SQLite: around `anchorSequence`, or the newest. */
   constructor(
@@ -55,14 +55,16 @@ export class MessageWindow {
   }
 
   async loadOlder(): Promise<void> {
-    const lastSequence = (this.state.getState().messages[0]?.sequence ?? this.lastSequence + 1) - 1;
-    if (lastSequence >= 1) {
+    const { messages, isPending } = this.state.getState();
+    const lastSequence = (messages[0]?.sequence ?? this.lastSequence + 1) - 1;
+    if (lastSequence >= 1 && !isPending) {
       await this.loadRange(Math.max(lastSequence - PAGE_SIZE + 1, 1), lastSequence);
     }
   }
 
   async loadNewer(): Promise<void> {
-    if (!this.state.getState().isAtLatest) {
+    const { isAtLatest, isPending } = this.state.getState();
+    if (!isAtLatest && !isPending) {
       await this.loadRange(
         this.lastSequence + 1,
         Math.min(this.lastSequence + PAGE_SIZE, this.getNewestSequence()),
@@ -70,26 +72,32 @@ export class MessageWindow {
     }
   }
 
+  /** After an error, loads the incomplete first page, or else the page on each side. */
   async retryLoading(): Promise<void> {
-    await this.loadOlder();
-    await this.loadNewer();
+    const { messages, error } = this.state.getState();
+    if (error && messages.length <= this.lastSequence - this.firstSequence) {
+      this.state.setState({ isPending: true });
+      await this.loadRange(this.firstSequence, this.lastSequence);
+    } else if (error) {
+      await Promise.all([this.loadOlder(), this.loadNewer()]);
+    }
   }
 
   private async loadRange(firstSequence: number, lastSequence: number): Promise<void> {
-    if (this.state.getState().isLoading) {
+    if (this.loadingPages.has(lastSequence)) {
       return;
     }
-    this.state.setState({ isLoading: true, error: null });
+    this.loadingPages.add(lastSequence);
+    this.state.setState({ error: null });
     try {
       await this.sync.loadPage(this.conversationId, lastSequence);
       this.firstSequence = Math.min(this.firstSequence, firstSequence);
       this.lastSequence = Math.max(this.lastSequence, lastSequence);
-      this.mergeMessages(this.readMessages(firstSequence, lastSequence), {
-        isLoading: false,
-        isPending: false,
-      });
+      this.mergeMessages(this.readMessages(firstSequence, lastSequence), { isPending: false });
     } catch (error) {
-      this.state.setState({ isLoading: false, isPending: false, error });
+      this.state.setState({ isPending: false, error });
+    } finally {
+      this.loadingPages.delete(lastSequence);
     }
   }
 
@@ -108,7 +116,7 @@ export class MessageWindow {
     if (isReset) {
       this.lastSequence = conversation.lastSequence;
       this.firstSequence = Math.max(this.lastSequence - PAGE_SIZE + 1, 1);
-      this.publishMessages(messages, { isLoading: false });
+      this.publishMessages(messages);
       void this.loadRange(this.firstSequence, this.lastSequence);
     } else if (messages.length > 0) {
       const sequences = new Set(messages.map(message => message.sequence));

@@ -1,3 +1,4 @@
+import { notifyManager } from '@tanstack/react-query';
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { createFakeServices } from '@test/fakes';
@@ -8,6 +9,9 @@ import { chatModule } from '@/entities/chat';
 import { useDeviceStore } from '@/shared/lib';
 import { ConversationScreen } from '../ConversationScreen';
 import * as logLine from '../message/LogLine';
+
+// Each row queries its star and its readers, and React Query notifies it from a timer.
+notifyManager.setNotifyFunction(notify => act(notify));
 
 let services, team;
 
@@ -31,8 +35,8 @@ async function renderConversation(options = {}) {
     fireEvent(screen.getByTestId('timeline-frame'), 'layout', { nativeEvent: { layout: { height: 900 } } });
     fireEvent(timeline, 'contentSizeChange', 400, 900);
   }
-  // React Query notifies the rows of their stars and readers in a timer.
-  await act(() => new Promise(resolve => setTimeout(resolve)));
+  // FlashList finishes loading and scrolling in timers.
+  await act(() => new Promise(resolve => setTimeout(resolve, 10)));
   return rendered;
 }
 

@@ -1,26 +1,32 @@
 import { useEffect, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useAccount } from '@/entities/account';
 import { useChat, useOutboxItems, type MessageWindow } from '@/entities/chat';
 import { useFormatters } from '@/shared/i18n';
 import { EmptyState, ErrorState } from '@/shared/ui';
-import { useViewState } from '../view-state';
+import { useViewState, useViewStore } from '../view-state';
+import { JumpToLatestButton } from './JumpToLatestButton';
 import { buildTimelineItems } from './timeline-items';
 import { TimelineList } from './TimelineList';
 import { TimelineSkeleton } from './TimelineSkeleton';
+import { useOnSend } from './use-on-send';
 
 type WindowViewProps = { conversationId: string; anchorSequence?: number; firstUnreadSequence?: number };
+type WindowContentProps = WindowViewProps & { messageWindow: MessageWindow };
 
-function WindowView({ conversationId, anchorSequence, firstUnreadSequence }: WindowViewProps): ReactElement {
+function WindowContent({
+  conversationId,
+  anchorSequence,
+  firstUnreadSequence,
+  messageWindow,
+}: WindowContentProps): ReactElement {
   const { t } = useTranslation();
   const { getCalendarDay } = useFormatters();
   const { userId } = useAccount();
-  const chat = useChat();
-  const [messageWindow] = useState<MessageWindow>(() => chat.createWindow(conversationId, anchorSequence));
   const { messages, isAtLatest, isPending, error } = useStore(messageWindow.state);
   const outboxItems = useOutboxItems(conversationId);
-  useEffect(() => messageWindow.open(), [messageWindow]);
 
   const items = useMemo(
     () =>
@@ -61,6 +67,27 @@ function WindowView({ conversationId, anchorSequence, firstUnreadSequence }: Win
   );
 }
 
+function WindowView(props: WindowViewProps): ReactElement {
+  const { conversationId, anchorSequence } = props;
+  const { socket } = useAccount();
+  const chat = useChat();
+  const viewStore = useViewStore();
+  const [messageWindow] = useState(() => chat.createWindow(conversationId, anchorSequence));
+  const isAtLatest = useStore(messageWindow.state, state => state.isAtLatest);
+  const jumpToLatest = (): void => viewStore.setState({ jump: {} });
+
+  useEffect(() => messageWindow.open(), [messageWindow]);
+  useEffect(() => socket.subscribe('ready', () => messageWindow.retryLoading()), [socket, messageWindow]);
+  useOnSend(conversationId, () => !isAtLatest && jumpToLatest());
+
+  return (
+    <View style={styles.container}>
+      <WindowContent {...props} messageWindow={messageWindow} />
+      {!isAtLatest && <JumpToLatestButton conversationId={conversationId} onPress={jumpToLatest} />}
+    </View>
+  );
+}
+
 /** Opens at the first unread message. Each jump starts a new window. */
 export function Timeline({ conversationId }: { conversationId: string }): ReactElement {
   const { store } = useChat();
@@ -82,3 +109,7 @@ export function Timeline({ conversationId }: { conversationId: string }): ReactE
     />
   );
 }
+
+const styles = StyleSheet.create({
+  container: { flex: 1 },
+});

@@ -14,7 +14,7 @@ type TimelineSource = {
   messages: Message[];
   outboxItems: OutboxItem[];
   userId: string;
-  /** The "new" marker precedes the first message of another user from this sequence on. */
+  /** The "new" marker precedes the first message of another user from this sequence on, once it is loaded. */
   firstUnreadSequence: number | undefined;
   getCalendarDay: (time: string) => string;
 };
@@ -22,7 +22,9 @@ type TimelineSource = {
 export function buildTimelineItems(source: TimelineSource): TimelineItem[] {
   const items: TimelineItem[] = [];
   let previous: { senderId: string | null; sentAt: string; day: string } | undefined;
-  let markerSequence = source.firstUnreadSequence ?? Infinity;
+  const { firstUnreadSequence = Infinity } = source;
+  const firstSequence = source.messages[0]?.sequence ?? 1;
+  let markerSequence = firstUnreadSequence >= firstSequence ? firstUnreadSequence : Infinity;
 
   /** Adds a day marker if the day has changed, and returns whether the line starts a new run. */
   function startLine(senderId: string | null, sentAt: string, key: string): boolean {
@@ -56,5 +58,6 @@ export function buildTimelineItems(source: TimelineSource): TimelineItem[] {
     const showsSender = startLine(source.userId, item.createdAt, item.id);
     items.push({ type: 'outbox', key: item.id, item, showsSender });
   }
-  return items;
+  // The list holds its position by its top item, and an older page would move a leading day marker.
+  return firstSequence > 1 ? items.slice(1) : items;
 }
