@@ -19,7 +19,7 @@ export async function chooseFiles(page, buttonName, files) {
 }
 
 /** A camera-sized JPEG of a printed page, with the sensor noise that makes real scans large. */
-export async function drawPaperPage(page, title, width, height) {
+async function drawPaperPage(page, title, width, height) {
   const dataUrl = await page.evaluate(
     paper => {
       const canvas = Object.assign(document.createElement('canvas'), {

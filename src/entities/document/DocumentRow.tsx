@@ -1,12 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import type { LibraryDocument } from '@/shared/api';
 import { useFormatters } from '@/shared/i18n';
 import { isolateText } from '@/shared/lib';
 import { useAppNavigation } from '@/shared/navigation';
-import { GUTTER } from '@/shared/theme';
-import { Text, Tile, Touchable } from '@/shared/ui';
+import { DetailRow, Text, Tile } from '@/shared/ui';
 import { getDocumentIcon, getDocumentTitle, getFileType } from './file-names';
 import { RouteChip, useDescribeRoute } from './RouteChip';
 
@@ -27,7 +25,6 @@ export function useDescribeFile(): (
 
 type DocumentRowProps = { document: LibraryDocument; onLongPress?: () => void };
 
-/** The name has the row's whole width, because names often differ only at their end. */
 export function DocumentRow({ document, onLongPress }: DocumentRowProps): ReactElement {
   const { formatRecentTime } = useFormatters();
   const navigation = useAppNavigation();
@@ -35,46 +32,19 @@ export function DocumentRow({ document, onLongPress }: DocumentRowProps): ReactE
   const describeRoute = useDescribeRoute();
   const { route } = document;
   return (
-    <Touchable
+    <DetailRow
+      title={getDocumentTitle(document.name)}
+      subtitle={route?.nextApprover ? describeRoute(route) : describeFile(document)}
+      leading={<Tile icon={getDocumentIcon(document.mime)} />}
+      detail={
+        route && !route.nextApprover ? (
+          <RouteChip state={route.state} />
+        ) : (
+          <Text variant="secondary">{formatRecentTime(document.updatedAt)}</Text>
+        )
+      }
       onPress={() => navigation.navigate('Document', { documentId: document.id })}
       onLongPress={onLongPress}
-      style={styles.row}
-    >
-      <Tile icon={getDocumentIcon(document.mime)} />
-      <View style={styles.texts}>
-        <Text variant="title" numberOfLines={2}>
-          {getDocumentTitle(document.name)}
-        </Text>
-        <View style={styles.details}>
-          <Text variant="secondary" style={styles.description}>
-            {route?.nextApprover ? describeRoute(route) : describeFile(document)}
-          </Text>
-          {route && !route.nextApprover ? (
-            <RouteChip state={route.state} />
-          ) : (
-            <Text variant="secondary">{formatRecentTime(document.updatedAt)}</Text>
-          )}
-        </View>
-      </View>
-    </Touchable>
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 12,
-    paddingHorizontal: GUTTER,
-    paddingVertical: 10,
-  },
-  texts: { flex: 1 },
-  details: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: 12,
-  },
-  description: { flexShrink: 1 },
-});

@@ -1,6 +1,6 @@
 export { Breadcrumbs } from './Breadcrumbs';
 export { DocumentRow, useDescribeFile } from './DocumentRow';
-export { getDocumentIcon, getDocumentTitle, getFileType, isViewableImage, zItemName } from './file-names';
+export { getDocumentIcon, getDocumentTitle, isViewableImage, zItemName } from './file-names';
 export { FolderRow } from './FolderRow';
 export {
   useDocument,

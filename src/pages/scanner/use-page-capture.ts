@@ -32,7 +32,7 @@ export function usePageCapture(): PageCapture {
 
   useEffect(() => {
     if (isForeground && isCameraRefused) {
-      void permissions.check('camera').then(status => setIsCameraRefused(status !== 'granted'));
+      void permissions.check('camera').then(status => status === 'granted' && setIsCameraRefused(false));
     }
   }, [isForeground, isCameraRefused, permissions]);
 

@@ -2,6 +2,7 @@ export { Badge } from './Badge';
 export { Button } from './Button';
 export { Card } from './Card';
 export { Chip } from './Chip';
+export { DetailRow } from './DetailRow';
 export { BareInput } from './fields/BareInput';
 export { CODE_LENGTH, CodeField } from './fields/CodeField';
 export { DateField, TimeField } from './fields/DateTimeFields';
