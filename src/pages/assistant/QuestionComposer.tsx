@@ -34,7 +34,7 @@ export function QuestionComposer({ suggestions, canAsk, onAsk }: QuestionCompose
 
   return (
     <View style={styles.composer}>
-      {question === '' && suggestions.length > 0 && (
+      {isOnline && question === '' && suggestions.length > 0 && (
         <ScrollView
           key={suggestions.join()}
           horizontal

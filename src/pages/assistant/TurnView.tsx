@@ -63,8 +63,8 @@ export const TurnView = memo(function MemoizedTurnView({ turn, canAsk, onAsk }: 
   const { t } = useTranslation();
   const styles = useStyles();
   const layout = useContentLayout(turn.lang === 'ar' ? 'rtl' : 'ltr');
-  const hasOtherReadings =
-    turn.choices.length > 0 && turn.choices.every(({ intent }) => intent && intent !== turn.intent);
+  // A turn that only asks the user to choose has no suggestions.
+  const hasOtherReadings = turn.choices.length > 0 && turn.suggestions.length > 0;
   return (
     <View testID="assistant-turn">
       <QuestionRow question={turn.question} />

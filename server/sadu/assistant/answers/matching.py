@@ -33,14 +33,22 @@ class Term:
 
     def build_candidate_condition(self, column: SQLColumnExpression[str]) -> ColumnElement[bool]:
         """A cheaper condition that also accepts some text without the word."""
-        substrings = {substring for word in self.words for substring in build_term(word).substrings}
-        return or_(*(column.contains(substring, autoescape=True) for substring in sorted(substrings)))
+        return or_(*(column.contains(part, autoescape=True) for part in list_substrings(self.words)))
+
+    def may_be_in(self, normalized_text: str) -> bool:
+        """The test of `build_candidate_condition`, which is many times faster than the pattern."""
+        return any(substring in normalized_text for substring in list_substrings(self.words))
 
     def is_in(self, normalized_text: str) -> bool:
-        return compile_pattern(self.words).search(normalized_text) is not None
+        return self.may_be_in(normalized_text) and bool(compile_pattern(self.words).search(normalized_text))
 
     def is_typed_word_in(self, normalized_text: str) -> bool:
         return compile_pattern((self.typed_word,)).search(normalized_text) is not None
+
+
+@lru_cache(maxsize=2000)
+def list_substrings(words: tuple[str, ...]) -> list[str]:
+    return sorted({substring for word in words for substring in build_term(word).substrings})
 
 
 @lru_cache(maxsize=2000)

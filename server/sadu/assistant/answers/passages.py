@@ -76,11 +76,14 @@ def split_passages(source: AssistantSource, text: str) -> Iterator[Passage]:
 def score_passage(passage: Passage, terms: Sequence[Term], language: Language) -> float:
     """Return 0 for a passage that covers too few of `terms`."""
     text, heading, title = map(normalize_text, (passage.text, passage.heading, passage.source.title))
+    total_weight = sum(term.weight for term in terms)
+    whole_text = f"{text} {heading} {title}"
+    if sum(term.weight for term in terms if term.may_be_in(whole_text)) / total_weight < STRICT_COVERAGE:
+        return 0
     shares = [
         max(term.is_in(text), HEADING_SHARE * term.is_in(heading), TITLE_SHARE * term.is_in(title))
         for term in terms
     ]
-    total_weight = sum(term.weight for term in terms)
     coverage = sum(share * term.weight for share, term in zip(shares, terms, strict=True)) / total_weight
     if coverage < STRICT_COVERAGE or max(shares) <= TITLE_SHARE:
         return 0

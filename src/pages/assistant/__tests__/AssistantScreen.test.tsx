@@ -137,6 +137,22 @@ describe('asking', () => {
     expect(screen.getByTestId('assistant-question')).toBeDisabled();
   });
 
+  it('does not call the readings of an unsure turn other readings', async () => {
+    const choices = [{ label: 'My open tasks', intent: 'tasks_open' }];
+
+    await renderAssistant([buildTurn({ intent: 'out_of_scope', choices, suggestions: [] })]);
+
+    expect(screen.queryByText('Or did you mean')).toBeNull();
+  });
+
+  it('labels the other readings of an answered turn', async () => {
+    const choices = [{ label: 'My open tasks', intent: 'tasks_open' }];
+
+    await renderAssistant([buildTurn({ choices, suggestions: ['And last month?'] })]);
+
+    expect(screen.getByText('Or did you mean')).toBeOnTheScreen();
+  });
+
   it('waits 30 seconds for an answer', async () => {
     await renderAssistant();
     const adapter = jest.spyOn(axios.defaults, 'adapter');
