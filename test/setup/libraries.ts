@@ -2,6 +2,7 @@ import '@shopify/flash-list/jestSetup';
 import { notifyManager } from '@tanstack/react-query';
 import { act, configure } from '@testing-library/react-native';
 import { configureGlobal } from 'fast-check';
+import 'react-native-worklets';
 import { useDeviceStore } from '@/shared/lib';
 
 jest.mock(
@@ -15,5 +16,9 @@ configure({ asyncUtilTimeout: 10_000 });
 // React Query notifies components from a timer, outside the act() scope of the event that caused it.
 notifyManager.setNotifyFunction(notify => act(notify));
 configureGlobal({ seed: 2027, numRuns: 50 });
+
+// FlashList and toasts set state from animation frames. This wraps the function that Worklets has installed.
+const requestFrame = globalThis.requestAnimationFrame;
+globalThis.requestAnimationFrame = callback => requestFrame(time => act(() => void callback(time)));
 
 beforeEach(() => useDeviceStore.setState(useDeviceStore.getInitialState()));
