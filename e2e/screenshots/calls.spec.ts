@@ -28,6 +28,30 @@ test('call', async ({ openApp }) => {
   await captureScreen(sara, 'calls-microphone-denied');
 });
 
+test('call outcomes', async ({ openApp, server }) => {
+  const sara = await openApp('sara');
+  await callFromChat(sara, 'Omar Haddad', 'Voice call');
+  await expect(getText(sara, 'Ringing…')).toBeVisible();
+  await captureScreen(sara, 'calls-outgoing-voice');
+
+  await server.setClockOffset(45);
+  await server.runJobs();
+  await expect(getText(sara, 'No answer')).toBeVisible();
+  await captureScreen(sara, 'calls-no-answer');
+
+  const omar = await openApp('omar');
+  await openMeeting(omar, 'Sprint review');
+  await getButton(omar, 'Join').click();
+  await expect(getText(omar, /^Waiting for the others/)).toBeVisible();
+  await getButton(sara, 'Call again').click();
+  await expect(getText(sara, 'In another call')).toBeVisible();
+  await captureScreen(sara, 'calls-busy');
+
+  await server.setClockOffset(90);
+  await expect(getText(omar, /^Disconnected$/)).toBeVisible();
+  await captureScreen(omar, 'room-disconnected');
+});
+
 test('meeting room', async ({ openApp }) => {
   async function joinMeeting(name) {
     const page = await openApp(name);
