@@ -22,6 +22,8 @@ export class FakeCallHardware implements CallHardware {
     this.sound = this.sound === 'ringback' ? null : this.sound;
   }
 
+  async requestHeadsetPermission(): Promise<void> {}
+
   acquire({ prefersSpeaker }: CallHardwareOptions): void {
     this.isAcquired = true;
     this.isSpeakerOn = prefersSpeaker;

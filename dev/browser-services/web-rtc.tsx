@@ -15,7 +15,10 @@ export const browserWebRtc: WebRtc = {
     }
     return { track, release: () => track.stop() };
   },
-  playAudio(track) {
+  startPlayback(track) {
+    if (track.kind === 'video') {
+      return () => undefined;
+    }
     const audio = new Audio();
     audio.autoplay = true;
     audio.srcObject = createStream(track);

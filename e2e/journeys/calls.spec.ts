@@ -8,6 +8,7 @@ import {
   openMeeting,
   readCallHardware,
   readMediaStatistics,
+  scheduleMeeting,
   startVideoCall,
 } from '../support/calls';
 import { expect, getButton, getText, test } from '../support/fixtures';
@@ -123,6 +124,46 @@ test('accepting on one device stops the ringing on the other', async ({ openApp 
   await expect(getButton(tablet, 'Accept')).toBeHidden();
   expect((await readCallHardware(tablet)).sound).toBeNull();
   await expect(getTile(sara, /^Omar Haddad · Camera off/)).toBeVisible();
+});
+
+test('cancelling a meeting disconnects an invitee who is in its room', async ({ openApp, server }) => {
+  const callApi = await server.signIn('sara');
+  const { id: majedId } = await (await server.signIn('majed'))('GET', '/me');
+  const meeting = await scheduleMeeting(callApi, {
+    title: 'Onboarding',
+    startInMin: 5,
+    participantIds: [majedId],
+  });
+  const majed = await openApp('majed', { prepare: observeMedia });
+  await openMeeting(majed, 'Onboarding');
+  await getButton(majed, 'With video').click();
+  await expect(getText(majed, /^Waiting for the others/)).toBeVisible();
+
+  await callApi('POST', `/meetings/${meeting.id}/cancel`);
+  await server.runJobs();
+
+  await expect(getText(majed, /^The organizer cancelled/)).toBeVisible();
+  expect(await listLiveTrackKinds(majed)).toEqual([]);
+});
+
+test('the fake room lists a later joiner without opening a microphone', async ({ openApp }) => {
+  async function joinFakeRoom(name) {
+    const page = await openApp(name, {
+      async prepare(newPage) {
+        await observeMedia(newPage);
+        await newPage.addInitScript(() => history.replaceState(null, '', '?fakeRoom'));
+      },
+    });
+    await openMeeting(page, 'Sprint review');
+    await getButton(page, 'With video').click();
+    return page;
+  }
+  const sara = await joinFakeRoom('sara');
+
+  await joinFakeRoom('omar');
+
+  await expect(getTile(sara, /^Omar Haddad/)).toBeVisible();
+  expect(await listLiveTrackKinds(sara)).toEqual([]);
 });
 
 test('four users in a meeting each decode the three others', async ({ openApp }) => {

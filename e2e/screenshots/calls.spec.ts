@@ -1,4 +1,11 @@
-import { callFromChat, denyPermission, getControl, getTile, openMeeting } from '../support/calls';
+import {
+  callFromChat,
+  denyPermission,
+  getControl,
+  getTile,
+  openMeeting,
+  scheduleMeeting,
+} from '../support/calls';
 import { captureScreen } from '../support/capture';
 import { expect, getButton, getText, test } from '../support/fixtures';
 
@@ -43,13 +50,29 @@ test('call outcomes', async ({ openApp, server }) => {
   await openMeeting(omar, 'Sprint review');
   await getButton(omar, 'Join').click();
   await expect(getText(omar, /^Waiting for the others/)).toBeVisible();
-  await getButton(sara, 'Call again').click();
-  await expect(getText(sara, 'In another call')).toBeVisible();
-  await captureScreen(sara, 'calls-busy');
-
   await server.setClockOffset(90);
   await expect(getText(omar, /^Disconnected$/)).toBeVisible();
   await captureScreen(omar, 'room-disconnected');
+
+  await getButton(omar, 'Join again').click();
+  await expect(getText(omar, /^Waiting for the others/)).toBeVisible();
+  await getButton(sara, 'Call again').click();
+  await expect(getText(sara, 'In another call')).toBeVisible();
+  await captureScreen(sara, 'calls-busy');
+});
+
+test('cancelled room', async ({ openApp, server }) => {
+  const callApi = await server.signIn('majed');
+  const meeting = await scheduleMeeting(callApi, { title: 'Onboarding', startInMin: 5 });
+  const majed = await openApp('majed');
+  await openMeeting(majed, 'Onboarding');
+  await getButton(majed, 'Join').click();
+  await expect(getText(majed, /^Waiting for the others/)).toBeVisible();
+
+  await callApi('POST', `/meetings/${meeting.id}/cancel`);
+  await server.runJobs();
+  await expect(getText(majed, 'Meeting cancelled')).toBeVisible();
+  await captureScreen(majed, 'room-cancelled');
 });
 
 test('meeting room', async ({ openApp }) => {

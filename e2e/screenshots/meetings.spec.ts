@@ -46,9 +46,11 @@ test('meeting form', async ({ openApp }) => {
   await captureScreen(page, 'meetings-invitees');
 
   await getButton(page, 'Done').click();
-  await getButton(page, 'Schedule').click();
   await expect(getText(page, /^Busy then/)).toBeVisible();
   await captureScreen(page, 'meetings-form-conflict');
+
+  const scheduleButton = await getButton(page, 'Schedule').elementHandle();
+  await captureScreen(page, 'meetings-form-invalid', () => scheduleButton.click());
 
   await page.getByRole('textbox', { name: 'Title' }).fill('Release readiness');
   await pickValue(page, /^Date/, getNextFriday());

@@ -73,7 +73,7 @@ export class FakeWebRtc {
     return { track, release };
   }
 
-  playAudio() {
+  startPlayback() {
     return () => undefined;
   }
 }

@@ -6,7 +6,7 @@ from sqlalchemy import delete
 from dev.sample.context import Sample
 from sadu.calls.service import end_call, invite_to_call
 from sadu.core.mail_queue import QueuedMail
-from sadu.meetings.schemas import MeetingInput
+from sadu.meetings.schemas import MeetingCreationInput
 from sadu.meetings.service import create_meeting, respond_to_meeting
 
 FRIDAY, SATURDAY = 4, 5
@@ -48,7 +48,7 @@ async def add_meeting(
 ) -> None:
     """Every invitee but the last has accepted."""
     organizer, *invitees = (sample.users[username] for username in usernames.split())
-    meeting_input = MeetingInput(
+    meeting_input = MeetingCreationInput(
         title=title,
         agenda=agenda,
         start_at=start_at,

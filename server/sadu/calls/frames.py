@@ -84,5 +84,8 @@ class RoomUpdatedEvent(Schema):
 
 
 class RoomRemovedEvent(Schema):
+    """`is_cancelled`: the organizer cancelled the meeting, or this user's invitation."""
+
     type: Literal["room.removed"] = "room.removed"
     participant_id: uuid.UUID
+    is_cancelled: bool

@@ -21,7 +21,7 @@ from sadu.chat.models import CallOutcome
 from sadu.chat.schemas import MessageCall
 from sadu.chat.sending import add_call_message
 from sadu.core.runtime import Transaction
-from sadu.meetings.models import MeetingParticipant
+from sadu.meetings.models import Meeting, MeetingParticipant
 from sadu.users.models import User
 
 OUTCOMES_BY_END_REASON: dict[CallEndReason, CallOutcome] = {
@@ -35,7 +35,7 @@ OUTCOMES_BY_END_REASON: dict[CallEndReason, CallOutcome] = {
 
 
 async def lock_and_expire(transaction: Transaction, organization_id: uuid.UUID) -> None:
-    """Serialize the organization's call and room changes, and apply the timeouts that are due.
+    """Serialize the organization's call and room changes, and apply due timeouts and cancellations.
 
     One change can involve two users, their previous calls and several rooms. A single lock cannot
     deadlock, and signalling and unchanged heartbeats do not take it.
@@ -43,6 +43,7 @@ async def lock_and_expire(transaction: Transaction, organization_id: uuid.UUID) 
     lock_key = func.hashtextextended(f"calls:{organization_id}", 0)
     await transaction.session.execute(select(func.pg_advisory_xact_lock(lock_key)))
     await expire_participants(transaction, organization_id)
+    await remove_uninvited_participants(transaction, organization_id)
     await expire_calls(transaction, organization_id)
 
 
@@ -58,6 +59,25 @@ async def expire_participants(transaction: Transaction, organization_id: uuid.UU
     # One at a time, because ending a call also removes its other participant.
     while participant := await transaction.session.scalar(query.limit(1)):
         await leave_room(transaction, participant, "disconnected")
+
+
+async def remove_uninvited_participants(transaction: Transaction, organization_id: uuid.UUID) -> None:
+    valid_invitation = (
+        select(MeetingParticipant)
+        .join(Meeting)
+        .where(
+            Meeting.id == Room.meeting_id,
+            Meeting.cancelled_at.is_(None),
+            MeetingParticipant.user_id == RoomParticipant.user_id,
+        )
+    )
+    rows = await transaction.session.execute(
+        select(RoomParticipant, Room)
+        .join(Room)
+        .where(Room.organization_id == organization_id, Room.call_id.is_(None), ~valid_invitation.exists())
+    )
+    for participant, room in rows.all():
+        await remove_participant(transaction, room, participant, is_cancelled=True)
 
 
 async def expire_calls(transaction: Transaction, organization_id: uuid.UUID) -> None:
@@ -119,9 +139,12 @@ async def leave_room(transaction: Transaction, participant: RoomParticipant, rea
         await finish_call(transaction, await transaction.session.get_one(Call, room.call_id), reason)
 
 
-async def remove_participant(transaction: Transaction, room: Room, participant: RoomParticipant) -> None:
+async def remove_participant(
+    transaction: Transaction, room: Room, participant: RoomParticipant, *, is_cancelled: bool = False
+) -> None:
     await transaction.session.delete(participant)
-    transaction.publish_event([participant.login_id], RoomRemovedEvent(participant_id=participant.id))
+    event = RoomRemovedEvent(participant_id=participant.id, is_cancelled=is_cancelled)
+    transaction.publish_event([participant.login_id], event)
     await publish_occupancy(transaction, room)
     if await list_room_participants(transaction, room.name):
         await publish_room(transaction, room)

@@ -11,6 +11,7 @@ from sadu.meetings.models import Meeting
 from sadu.meetings.schemas import (
     Availability,
     AvailabilityQuery,
+    MeetingCreationInput,
     MeetingDetails,
     MeetingInput,
     MeetingResponseInput,
@@ -33,7 +34,7 @@ async def list_meetings(
 
 @router.post("/meetings", status_code=201)
 async def create_meeting(
-    body: MeetingInput, transaction: CurrentTransaction, user: CurrentUser
+    body: MeetingCreationInput, transaction: CurrentTransaction, user: CurrentUser
 ) -> MeetingDetails:
     return await load_details(transaction, await service.create_meeting(transaction, user, body))
 

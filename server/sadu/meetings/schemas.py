@@ -42,6 +42,12 @@ class MeetingInput(MeetingSlot):
     reminder_min: Annotated[int, Field(ge=0, le=1440)] = 10
 
 
+class MeetingCreationInput(MeetingInput):
+    """A request that repeats `clientId` updates the meeting that the first one created."""
+
+    client_id: uuid.UUID = Field(default_factory=uuid.uuid4)
+
+
 class AvailabilityQuery(MeetingSlot):
     ignored_meeting_id: uuid.UUID | None = None
 

@@ -2,7 +2,7 @@ import uuid
 from collections.abc import Collection
 from datetime import timedelta
 
-from sqlalchemy import delete, update
+from sqlalchemy import delete, func, select, update
 
 from sadu.core.errors import ForbiddenError
 from sadu.core.runtime import Transaction
@@ -12,12 +12,13 @@ from sadu.meetings.errors import MeetingInPastError
 from sadu.meetings.invitations import notify_participants
 from sadu.meetings.models import Meeting, MeetingParticipant, MeetingResponse
 from sadu.meetings.queries import list_participants
-from sadu.meetings.schemas import MeetingInput
+from sadu.meetings.schemas import MeetingCreationInput, MeetingInput
 from sadu.users.access import get_active_colleagues
 from sadu.users.models import User
 
 # Allows a meeting for "now" whose form took a few minutes to fill in.
 START_TOLERANCE = timedelta(minutes=15)
+EDITABLE_FIELDS = {"title", "agenda", "start_at", "end_at", "reminder_min"}
 
 
 def require_future(transaction: Transaction, meeting_input: MeetingInput, *, is_new_start: bool) -> None:
@@ -43,10 +44,18 @@ async def invite_users(
     await notify_participants(transaction, meeting, organizer, invitees, MeetingInvitation)
 
 
-async def create_meeting(transaction: Transaction, user: User, meeting_input: MeetingInput) -> Meeting:
+async def create_meeting(
+    transaction: Transaction, user: User, meeting_input: MeetingCreationInput
+) -> Meeting:
+    meeting_id = uuid.uuid5(user.id, str(meeting_input.client_id))
+    # Serializes this request with its own retry.
+    await transaction.session.execute(select(func.pg_advisory_xact_lock(func.hashtext(str(meeting_id)))))
+    if await transaction.session.get(Meeting, meeting_id):
+        return await update_meeting(transaction, user, meeting_id, meeting_input)
     require_future(transaction, meeting_input, is_new_start=True)
     meeting = Meeting(
-        **meeting_input.model_dump(by_alias=False, exclude={"participant_ids"}),
+        **meeting_input.model_dump(by_alias=False, include=EDITABLE_FIELDS),
+        id=meeting_id,
         organization_id=user.organization_id,
         organizer_id=user.id,
         cancelled_at=None,
@@ -72,7 +81,7 @@ async def update_meeting(
     is_reworded = (meeting_input.title, meeting_input.agenda) != (meeting.title, meeting.agenda)
     previous_remind_at = meeting.remind_at
 
-    for name, value in meeting_input.model_dump(by_alias=False, exclude={"participant_ids"}).items():
+    for name, value in meeting_input.model_dump(by_alias=False, include=EDITABLE_FIELDS).items():
         setattr(meeting, name, value)
     meeting.revision += 1
     if meeting.remind_at != previous_remind_at:

@@ -6,7 +6,7 @@ from pydantic import SecretStr
 
 from sadu.calls.tasks import expire_calls_and_participants
 from sadu.calls.turn import build_ice_configuration
-from tests.support.meetings import MEDIA_STATE, join_meeting, schedule_meeting
+from tests.support.meetings import MEDIA_STATE, edit_meeting, join_meeting, schedule_meeting
 
 OFFER = {"kind": "offer", "sdp": "v=0\r\n"}
 
@@ -75,6 +75,24 @@ async def test_joining_on_a_second_device_replaces_the_first(
 
     assert list_user_ids(response.json()["room"]) == [omar.id, sara.id]
     assert (await sara_socket.receive("room.removed"))["participantId"] == participant_ids[0]
+
+
+async def test_cancelling_the_meeting_empties_its_room(sara, omar_socket, runtime, meeting, participant_ids):
+    await sara.post(f"/meetings/{meeting['id']}/cancel")
+
+    await expire_calls_and_participants(runtime)
+
+    assert (await omar_socket.receive("room.removed"))["isCancelled"]
+    assert (await sara.get("/meeting-rooms")).json()["items"] == []
+
+
+async def test_removed_invitee_is_removed_from_the_room(sara, runtime, meeting, participant_ids):
+    await edit_meeting(sara, meeting, start_min=0)
+
+    await expire_calls_and_participants(runtime)
+
+    response = await sara.put(f"/room-participants/{participant_ids[0]}", json=MEDIA_STATE)
+    assert list_user_ids(response.json()["room"]) == [sara.id]
 
 
 async def test_only_participant_can_join_again(sara, meeting):

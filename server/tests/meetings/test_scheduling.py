@@ -1,3 +1,6 @@
+import asyncio
+import uuid
+
 import pytest
 
 from tests.support.meetings import build_meeting_input, decline_meeting, edit_meeting, schedule_meeting
@@ -20,6 +23,14 @@ async def test_invitee_sees_the_meeting_with_the_organizer_first(sara, omar):
 
     responses = [(attendee["id"], attendee["response"]) for attendee in meeting["attendees"]]
     assert responses == [(sara.id, "accepted"), (omar.id, "pending")]
+
+
+async def test_repeated_request_schedules_one_meeting(sara, omar):
+    client_id = str(uuid.uuid4())
+
+    await asyncio.gather(*(schedule_meeting(sara, omar, clientId=client_id) for _ in range(2)))
+
+    assert len((await omar.get("/meetings")).json()["items"]) == 1
 
 
 async def test_times_are_returned_in_utc(sara):

@@ -1,16 +1,24 @@
 import notifee, { AndroidForegroundServiceType, AndroidImportance } from '@notifee/react-native';
 import { Platform } from 'react-native';
 import InCallManager from 'react-native-incall-manager';
+import { PERMISSIONS, request } from 'react-native-permissions';
 import { TaskQueue } from '@/shared/lib';
 import type { CallHardware } from '@/shared/services';
 import { acquireKeepAwake, releaseKeepAwake } from './keep-awake';
 
 const ONGOING_CALL_ID = 'ongoing-call';
 const SYSTEM_SOUND = '_DEFAULT_';
-const VIBRATION_PATTERN_MS = [0, 800, 1200];
+const VIBRATION_MS = 800;
+const VIBRATION_PAUSE_MS = 1200;
 
 // The library's types omit `null`, which selects the default route: a headset, if one is connected.
 const audioRouter: { setForceSpeakerphoneOn(isForced: boolean | null): void } = InCallManager;
+
+/** The library plays a pattern once, so the pattern spans `durationMs`. */
+function buildVibrationPattern(durationMs: number): number[] {
+  const pulseCount = Math.ceil(durationMs / (VIBRATION_MS + VIBRATION_PAUSE_MS));
+  return [0, ...Array.from({ length: pulseCount }, () => [VIBRATION_MS, VIBRATION_PAUSE_MS]).flat()];
+}
 
 /** Android cuts off the microphone and pauses timers in the background, unless such a service runs. */
 async function startForegroundService(title: string): Promise<void> {
@@ -48,13 +56,19 @@ export function createCallHardware(): CallHardware {
     startRingtone: durationMs =>
       InCallManager.startRingtone(
         SYSTEM_SOUND,
-        VIBRATION_PATTERN_MS,
+        buildVibrationPattern(durationMs),
         'default',
         Math.ceil(durationMs / 1000),
       ),
     stopRingtone: () => InCallManager.stopRingtone(),
     startRingback: () => InCallManager.startRingback('_DTMF_'),
     stopRingback: () => InCallManager.stopRingback(),
+    async requestHeadsetPermission() {
+      // From Android 12, the library ignores Bluetooth headsets unless this is granted before `start`.
+      if (Platform.OS === 'android') {
+        await request(PERMISSIONS.ANDROID.BLUETOOTH_CONNECT);
+      }
+    },
     acquire({ prefersSpeaker, notificationTitle }) {
       isSpeakerDefault = prefersSpeaker;
       InCallManager.start({ media: prefersSpeaker ? 'video' : 'audio' });

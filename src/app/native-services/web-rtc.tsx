@@ -1,13 +1,17 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import type * as WebRtcLibrary from 'react-native-webrtc';
-import type { WebRtc } from '@/shared/room';
+import type { MediaTrack, WebRtc } from '@/shared/room';
 import type { VideoViewProps } from '@/shared/services';
 
 /** Importing the library creates its native module and codec factories, so it waits for the first call. */
 function loadLibrary(): typeof WebRtcLibrary {
   return require('react-native-webrtc');
 }
+
+// RTCView finds its track through a native stream. The view must not own that stream: it unmounts after
+// the track is disposed, and Android throws on releasing a stream that holds a disposed track.
+const streamUrlsByTrack = new WeakMap<MediaTrack, string>();
 
 export const nativeWebRtc: WebRtc = {
   createPeerConnection({ iceServers, iceTransportPolicy }) {
@@ -25,25 +29,30 @@ export const nativeWebRtc: WebRtc = {
       stream.release();
       throw new Error(`getUserMedia returned no track for ${JSON.stringify(constraints)}`);
     }
+    streamUrlsByTrack.set(track, stream.toURL());
     // Unlike in a browser, `track.stop()` only disables a track and does not free the device.
     return { track, release: () => stream.release() };
   },
-  // The library plays every remote audio track until its connection closes.
-  playAudio: () => () => undefined,
+  startPlayback(track) {
+    // The library plays every remote audio track until its connection closes.
+    if (track.kind === 'audio') {
+      return () => undefined;
+    }
+    const { MediaStream } = loadLibrary();
+    const stream = new MediaStream([track as WebRtcLibrary.MediaStreamTrack]);
+    streamUrlsByTrack.set(track, stream.toURL());
+    return () => stream.release(false);
+  },
 };
 
-export function NativeVideoView({ track, isMirrored }: VideoViewProps): ReactElement | null {
-  const { MediaStream, RTCView } = loadLibrary();
-  const [streamUrl, setStreamUrl] = useState<string>();
-
-  // RTCView finds its track through a native stream.
-  useEffect(() => {
-    const stream = new MediaStream([track as WebRtcLibrary.MediaStreamTrack]);
-    setStreamUrl(stream.toURL());
-    return () => stream.release(false);
-  }, [MediaStream, track]);
-
-  return streamUrl ? (
-    <RTCView streamURL={streamUrl} mirror={isMirrored} objectFit="cover" style={StyleSheet.absoluteFill} />
-  ) : null;
+export function NativeVideoView({ track, isMirrored }: VideoViewProps): ReactElement {
+  const { RTCView } = loadLibrary();
+  return (
+    <RTCView
+      streamURL={streamUrlsByTrack.get(track)}
+      mirror={isMirrored}
+      objectFit="cover"
+      style={StyleSheet.absoluteFill}
+    />
+  );
 }

@@ -2,9 +2,9 @@ import { useEffect, useState } from 'react';
 import { useAccount } from '@/entities/account';
 import type { Attendee, MeetingDetails } from '@/shared/api';
 
-export type MeetingStatus = 'upcoming' | 'open' | 'ended' | 'cancelled';
+export type MeetingStatus = 'upcoming' | 'open' | 'overrunning' | 'ended' | 'cancelled';
 
-/** Follows the server's rule: a meeting that runs past its end stays open while its room is occupied. */
+/** Follows the server's rule: a meeting that runs past its end stays joinable while its room is occupied. */
 function getMeetingStatus(meeting: MeetingDetails, occupantCount: number, now: number): MeetingStatus {
   if (meeting.isCancelled) {
     return 'cancelled';
@@ -12,7 +12,10 @@ function getMeetingStatus(meeting: MeetingDetails, occupantCount: number, now: n
   if (now < Date.parse(meeting.joinOpensAt)) {
     return 'upcoming';
   }
-  return now < Date.parse(meeting.endAt) || occupantCount > 0 ? 'open' : 'ended';
+  if (now < Date.parse(meeting.endAt)) {
+    return 'open';
+  }
+  return occupantCount > 0 ? 'overrunning' : 'ended';
 }
 
 /** Re-renders the calling component only when the status changes. */

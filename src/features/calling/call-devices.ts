@@ -27,6 +27,7 @@ export class CallDevices {
     if ((await this.services.permissions.request('microphone')) !== 'granted') {
       return 'microphoneDenied';
     }
+    await this.services.callHardware.requestHeadsetPermission();
     if (this.isReleased) {
       return null;
     }

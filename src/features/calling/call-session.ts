@@ -14,7 +14,8 @@ export type CallSubject =
 
 /** An end that the user is told about. Any other end just closes the screen. */
 export type CallOutcome =
-  | { type: 'noAnswer' | 'declined' | 'busy' | 'disconnected' | 'microphoneDenied' | 'microphoneUnavailable' }
+  | { type: 'noAnswer' | 'declined' | 'busy' | 'disconnected' | 'meetingCancelled' }
+  | { type: 'microphoneDenied' | 'microphoneUnavailable' }
   | { type: 'failed'; error: unknown };
 
 export type CallState = {
@@ -50,7 +51,11 @@ export class CallSession {
     }));
     this.room = account.services.createRoomClient(createRoomSignalling(account.socket));
     this.devices = new CallDevices(account.services, this.room);
-    this.room.store.subscribe(({ status }) => status === 'removed' && this.finish({ type: 'disconnected' }));
+    this.room.store.subscribe(({ status }) => {
+      if (status === 'removed' || status === 'cancelled') {
+        this.finish({ type: status === 'removed' ? 'disconnected' : 'meetingCancelled' });
+      }
+    });
   }
 
   get state(): CallState {

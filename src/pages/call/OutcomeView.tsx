@@ -37,12 +37,14 @@ export function OutcomeView({ subject, outcome }: OutcomeViewProps): ReactElemen
       )}
       <View style={styles.actions}>
         {isDenied && <Button label={t('common.openSettings')} onPress={() => permissions.openSettings()} />}
-        <Button
-          variant={isDenied ? 'outline' : 'primary'}
-          icon={subject.type === 'call' ? 'phone' : 'reload'}
-          label={t(subject.type === 'call' ? 'meetings.call.callAgain' : 'meetings.call.joinAgain')}
-          onPress={() => callManager.retry(subject)}
-        />
+        {outcome.type !== 'meetingCancelled' && (
+          <Button
+            variant={isDenied ? 'outline' : 'primary'}
+            icon={subject.type === 'call' ? 'phone' : 'reload'}
+            label={t(subject.type === 'call' ? 'meetings.call.callAgain' : 'meetings.call.joinAgain')}
+            onPress={() => callManager.retry(subject)}
+          />
+        )}
         <Button variant="plain" label={t('common.close')} onPress={() => navigation.goBack()} />
       </View>
     </Screen>

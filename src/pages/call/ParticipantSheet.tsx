@@ -4,14 +4,12 @@ import { useStore } from 'zustand';
 import { useProfile } from '@/entities/account';
 import { Avatar } from '@/entities/user';
 import type { CallSession } from '@/features/calling';
-import { useFormatters } from '@/shared/i18n';
 import { Icon, ListRow, Sheet } from '@/shared/ui';
 
 type ParticipantSheetProps = { session: CallSession; onClose: () => void };
 
 export function ParticipantSheet({ session, onClose }: ParticipantSheetProps): ReactElement {
   const { t } = useTranslation();
-  const { joinParts } = useFormatters();
   const profile = useProfile();
   const room = useStore(session.room.store);
   const self = { user: profile, isMuted: room.isMuted, isCameraOn: Boolean(room.cameraTrack) };
@@ -21,11 +19,8 @@ export function ParticipantSheet({ session, onClose }: ParticipantSheetProps): R
       {members.map(({ user, isMuted, isCameraOn }) => (
         <ListRow
           key={user.id}
-          title={user.displayName}
-          subtitle={joinParts(
-            user === profile ? t('common.you') : user.title,
-            isMuted && t('meetings.room.muted'),
-          )}
+          title={user === profile ? t('common.you') : user.displayName}
+          subtitle={isMuted ? t('meetings.room.muted') : user.title}
           leading={<Avatar user={user} />}
           trailing={
             <>

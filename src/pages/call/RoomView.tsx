@@ -77,5 +77,5 @@ const styles = StyleSheet.create({
   titles: { flex: 1 },
   grid: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: 8 },
   cell: { flexGrow: 1, minWidth: 0, padding: 4 },
-  waiting: { paddingTop: 12 },
+  waiting: { paddingTop: 12, paddingHorizontal: 12 },
 });

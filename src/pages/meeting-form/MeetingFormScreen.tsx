@@ -1,7 +1,8 @@
-import { useEffect, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { v4 as createUuid } from 'uuid';
 import { useProfile } from '@/entities/account';
 import { useMeetingMutation } from '@/entities/meeting';
 import { createMeeting, updateMeeting, type MeetingInput } from '@/shared/api';
@@ -44,8 +45,12 @@ export function MeetingFormScreen({ route, navigation }: ScreenProps<'MeetingFor
   ]);
   const slot = buildSlot({ day, time, durationMin, invitees }, timeZone);
   const markSaved = useDiscardGuard(formState.isDirty);
+  // A retry after a lost response must not invite everyone to a second meeting.
+  const [clientId] = useState(() => createUuid());
   const saving = useMeetingMutation((body: MeetingInput) =>
-    meeting ? updateMeeting({ path: { meeting_id: meeting.id }, body }) : createMeeting({ body }),
+    meeting
+      ? updateMeeting({ path: { meeting_id: meeting.id }, body })
+      : createMeeting({ body: { ...body, clientId } }),
   );
 
   useEffect(() => {

@@ -45,7 +45,7 @@ export function MeetingCard({
           <View style={[styles.row, styles.joinButtons]}>
             <Button
               label={t('meetings.join')}
-              isDisabled={status !== 'open'}
+              isDisabled={status === 'upcoming'}
               onPress={() => callManager.joinMeeting(meeting, 'audio')}
               style={styles.button}
             />
@@ -53,7 +53,7 @@ export function MeetingCard({
               variant="outline"
               icon="video"
               label={t('meetings.joinWithVideo')}
-              isDisabled={status !== 'open'}
+              isDisabled={status === 'upcoming'}
               onPress={() => callManager.joinMeeting(meeting, 'video')}
               style={styles.button}
             />

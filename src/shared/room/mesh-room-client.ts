@@ -135,10 +135,10 @@ export class MeshRoomClient implements RoomClient {
     }
   }
 
-  private handleRemoval(): void {
+  private handleRemoval(status: 'removed' | 'cancelled' = 'removed'): void {
     if (!this.hasLeft) {
       this.leave();
-      this.store.setState({ status: 'removed' });
+      this.store.setState({ status });
     }
   }
 
@@ -151,7 +151,7 @@ export class MeshRoomClient implements RoomClient {
         this.peers.get(senderId)?.link.receiveSignal(attempt, signal);
       }
     } else if (event.participantId === this.session?.participantId) {
-      this.handleRemoval();
+      this.handleRemoval(event.isCancelled ? 'cancelled' : 'removed');
     }
   }
 

@@ -39,7 +39,7 @@ export class PeerLink {
   private connectTimeoutMs = CONNECT_TIMEOUT_MS;
   private isClosed = false;
   private retryTimer?: ReturnType<typeof setTimeout>;
-  private stopAudio?: () => void;
+  private playbackStoppers: (() => void)[] = [];
 
   constructor(private readonly options: PeerLinkOptions) {
     if (options.isOfferer) {
@@ -156,9 +156,9 @@ export class PeerLink {
   }
 
   private closeConnection(): void {
-    this.stopAudio?.();
+    this.playbackStoppers.forEach(stopPlayback => stopPlayback());
     this.connection?.close();
-    this.stopAudio = undefined;
+    this.playbackStoppers = [];
     this.connection = null;
     this.videoTrack = null;
   }
@@ -187,8 +187,8 @@ export class PeerLink {
   }
 
   private async startMedia(): Promise<void> {
-    const audioTrack = this.findTransceiver('audio')?.receiver.track;
-    this.stopAudio = audioTrack ? this.options.webRtc.playAudio(audioTrack) : undefined;
+    const tracks = TRACK_KINDS.flatMap(kind => this.findTransceiver(kind)?.receiver.track ?? []);
+    this.playbackStoppers = tracks.map(track => this.options.webRtc.startPlayback(track));
     this.videoTrack = this.findTransceiver('video')?.receiver.track ?? null;
     this.options.onChange();
     await this.applySenders();

@@ -15,8 +15,8 @@ export type PeerStatus = 'connecting' | 'connected' | 'reconnecting';
 export type RemoteParticipant = RoomMember & { status: PeerStatus; videoTrack: MediaTrack | null };
 
 export type RoomState = {
-  /** `removed`: the server dropped this device, or it stayed unreachable. */
-  status: 'idle' | 'connected' | 'reconnecting' | 'removed';
+  /** `removed`: the server dropped this device, or it stayed unreachable. `cancelled`: by the organizer. */
+  status: 'idle' | 'connected' | 'reconnecting' | 'removed' | 'cancelled';
   isMuted: boolean;
   cameraTrack: MediaTrack | null;
   cameraFacing: CameraFacing;

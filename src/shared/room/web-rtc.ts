@@ -52,6 +52,6 @@ export type Capture = { track: MediaTrack; release(): void };
 export interface WebRtc {
   createPeerConnection(configuration: IceConfiguration): PeerConnection;
   startCapture(constraints: CaptureConstraints): Promise<Capture>;
-  /** Plays a remote audio track until the returned function is called. */
-  playAudio(track: MediaTrack): () => void;
+  /** Makes a remote track audible or viewable. Call the returned function before its connection closes. */
+  startPlayback(track: MediaTrack): () => void;
 }

@@ -15,6 +15,8 @@ export type CallHardware = {
   stopRingtone: () => void;
   startRingback: () => void;
   stopRingback: () => void;
+  /** Call it before `acquire`. After a denial, calls work without Bluetooth headsets. */
+  requestHeadsetPermission: () => Promise<void>;
   /** Until `release`, routes audio as a call, keeps it running in the background, and keeps the screen awake. */
   acquire: (options: CallHardwareOptions) => void;
   release: () => void;

@@ -1,5 +1,5 @@
 import { useEffect, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useCurrentCall } from '@/features/calling';
 import { navigationRef } from '@/shared/navigation';
@@ -13,6 +13,7 @@ export function CallHost({ children }: { children: ReactNode }): ReactElement {
 
   useEffect(() => {
     if (session && !isMinimized) {
+      Keyboard.dismiss();
       navigationRef.navigate('Call', undefined, { pop: true });
     }
   }, [isMinimized, session]);

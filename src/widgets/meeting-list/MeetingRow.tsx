@@ -24,7 +24,7 @@ export function MeetingRow({ meeting, occupantCount }: MeetingRowProps): ReactEl
   const openMeeting = (): void => navigation.navigate('Meeting', { meetingId: meeting.id });
   const people = t('meetings.people', { count: meeting.attendees.length });
 
-  if (status === 'open' && response !== 'declined') {
+  if ((status === 'open' || status === 'overrunning') && response !== 'declined') {
     return (
       <Card style={styles.card}>
         <Touchable onPress={openMeeting} style={styles.summary}>
@@ -54,7 +54,7 @@ export function MeetingRow({ meeting, occupantCount }: MeetingRowProps): ReactEl
   return (
     <ListRow
       title={meeting.title}
-      subtitle={formatters.joinParts(people, note)}
+      subtitle={formatters.joinParts(note, people)}
       leading={
         <View style={[styles.times, isInactive && styles.inactiveTimes]}>
           <Text variant="label" color={isInactive ? 'textSecondary' : 'foreground'} align="center">

@@ -1,8 +1,9 @@
 import notifee from '@notifee/react-native';
 import { deactivateKeepAwake } from '@sayem314/react-native-keep-awake';
-import { render } from '@testing-library/react-native';
+import { render, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import InCallManager from 'react-native-incall-manager';
+import { request } from 'react-native-permissions';
 import { createCallHardware } from '../call-hardware';
 import { NativeVideoView, nativeWebRtc } from '../web-rtc';
 
@@ -18,10 +19,15 @@ jest.mock('@sayem314/react-native-keep-awake', () => ({
   deactivateKeepAwake: jest.fn(),
 }));
 jest.mock('react-native-incall-manager', () => ({
+  startRingtone: jest.fn(),
   start: jest.fn(),
   stop: jest.fn(),
   setForceSpeakerphoneOn: jest.fn(),
   startProximitySensor: jest.fn(),
+}));
+jest.mock('react-native-permissions', () => ({
+  PERMISSIONS: { ANDROID: { BLUETOOTH_CONNECT: 'bluetooth' } },
+  request: jest.fn(),
 }));
 jest.mock('@notifee/react-native', () => ({
   AndroidImportance: {},
@@ -53,6 +59,19 @@ describe('call hardware', () => {
     expect(serviceTypes).toEqual(Platform.OS === 'android' ? [[128]] : []);
   });
 
+  it('requests the Bluetooth permission on Android only', async () => {
+    await createCallHardware().requestHeadsetPermission();
+
+    expect(request.mock.calls).toEqual(Platform.OS === 'android' ? [['bluetooth']] : []);
+  });
+
+  it('vibrates for as long as it rings', () => {
+    createCallHardware().startRingtone(40_000);
+
+    const [, pattern] = InCallManager.startRingtone.mock.lastCall;
+    expect(pattern.reduce((totalMs, stepMs) => totalMs + stepMs)).toBe(40_000);
+  });
+
   it('releases the audio session, the wake lock and the service', async () => {
     acquireHardware().release();
     await flushPromises();
@@ -82,10 +101,26 @@ describe('react-native-webrtc', () => {
     expect(mockStream.release).toHaveBeenCalledWith();
   });
 
-  it('keeps the track when its view unmounts', () => {
-    const { unmount } = render(<NativeVideoView track={{ kind: 'video' }} />);
+  it('renders the camera through the stream of its capture', async () => {
+    const { track } = await nativeWebRtc.startCapture({ video: { facingMode: 'user' } });
 
-    unmount();
+    render(<NativeVideoView track={track} />);
+
+    expect(screen.toJSON().props.streamURL).toBe('stream');
+  });
+
+  it('releases no stream when a view unmounts', async () => {
+    const { track } = await nativeWebRtc.startCapture({ video: { facingMode: 'user' } });
+
+    render(<NativeVideoView track={track} />).unmount();
+
+    expect(mockStream.release).not.toHaveBeenCalled();
+  });
+
+  it('leaves a remote track to its connection when playback stops', () => {
+    const stopPlayback = nativeWebRtc.startPlayback({ kind: 'video' });
+
+    stopPlayback();
 
     expect(mockStream.release).toHaveBeenCalledWith(false);
   });

@@ -43,6 +43,15 @@ describe('the detail screen', () => {
     expect(await findJoinButton()).toBeEnabled();
   });
 
+  it('offers no edit after the end, which the server would refuse', async () => {
+    const rooms = [{ meetingId: 'review', userIds: ['omar'] }];
+
+    await renderMeeting(buildMeeting({ startMs: Date.now() - 40 * MINUTE_MS }), { rooms });
+
+    await findJoinButton();
+    expect(screen.queryByRole('button', { name: 'Edit' })).toBeNull();
+  });
+
   it('lets an invitee decline', async () => {
     const { api } = await renderMeeting(buildMeeting(), { username: 'omar' });
     api.on('PUT /meetings/review/response', ({ body }) =>

@@ -179,6 +179,14 @@ describe('reconnection', () => {
     expect([getState().status, webRtc.openTracks]).toEqual(['removed', []]);
   });
 
+  it('ends as cancelled when the organizer cancels', async () => {
+    const { emitEvent, getState } = await joinRoom(['self']);
+
+    await emitEvent({ type: 'room.removed', participantId: 'self', isCancelled: true });
+
+    expect(getState().status).toBe('cancelled');
+  });
+
   it('ends when a heartbeat finds the participant removed', async () => {
     const { signalling, getState } = await joinRoom(['self']);
     signalling.sendHeartbeat.mockResolvedValue(null);
