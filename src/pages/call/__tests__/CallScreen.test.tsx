@@ -2,7 +2,7 @@ import { buildMeeting, buildRoomSession } from '@test/factories/meetings';
 import { createFakeServices } from '@test/fakes';
 import { getCurrentRoute, renderScreen } from '@test/render';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { getCallManager } from '@/features/calling/call-manager';
+import { callingModule, getCallManager } from '@/features/calling/call-manager';
 import { CallScreen } from '../CallScreen';
 
 const joinOnStart = {
@@ -14,7 +14,7 @@ const joinOnStart = {
 
 let services;
 
-const renderRoom = () => renderScreen(CallScreen, { services, modules: [joinOnStart] });
+const renderRoom = () => renderScreen(CallScreen, { services, modules: [callingModule, joinOnStart] });
 
 beforeEach(() => {
   services = createFakeServices();
