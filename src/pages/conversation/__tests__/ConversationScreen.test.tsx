@@ -1,4 +1,3 @@
-import { notifyManager } from '@tanstack/react-query';
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { createFakeServices } from '@test/fakes';
@@ -10,8 +9,8 @@ import { useDeviceStore } from '@/shared/lib';
 import { ConversationScreen } from '../ConversationScreen';
 import * as logLine from '../message/LogLine';
 
-// Each row queries its star and its readers, and React Query notifies it from a timer.
-notifyManager.setNotifyFunction(notify => act(notify));
+// With real timers, FlashList, React Query and receipts would update the screen outside `act`.
+jest.useFakeTimers();
 
 let services, team;
 
@@ -35,8 +34,6 @@ async function renderConversation(options = {}) {
     fireEvent(screen.getByTestId('timeline-frame'), 'layout', { nativeEvent: { layout: { height: 900 } } });
     fireEvent(timeline, 'contentSizeChange', 400, 900);
   }
-  // FlashList finishes loading and scrolling in timers.
-  await act(() => new Promise(resolve => setTimeout(resolve, 10)));
   return rendered;
 }
 
@@ -45,7 +42,7 @@ function publish(event) {
 }
 
 function waitForReceiptInterval() {
-  return act(() => new Promise(resolve => setTimeout(resolve, 500)));
+  return act(() => jest.advanceTimersByTimeAsync(500));
 }
 
 function sendText(text) {

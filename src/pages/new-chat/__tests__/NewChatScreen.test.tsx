@@ -9,6 +9,9 @@ import { NewChatScreen } from '../NewChatScreen';
 
 const CREATE_ROUTE = 'POST /conversations';
 
+// With real timers, a toast would animate outside `act`.
+jest.useFakeTimers();
+
 let services, server;
 
 beforeEach(() => {

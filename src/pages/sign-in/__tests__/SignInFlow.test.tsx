@@ -9,6 +9,9 @@ import { SignInFlow } from '..';
 
 const RESET_ROUTE = 'POST /auth/password/reset';
 
+// With real timers, a toast would animate outside `act`.
+jest.useFakeTimers();
+
 let api;
 let manager;
 

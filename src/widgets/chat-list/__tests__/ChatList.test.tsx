@@ -6,6 +6,9 @@ import { chatModule } from '@/entities/chat';
 import * as avatar from '@/entities/chat/ui/ConversationAvatar';
 import { ChatList } from '../ChatList';
 
+// With real timers, FlashList and receipts would update the list outside `act`.
+jest.useFakeTimers();
+
 let services, server;
 
 beforeEach(() => {
@@ -84,6 +87,8 @@ it('renders only one of 500 chats for an incoming message', async () => {
   const renderAvatar = jest.spyOn(avatar, 'ConversationAvatar');
   await renderList();
   await screen.findByText('Message 1');
+  // FlashList mounts its off-screen rows a frame after the visible ones.
+  await act(() => jest.advanceTimersByTimeAsync(500));
   renderAvatar.mockClear();
 
   await act(async () => services.socketServer.emit(newest.addMessage()));
