@@ -120,6 +120,8 @@ test('writer', async ({ openApp }) => {
   await page.route('**/versions/1', route => heldRoutes.push(route));
   await openRow(page, 'Office floor plan');
   await captureWith(page, 'Downloading', 'viewer-downloading');
+  // A change of language refetches, so later downloads must fail too.
+  await page.route('**/versions/1', route => route.abort());
   await heldRoutes[0].abort();
   await captureWith(page, "Couldn't load this", 'viewer-error');
   await page.unrouteAll();
@@ -166,7 +168,7 @@ test('scanner', async ({ openApp }) => {
   await expect.poll(() => heldRoutes).toHaveLength(2);
   await heldRoutes[1].fulfill({
     status: 403,
-    json: { code: 'forbidden' },
+    json: { code: 'forbidden', message: 'No write access' },
     headers: { 'Access-Control-Allow-Origin': '*' },
   });
   await captureWith(page, "You don't have permission", 'upload-refused');
