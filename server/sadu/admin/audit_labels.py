@@ -7,6 +7,9 @@ from sadu.core.schemas import Language
 ACTION_LABELS = {
     "login.start": Message("Signed in to the app"),
     "console.sign_in": Message("Signed in to the console"),
+    "login.wrong_password": Message("Failed sign-in: wrong password"),
+    "login.wrong_code": Message("Failed sign-in: wrong code"),
+    "login.disabled_account": Message("Failed sign-in: disabled account"),
     "login.revoke": Message("Signed out a device"),
     "login.revoke_others": Message("Signed out other devices"),
     "login.token_reuse": Message("Session ended after token reuse"),
@@ -22,6 +25,7 @@ ACTION_LABELS = {
     "user.import": Message("Imported staff"),
     "department.create": Message("Added a department"),
     "department.rename": Message("Renamed a department"),
+    "department.delete": Message("Deleted a department"),
     "announcement.publish": Message("Published an announcement"),
     "announcement.withdraw": Message("Withdrew an announcement"),
     "folder.create": Message("Created a folder"),

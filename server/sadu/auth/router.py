@@ -3,7 +3,7 @@ import uuid
 from fastapi import APIRouter, BackgroundTasks
 
 from sadu.auth import codes, devices, logins, password_change, password_reset
-from sadu.auth.credentials import verify_credentials
+from sadu.auth.credentials import verify_credentials, verify_sign_in_code
 from sadu.auth.dependencies import CurrentIdentity, RestrictedIdentity
 from sadu.auth.schemas import (
     Challenge,
@@ -38,8 +38,12 @@ async def sign_in(
 
 
 @router.post("/otp")
-async def verify_code(body: CodeRequest, transaction: CurrentTransaction) -> Session:
-    user = await codes.redeem_code(transaction, body.challenge_id, SIGN_IN_PURPOSE, body.code)
+async def verify_code(
+    body: CodeRequest, transaction: CurrentTransaction, client_address: ClientAddress
+) -> Session:
+    user = await verify_sign_in_code(
+        transaction.runtime, body.challenge_id, SIGN_IN_PURPOSE, body.code, client_address
+    )
     logins.check_user_enabled(user)
     return await logins.start_login(transaction, user, body.device_name)
 

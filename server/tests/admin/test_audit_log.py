@@ -3,7 +3,9 @@ from sqlalchemy import delete, update
 from sqlalchemy.exc import DBAPIError
 
 from sadu.audit.models import AuditEntry
-from tests.support.console import read_sheet
+from tests.support.console import get_field_value, read_sheet
+
+PASSWORD = "correct horse battery"
 
 
 async def list_exported_actions(console, **filters):
@@ -48,3 +50,29 @@ async def test_export_is_itself_recorded(console):
     assert await list_exported_actions(console, action="audit.export") == [
         ("administrator", "Exported the audit log")
     ]
+
+
+@pytest.mark.parametrize(
+    ("password", "expected_action"),
+    [("wrong", "Failed sign-in: wrong password"), (PASSWORD, "Failed sign-in: disabled account")],
+)
+async def test_refused_sign_in_is_recorded(console, anonymous, create_user, password, expected_action):
+    user = await create_user("hind", password=PASSWORD, is_disabled=True)
+    await anonymous.post("/auth/login", json={"username": "hind", "password": password})
+    assert await list_exported_actions(console, actor_id=user.id) == [("hind", expected_action)]
+
+
+async def test_wrong_code_in_the_app_is_recorded(console, anonymous, create_user):
+    user = await create_user("hind", password=PASSWORD, requires_one_time_code=True)
+    challenge = (await anonymous.post("/auth/login", json={"username": "hind", "password": PASSWORD})).json()
+    await anonymous.post("/auth/otp", json={"challengeId": challenge["challengeId"], "code": "wrong"})
+    assert await list_exported_actions(console, actor_id=user.id) == [("hind", "Failed sign-in: wrong code")]
+
+
+async def test_wrong_code_in_the_console_is_recorded(console, create_user):
+    user = await create_user("hind", password=PASSWORD, is_administrator=True)
+    response = await console.submit("/sign-in", login_name="hind", password=PASSWORD)
+    await console.submit(
+        "/sign-in/code", challenge_id=get_field_value(response, "challenge_id"), code="wrong"
+    )
+    assert await list_exported_actions(console, actor_id=user.id) == [("hind", "Failed sign-in: wrong code")]

@@ -2,8 +2,9 @@ import uuid
 
 from fastapi import APIRouter, Response
 from pydantic import BaseModel
-from sqlalchemy import func, select
+from sqlalchemy import exists, func, select
 
+from sadu.activity.models import Announcement
 from sadu.admin import staff
 from sadu.admin.context import CurrentVisit
 from sadu.admin.forms import FormError
@@ -30,6 +31,16 @@ async def check_name_available(visit: CurrentVisit, name: str, owner_id: uuid.UU
     for department in await staff.list_departments(visit.transaction, visit.administrator):
         if department.id != owner_id and normalize_text(department.name) == normalize_text(name):
             raise FormError(Message("A department with this name already exists."))
+
+
+async def check_department_unused(visit: CurrentVisit, department: Department) -> None:
+    session = visit.transaction.session
+    # The row lock makes concurrent inserts that refer to the department wait.
+    await session.execute(select(Department.id).where(Department.id == department.id).with_for_update())
+    if await session.scalar(select(exists().where(User.department_id == department.id))):
+        raise FormError(Message("Move this department's accounts to another department first."))
+    if await session.scalar(select(exists().where(Announcement.department_id == department.id))):
+        raise FormError(Message("Withdraw the announcements to this department first."))
 
 
 @router.get("")
@@ -71,4 +82,17 @@ async def rename_department(visit: CurrentVisit, department_id: uuid.UUID) -> Re
         ):
             update_search_text(user, department)
         return visit.redirect("/staff/departments", Message("Changes saved."))
+    return await list_departments(visit)
+
+
+@router.post("/{department_id:uuid}/delete")
+async def delete_department(visit: CurrentVisit, department_id: uuid.UUID) -> Response:
+    transaction = visit.transaction
+    async with visit.capture_refusal(transaction):
+        await staff.lock_staff(transaction, visit.administrator)
+        department = await staff.get_department(transaction, visit.administrator, department_id)
+        await check_department_unused(visit, department)
+        await transaction.session.delete(department)
+        record_audit_entry(transaction, visit.administrator, "department.delete", department.name)
+        return visit.redirect("/staff/departments", Message("Department deleted."))
     return await list_departments(visit)

@@ -9,7 +9,7 @@ from sadu.admin.forms import FormError
 from sadu.admin.sessions import start_session
 from sadu.admin.translation import Message
 from sadu.auth import codes, logins
-from sadu.auth.credentials import verify_credentials
+from sadu.auth.credentials import verify_credentials, verify_sign_in_code
 from sadu.auth.schemas import LoginName, OneTimeCode
 from sadu.core.dependencies import ClientAddress, CurrentTransaction
 from sadu.users.models import User
@@ -78,7 +78,9 @@ async def submit_code(
 ) -> Response:
     async with visit.capture_refusal(transaction):
         form = visit.parse_form(CodeForm)
-        user = await codes.redeem_code(transaction, form.challenge_id, CONSOLE_PURPOSE, form.code)
+        user = await verify_sign_in_code(
+            visit.runtime, form.challenge_id, CONSOLE_PURPOSE, form.code, client_address
+        )
         check_console_access(user)
         response = visit.redirect(form.destination)
         visit.set_cookie(response, SESSION_COOKIE, await start_session(transaction, user, client_address))

@@ -226,8 +226,10 @@ progress::-moz-progress-bar {
 }
 .account-count {
   flex: 0 0 130px;
-  padding-block: 12px;
   text-align: end;
+}
+a.account-count {
+  padding-block: 12px;
 }
 td.bar {
   width: 40%;

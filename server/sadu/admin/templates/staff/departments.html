@@ -13,7 +13,13 @@
         <input class="input" name="new_name" value="{{ department.name }}" aria-label="{{ _('Name of %(name)s', name=department.name) }}" required maxlength="200">
         <button class="button quiet">{{ _("Rename") }}</button>
       {% endcall %}
+      {% if user_count %}
       <a class="account-count" href="/admin/staff?department_id={{ department.id }}">{{ ngettext("%(count)s account", "%(count)s accounts", user_count, count=user_count|number) }}</a>
+      {% else %}
+      <div class="account-count">
+        {{ fields.action("staff/departments/%s/delete" % department.id, "trash", _("Delete"), "quiet danger", _("This department has no accounts. Its folder access is deleted with it.")) }}
+      </div>
+      {% endif %}
     </li>
     {% endfor %}
   </ul>
