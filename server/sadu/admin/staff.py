@@ -7,7 +7,7 @@ from sqlalchemy import ColumnElement, Select, or_, select
 from sadu.admin.forms import FormError, apply_changes
 from sadu.admin.translation import Message
 from sadu.audit.service import record_audit_entry
-from sadu.auth import logins
+from sadu.auth import codes, logins
 from sadu.auth.password_change import queue_change_notice, set_password
 from sadu.auth.password_policy import generate_temporary_password
 from sadu.auth.password_reset import queue_invitation_mail
@@ -100,6 +100,9 @@ async def update_account(transaction: Transaction, administrator: User, user: Us
     if not changes:
         return
     update_search_text(user, department)
+    if "email" in changes:
+        # Pending codes are in the previous mailbox, which may be someone else's.
+        await codes.delete_challenges(transaction, [user.id])
     if "department_id" in changes:
         del changes["department_id"]
         changes["department"] = department.name if department else None

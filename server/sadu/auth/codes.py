@@ -3,10 +3,11 @@
 import base64
 import hmac
 import uuid
+from collections.abc import Collection
 from datetime import timedelta
 
 import pyotp
-from sqlalchemy import select
+from sqlalchemy import delete, select
 
 from sadu.auth.errors import CodeExpiredError, InvalidCodeError
 from sadu.auth.models import CodeChallenge
@@ -67,6 +68,10 @@ async def redeem_code(transaction: Transaction, challenge_id: uuid.UUID, purpose
         raise InvalidCodeError(f"Code does not match challenge {challenge_id}")
     await transaction.session.delete(challenge)
     return user
+
+
+async def delete_challenges(transaction: Transaction, user_ids: Collection[uuid.UUID]) -> None:
+    await transaction.session.execute(delete(CodeChallenge).where(CodeChallenge.user_id.in_(user_ids)))
 
 
 async def lock_challenge(

@@ -1,13 +1,12 @@
 import uuid
 from datetime import timedelta
 
-from sqlalchemy import delete
-
 from sadu.audit.service import record_audit_entry
+from sadu.auth.codes import delete_challenges
 from sadu.auth.credentials import FAILURES_PER_LOGIN_NAME
 from sadu.auth.errors import PasswordUnchangedError, WrongPasswordError
 from sadu.auth.logins import Identity, revoke_logins
-from sadu.auth.models import CodeChallenge, Login
+from sadu.auth.models import Login
 from sadu.auth.password_policy import check_password_policy
 from sadu.core.mail import Mail
 from sadu.core.mail_queue import queue_mail
@@ -39,7 +38,7 @@ async def set_password(
     user.password_hash = await hash_password(transaction.runtime, password)
     user.must_change_password = is_temporary
     await revoke_logins(transaction, user, Login.id.is_distinct_from(kept_login_id))
-    await transaction.session.execute(delete(CodeChallenge).where(CodeChallenge.user_id == user.id))
+    await delete_challenges(transaction, [user.id])
     for login_name in (user.username, user.email):
         await FAILURES_PER_LOGIN_NAME.reset(transaction.runtime, login_name)
 

@@ -1,7 +1,8 @@
 import pytest
 
+from sadu.documents.models import FolderPermission
 from sadu.users.models import Department
-from tests.support.console import ConsoleClient, get_text
+from tests.support.console import ConsoleClient, get_path, get_text
 
 
 @pytest.fixture
@@ -23,6 +24,20 @@ async def test_department_names_differ_by_more_than_spelling(console):
 async def test_empty_department_is_deleted(console, finance, list_rows):
     await delete_department(console, finance)
     assert await list_rows(Department) == []
+
+
+async def test_deleted_department_loses_its_folder_permissions(console, finance, list_rows):
+    folder_path = get_path(await console.submit("/folders", name="Contracts"))
+    await console.submit(f"{folder_path}/permissions", grantee="department", department_id=finance.id)
+    assert len(await list_rows(FolderPermission)) == 1
+    await delete_department(console, finance)
+    assert await list_rows(FolderPermission) == []
+
+
+async def test_only_an_empty_department_offers_deletion(console, finance, create_user):
+    assert "Delete" in await console.read_page("/staff/departments")
+    await create_user(department=finance)
+    assert "Delete" not in await console.read_page("/staff/departments")
 
 
 async def test_department_with_an_account_is_kept(console, finance, create_user):

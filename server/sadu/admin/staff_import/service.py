@@ -7,6 +7,7 @@ from sadu.admin.staff_import.plan import ImportPlan, plan_import
 from sadu.admin.staff_import.reader import StaffFile
 from sadu.admin.translation import Message
 from sadu.audit.service import record_audit_entry
+from sadu.auth.codes import delete_challenges
 from sadu.auth.password_reset import queue_invitation_mail
 from sadu.core.runtime import Runtime, Transaction
 from sadu.users.models import User
@@ -39,6 +40,9 @@ async def import_staff(
         raise FormError(Message("Nothing was imported, because some rows have errors."))
     transaction.session.add_all(plan.new_departments)
     await transaction.session.flush()
+    await delete_challenges(
+        transaction, [row.user.id for row in plan.rows if row.user and row.user.email != row.fields.email]
+    )
 
     for row in plan.rows:
         if row.outcome == "unchanged":
