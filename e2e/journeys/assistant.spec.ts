@@ -76,5 +76,5 @@ test('the history appears on another device', async ({ openApp }) => {
 
   const otherDevice = await openAssistant(openApp, 'sara');
 
-  await expect(getLastTurn(otherDevice)).toContainText('No timer is running.');
+  await expect(getLastTurn(otherDevice)).toContainText('You have no timer running.');
 });
