@@ -15,6 +15,12 @@ async function openChatWithSara(openApp) {
   return omar;
 }
 
+/** The preview saves its database shortly after a write, whereas a phone writes at once. */
+async function waitForSavedText(page, text) {
+  const readDatabase = async () => (await caches.match('/account.sqlite')).text();
+  await expect.poll(async () => (await page.evaluate(readDatabase)).includes(text)).toBe(true);
+}
+
 test(
   'a voice note recorded offline is sent on reconnection',
   { tag: '@acceptance-5' },
@@ -81,6 +87,7 @@ test('a photo reaches the peer with its caption', async ({ openApp }) => {
 test('a picked file is still in the composer after a restart', async ({ openApp }) => {
   const sara = await openChatWithOmar(openApp);
   await pickFiles(sara, 'File', [buildFile('minutes.pdf')]);
+  await waitForSavedText(sara, 'minutes.pdf');
 
   await sara.reload();
   await openChat(sara, 'Omar Haddad');

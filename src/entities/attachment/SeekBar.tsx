@@ -29,6 +29,8 @@ export function SeekBar({ levels, positionMs, durationMs, onSeek, onLongPress }:
   const [width, setWidth] = useState(1);
   const [dragPositionMs, setDragPositionMs] = useState<number>();
   const pressX = useRef(0);
+  // The end of a drag can also be reported as a press.
+  const hasDragged = useRef(false);
 
   function clampPosition(newPositionMs: number): number {
     return Math.min(Math.max(newPositionMs, 0), durationMs);
@@ -42,6 +44,8 @@ export function SeekBar({ levels, positionMs, durationMs, onSeek, onLongPress }:
     .runOnJS(true)
     .activeOffsetX([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
     .failOffsetY([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
+    .onBegin(() => (hasDragged.current = false))
+    .onStart(() => (hasDragged.current = true))
     .onUpdate(({ x }) => setDragPositionMs(convertToPosition(x)))
     .onEnd(({ x }) => onSeek(convertToPosition(x)))
     .onFinalize(() => setDragPositionMs(undefined));
@@ -66,7 +70,7 @@ export function SeekBar({ levels, positionMs, durationMs, onSeek, onLongPress }:
           }
           onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
           onPressIn={({ nativeEvent }) => (pressX.current = nativeEvent.locationX ?? 0)}
-          onPress={() => onSeek(convertToPosition(pressX.current))}
+          onPress={() => !hasDragged.current && onSeek(convertToPosition(pressX.current))}
           onLongPress={onLongPress}
           style={styles.track}
         >

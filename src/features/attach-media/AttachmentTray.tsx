@@ -60,7 +60,12 @@ export function AttachmentTray({ conversationId }: { conversationId: string }): 
 }
 
 const useStyles = createThemedStyles(colors => ({
-  tray: { flexGrow: 0, maxHeight: ROW_HEIGHT * VISIBLE_ROW_COUNT, backgroundColor: colors.fillSubtle },
+  tray: {
+    flexGrow: 0,
+    maxHeight: ROW_HEIGHT * VISIBLE_ROW_COUNT,
+    borderTopWidth: 2,
+    borderColor: colors.foreground,
+  },
   row: {
     minHeight: ROW_HEIGHT,
     flexDirection: 'row',

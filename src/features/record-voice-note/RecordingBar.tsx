@@ -38,7 +38,7 @@ export function RecordingBar({ state, isHeld, onDiscard }: RecordingBarProps): R
       {isHeld && (
         <View style={styles.hint}>
           <Icon name="chevron-left" size={16} color="textSecondary" />
-          <Text variant="secondary" numberOfLines={1} maxFontSizeMultiplier={1}>
+          <Text variant="secondary" numberOfLines={1} maxFontSizeMultiplier={1.1}>
             {t('media.voice.slideToCancel')}
           </Text>
         </View>
