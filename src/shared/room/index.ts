@@ -2,7 +2,6 @@ export { MeshRoomClient } from './mesh-room-client';
 export {
   INITIAL_ROOM_STATE,
   type PeerStatus,
-  type RemoteParticipant,
   type RoomClient,
   type RoomSignalling,
   type RoomState,
