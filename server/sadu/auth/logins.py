@@ -84,7 +84,9 @@ async def refresh_login(runtime: Runtime, refresh_token: str) -> Session:
             return await rotate_tokens(transaction, login)
         await revoke_login(transaction, user, login.id)
         record_audit_entry(transaction, user, "login.token_reuse", login.device_name)
-    raise LoginRevokedError(f"Login {login.id} is revoked: a rotated refresh token was reused")
+    # The caller may be a phone that lost a refresh response and then its network. This code makes it keep its
+    # unsent work. Whoever holds the newer token gets `login_revoked`.
+    raise SessionExpiredError(f"Login {login.id} is revoked: a rotated refresh token was reused")
 
 
 async def lock_refresh_token(

@@ -45,6 +45,13 @@ async def test_reuse_after_the_grace_period_revokes_the_login(sara, post_refresh
     assert (await post_refresh(new_token)).json()["code"] == "login_revoked"
 
 
+async def test_late_retry_is_answered_as_expiry_so_that_unsent_work_stays(sara, post_refresh, clock):
+    await post_refresh(sara.session.refresh_token)
+    clock.advance(minutes=3)
+
+    assert (await post_refresh(sara.session.refresh_token)).json()["code"] == "session_expired"
+
+
 async def test_idle_login_expires(sara, post_refresh, clock):
     clock.advance(days=31)
 
