@@ -4,7 +4,20 @@ import { View } from 'react-native';
 /** The header of a JPEG, which is all that a PDF writer reads, padded to `sizeBytes`. */
 export function buildJpeg(width, height, sizeBytes = 32) {
   const bytes = new Uint8Array(sizeBytes);
-  bytes.set([0xff, 0xd8, 0xff, 0xc0, 0, 17, 8, height >> 8, height, width >> 8, width, 3]);
+  bytes.set([
+    0xff,
+    0xd8,
+    0xff,
+    0xc0,
+    0,
+    17,
+    8,
+    Math.floor(height / 256),
+    height,
+    Math.floor(width / 256),
+    width,
+    3,
+  ]);
   return bytes;
 }
 
