@@ -45,6 +45,8 @@ export const profileModule: AccountModule = {
     return useAppearanceStore.subscribe((appearance, previous) => {
       if (appearance.language !== previous.language) {
         // The server renders some text, such as Activity items, in the request's language.
+        // Invalidation alone would leave a first fetch in the previous language running.
+        void account.queryClient.cancelQueries({ queryKey: ['activity'] });
         void account.queryClient.invalidateQueries();
       }
     });

@@ -11,11 +11,14 @@ import { JumpToLatestButton } from './JumpToLatestButton';
 import { DayMarker, UnreadMarker } from './Markers';
 import type { TimelineItem } from './timeline-items';
 import { useEndFollowing } from './use-end-following';
+import { useInitialPosition } from './use-initial-position';
 import { useOnSend } from './use-on-send';
 import { useReadReporting } from './use-read-reporting';
 
 const ANCHOR_OFFSET = { viewOffset: -96 };
 const VIEWABILITY = { minimumViewTime: 50, itemVisiblePercentThreshold: 1 };
+/** In screens. Less than the half page above an anchor, so that opening at one prepends nothing. */
+const START_THRESHOLD = 0.5;
 const CONTENT_POSITION = { startRenderingFromBottom: true };
 
 type TimelineListProps = {
@@ -56,7 +59,7 @@ export function TimelineList({
   const listRef = useRef<FlashListRef<TimelineItem>>(null);
   const isAtLatest = useStore(messageWindow.state, state => state.isAtLatest);
   const hasError = useStore(messageWindow.state, state => state.error !== null);
-  // FlashList repeats its initial scroll for 100 ms, during which an older page can shift the index.
+  const initialPosition = useInitialPosition();
   const anchorIndex = items.findIndex(
     item => item.type === 'message' && item.message.sequence === anchorSequence,
   );
@@ -68,6 +71,15 @@ export function TimelineList({
   });
   const reportViewableItems = useReadReporting(conversationId, following.isContentShort ? items : []);
   useOnSend(conversationId, following.followEnd);
+
+  /** FlashList also reports the start before its initial scroll has moved away from it. */
+  async function loadOlderIfNearStart(): Promise<void> {
+    await initialPosition.settled;
+    const list = listRef.current;
+    if (list && list.getAbsoluteLastScrollOffset() <= list.getWindowSize().height * START_THRESHOLD + 1) {
+      await messageWindow.loadOlder();
+    }
+  }
 
   return (
     <View testID="timeline-frame" style={styles.container} onLayout={following.handleLayout}>
@@ -91,8 +103,9 @@ export function TimelineList({
         maintainVisibleContentPosition={CONTENT_POSITION}
         keyboardDismissMode="interactive"
         keyboardShouldPersistTaps="handled"
-        onStartReached={() => messageWindow.loadOlder()}
-        onStartReachedThreshold={1}
+        onLoad={initialPosition.handleLoad}
+        onStartReached={loadOlderIfNearStart}
+        onStartReachedThreshold={START_THRESHOLD}
         onEndReached={() => messageWindow.loadNewer()}
         onEndReachedThreshold={1}
         onScroll={following.handleScroll}
