@@ -25,7 +25,13 @@ export default defineConfig({
   projects: [
     { name: 'journeys', testDir: 'e2e/journeys' },
     { name: 'benchmarks', testDir: 'e2e/benchmarks', timeout: 900_000 },
-    { name: 'screenshots', testDir: 'e2e/screenshots', timeout: 600_000, use: { deviceScaleFactor: 2 } },
+    { name: 'screens', testDir: 'e2e/screenshots', timeout: 600_000 },
+    {
+      name: 'screenshots',
+      testDir: 'e2e/screenshots',
+      timeout: 600_000,
+      use: { deviceScaleFactor: Number(process.env.PIXEL_RATIO ?? 2) },
+    },
   ],
   webServer: [
     {

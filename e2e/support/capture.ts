@@ -1,5 +1,5 @@
-import AxeBuilder from '@axe-core/playwright';
-import { expect } from '@playwright/test';
+import { expect, test } from '@playwright/test';
+import { listLayoutFaults, listSeriousViolations } from './screen-checks';
 
 // SCREEN_WIDTH=320 or TEXT_SCALE=1.4 captures a variant into its own directory.
 const VARIANT = [process.env.SCREEN_WIDTH, process.env.TEXT_SCALE].filter(Boolean).join('-');
@@ -26,22 +26,29 @@ async function setAppearance(page, appearance) {
 }
 
 /**
- * Saves the current screen in both languages and themes, and leaves it in English and light.
+ * Checks the current screen, saves it in both languages and themes, and leaves it in English and light.
+ * The `screens` project saves nothing, and runs axe on one theme per language instead.
  * `prepare(language)` runs once per language, for a state that does not follow a switch, such as an open menu.
  */
 export async function captureScreen(page, name, prepare) {
-  for (const language of ['ar', 'en']) {
+  for (const [language, theme, otherTheme] of [
+    ['ar', 'dark', 'light'],
+    ['en', 'light', 'dark'],
+  ]) {
+    await setAppearance(page, { language, theme });
     if (prepare) {
-      await setAppearance(page, { language });
       await prepare(language);
+      await page.waitForTimeout(SETTLE_DELAY_MS);
     }
-    for (const theme of ['dark', 'light']) {
-      await setAppearance(page, { language, theme });
+    expect.soft(await listLayoutFaults(page, language), `${name}.${language}`).toEqual([]);
+    if (test.info().project.name === 'screens') {
+      expect.soft(await listSeriousViolations(page), `${name}.${language}`).toEqual([]);
+    } else {
       await page.screenshot({ path: `screenshots/${VARIANT}/${name}.${language}.${theme}.png` });
+      await setAppearance(page, { language, theme: otherTheme });
+      await page.screenshot({ path: `screenshots/${VARIANT}/${name}.${language}.${otherTheme}.png` });
+      await page.evaluate(value => window.preview.setAppearance(value), { language, theme });
     }
-  }
-  if (process.env.AXE) {
-    expect.soft(await listSeriousViolations(page), name).toEqual([]);
   }
 }
 
@@ -54,11 +61,4 @@ export async function capturePrompt(page, name, trigger, clickOptions) {
     }
     await element.click(clickOptions);
   });
-}
-
-export async function listSeriousViolations(page) {
-  const { violations } = await new AxeBuilder({ page }).analyze();
-  return violations
-    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-    .map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 200)}`);
 }
