@@ -20,6 +20,10 @@ export const test = base.extend({
       getUsername,
       setClockOffset: seconds => request.put('/dev/clock', { params: { offset_seconds: seconds } }),
       runJobs: () => request.post('/dev/jobs'),
+      renameUser: (name, displayName) =>
+        request.put(`/dev/users/${getUsername(name)}/name`, { params: { name: displayName } }),
+      renameProject: (projectId, name) =>
+        request.put(`/dev/projects/${projectId}/name`, { params: { name } }),
       async listMails(name) {
         const params = { recipient: `${getUsername(name)}@alnakheel.example` };
         return (await request.get('/dev/mail', { params })).json();
