@@ -9,7 +9,7 @@ from fastapi.staticfiles import StaticFiles
 from pydantic import ValidationError
 from starlette.exceptions import HTTPException
 
-from sadu.admin.context import CONSOLE_PATH, SignInRequiredError, Visit
+from sadu.admin.context import CONSOLE_PATH, PageContext, SignInRequiredError
 from sadu.admin.forms import FormError, describe_api_error
 from sadu.admin.pages import (
     announcements,
@@ -69,7 +69,7 @@ async def add_security_headers(
 async def redirect_to_sign_in(request: Request, _exception: Exception) -> Response:
     path = request.url.path.removeprefix(CONSOLE_PATH)
     query = f"?{urlencode({'destination': path})}" if request.method == "GET" and path != "/" else ""
-    return Visit(request).redirect(f"/sign-in{query}")
+    return PageContext(request).redirect(f"/sign-in{query}")
 
 
 async def show_error(request: Request, exception: Exception) -> Response:
@@ -78,7 +78,7 @@ async def show_error(request: Request, exception: Exception) -> Response:
     else:
         error = convert_exception(exception)
         message, status_code = describe_api_error(error), error.status_code
-    response = Visit(request).render("error.html", message=message, status_code=status_code)
+    response = PageContext(request).render("error.html", message=message, status_code=status_code)
     response.status_code = status_code
     return response
 

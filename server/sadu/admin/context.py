@@ -45,8 +45,8 @@ def select_language(request: Request) -> Language:
     return "en" if negotiate_locale(preferences, ["ar", "en"], aliases={}) == "en" else "ar"
 
 
-class Visit:
-    """A request by anyone. Templates see it as `visit`."""
+class PageContext:
+    """A request by anyone. Templates see it as `context`."""
 
     def __init__(self, request: Request) -> None:
         self.request = request
@@ -78,7 +78,7 @@ class Visit:
         response.set_cookie(name, value, max_age, path=CONSOLE_PATH, secure=is_secure, httponly=True)
 
     def render(self, template_name: str, **variables: object) -> Response:
-        html = ENVIRONMENTS[self.language].get_template(template_name).render(visit=self, **variables)
+        html = ENVIRONMENTS[self.language].get_template(template_name).render(context=self, **variables)
         response = HTMLResponse(html, 422 if self.errors else 200)
         if SESSION_COOKIE not in self.request.cookies:
             self.set_cookie(response, SESSION_COOKIE, self.session_token)
@@ -108,7 +108,7 @@ class Visit:
                 await transaction.session.refresh(row)
 
 
-class AdministratorVisit(Visit):
+class AdministratorContext(PageContext):
     def __init__(
         self, request: Request, transaction: Transaction, identity: Identity, organization: Organization
     ) -> None:
@@ -119,28 +119,28 @@ class AdministratorVisit(Visit):
         self.organization = organization
 
 
-async def begin_anonymous_visit(request: Request) -> Visit:
-    visit = Visit(request)
-    await visit.read_form(max_files=0)
-    return visit
+async def load_anonymous_context(request: Request) -> PageContext:
+    context = PageContext(request)
+    await context.read_form(max_files=0)
+    return context
 
 
-async def begin_administrator_visit(
+async def load_administrator_context(
     request: Request, transaction: CurrentTransaction
-) -> AsyncIterator[AdministratorVisit]:
+) -> AsyncIterator[AdministratorContext]:
     identity = await resume_session(transaction, request.cookies.get(SESSION_COOKIE, ""))
     if identity is None:
         raise SignInRequiredError
-    visit = AdministratorVisit(
+    context = AdministratorContext(
         request, transaction, identity, await get_organization(transaction, identity.user)
     )
     allow_file_upload(request.scope)
     try:
-        await visit.read_form(max_files=1)
-        yield visit
+        await context.read_form(max_files=1)
+        yield context
     finally:
-        await visit.form.close()
+        await context.form.close()
 
 
-AnonymousVisit = Annotated[Visit, Depends(begin_anonymous_visit)]
-CurrentVisit = Annotated[AdministratorVisit, Depends(begin_administrator_visit, scope="function")]
+AnonymousContext = Annotated[PageContext, Depends(load_anonymous_context)]
+CurrentContext = Annotated[AdministratorContext, Depends(load_administrator_context, scope="function")]

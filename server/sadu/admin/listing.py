@@ -9,7 +9,7 @@ from pydantic import AwareDatetime, BaseModel, TypeAdapter
 from sqlalchemy import Select, UnaryExpression, func, select, tuple_
 from sqlalchemy.orm import InstrumentedAttribute
 
-from sadu.admin.context import AdministratorVisit
+from sadu.admin.context import AdministratorContext
 from sadu.core.pagination import PAGE_SIZE, decode_cursor, split_page
 from sadu.core.runtime import Transaction
 from sadu.core.schemas import Title, constrain_text
@@ -43,12 +43,12 @@ class SortOrder:
         return [column.desc() if self.is_descending else column.asc() for column in self.columns]
 
 
-async def load_listing(visit: AdministratorVisit, query: AnySelect, order: SortOrder) -> Listing:
+async def load_listing(context: AdministratorContext, query: AnySelect, order: SortOrder) -> Listing:
     """Load the page of `query` that the request's cursor names."""
-    if cursor := visit.parse_query(ListQuery).cursor:
+    if cursor := context.parse_query(ListQuery).cursor:
         sort_key, last_key = tuple_(*order.columns), decode_cursor(cursor, order.key_adapter)
         query = query.where(sort_key < last_key if order.is_descending else sort_key > last_key)
-    result = await visit.transaction.session.execute(
+    result = await context.transaction.session.execute(
         query.add_columns(*order.columns).order_by(*order.build_clauses()).limit(PAGE_SIZE + 1)
     )
     key_length = len(order.columns)

@@ -7,7 +7,7 @@ from sqlalchemy import select
 from sadu.activity import publishing
 from sadu.activity.models import Announcement
 from sadu.activity.schemas import AnnouncementBody, AnnouncementText
-from sadu.admin.context import CurrentVisit
+from sadu.admin.context import CurrentContext
 from sadu.admin.forms import REQUIRED, FormError
 from sadu.admin.listing import TIME_AND_ID_ADAPTER, SortOrder, load_listing
 from sadu.admin.staff import list_departments
@@ -47,37 +47,37 @@ class AnnouncementForm(BaseModel):
 
 
 @router.get("")
-async def list_announcements(visit: CurrentVisit) -> Response:
+async def list_announcements(context: CurrentContext) -> Response:
     query = (
         select(Announcement, User, Department.name)
         .join(User, User.id == Announcement.author_id)
         .outerjoin(Department, Department.id == Announcement.department_id)
-        .where(Announcement.organization_id == visit.organization.id)
+        .where(Announcement.organization_id == context.organization.id)
     )
-    listing = await load_listing(visit, query, NEWEST_FIRST)
+    listing = await load_listing(context, query, NEWEST_FIRST)
     announcement_ids = [announcement.id for announcement, _, _ in listing.rows]
-    read_counts = await publishing.count_announcement_reads(visit.transaction, announcement_ids)
-    return visit.render("announcements/list.html", listing=listing, read_counts=read_counts)
+    read_counts = await publishing.count_announcement_reads(context.transaction, announcement_ids)
+    return context.render("announcements/list.html", listing=listing, read_counts=read_counts)
 
 
 @router.get("/new")
-async def show_new_announcement(visit: CurrentVisit) -> Response:
-    departments = await list_departments(visit.transaction, visit.administrator)
-    return visit.render("announcements/new.html", departments=departments)
+async def show_new_announcement(context: CurrentContext) -> Response:
+    departments = await list_departments(context.transaction, context.administrator)
+    return context.render("announcements/new.html", departments=departments)
 
 
 @router.post("/new")
-async def publish_announcement(visit: CurrentVisit) -> Response:
-    async with visit.capture_refusal(visit.transaction):
-        form = visit.parse_form(AnnouncementForm)
+async def publish_announcement(context: CurrentContext) -> Response:
+    async with context.capture_refusal(context.transaction):
+        form = context.parse_form(AnnouncementForm)
         await publishing.publish_announcement(
-            visit.transaction, visit.administrator, form.build_texts(), form.department_id
+            context.transaction, context.administrator, form.build_texts(), form.department_id
         )
-        return visit.redirect("/announcements", Message("Announcement published."))
-    return await show_new_announcement(visit)
+        return context.redirect("/announcements", Message("Announcement published."))
+    return await show_new_announcement(context)
 
 
 @router.post("/{announcement_id:uuid}/withdraw")
-async def withdraw_announcement(visit: CurrentVisit, announcement_id: uuid.UUID) -> Response:
-    await publishing.withdraw_announcement(visit.transaction, visit.administrator, announcement_id)
-    return visit.redirect("/announcements", Message("Announcement withdrawn."))
+async def withdraw_announcement(context: CurrentContext, announcement_id: uuid.UUID) -> Response:
+    await publishing.withdraw_announcement(context.transaction, context.administrator, announcement_id)
+    return context.redirect("/announcements", Message("Announcement withdrawn."))

@@ -7,7 +7,7 @@ from pydantic import AwareDatetime, Field, TypeAdapter
 from sqlalchemy import Select, select
 
 from sadu.admin.audit_labels import ACTION_LABELS, describe_details, get_action_label
-from sadu.admin.context import CurrentVisit
+from sadu.admin.context import CurrentContext
 from sadu.admin.listing import ListQuery, SortOrder, load_listing
 from sadu.admin.pages.people import load_people
 from sadu.admin.spreadsheets import Column, build_spreadsheet_response, load_export_rows
@@ -42,11 +42,11 @@ class AuditQuery(ListQuery):
     last_day: CalendarDate | None = None
 
 
-def select_entries(visit: CurrentVisit, filters: AuditQuery) -> Select[AuditEntry, User]:
+def select_entries(context: CurrentContext, filters: AuditQuery) -> Select[AuditEntry, User]:
     def get_midnight(day: date) -> datetime:
-        return datetime.combine(day, time(), visit.organization.zone_info)
+        return datetime.combine(day, time(), context.organization.zone_info)
 
-    query = select(AuditEntry, User).join(User).where(AuditEntry.organization_id == visit.organization.id)
+    query = select(AuditEntry, User).join(User).where(AuditEntry.organization_id == context.organization.id)
     if filters.query:
         query = query.where(AuditEntry.subject.icontains(filters.query, autoescape=True))
     if filters.action:
@@ -61,32 +61,32 @@ def select_entries(visit: CurrentVisit, filters: AuditQuery) -> Select[AuditEntr
 
 
 @router.get("")
-async def list_entries(visit: CurrentVisit) -> Response:
-    filters = visit.parse_query(AuditQuery)
-    return visit.render(
+async def list_entries(context: CurrentContext) -> Response:
+    filters = context.parse_query(AuditQuery)
+    return context.render(
         "audit.html",
-        listing=await load_listing(visit, select_entries(visit, filters), NEWEST_FIRST),
-        actions=[(action, label.translate(visit.language)) for action, label in ACTION_LABELS.items()],
-        actors=await load_people(visit, [filters.actor_id] if filters.actor_id else []),
+        listing=await load_listing(context, select_entries(context, filters), NEWEST_FIRST),
+        actions=[(action, label.translate(context.language)) for action, label in ACTION_LABELS.items()],
+        actors=await load_people(context, [filters.actor_id] if filters.actor_id else []),
     )
 
 
 @router.get("/export")
-async def export_entries(visit: CurrentVisit) -> Response:
-    query = select_entries(visit, visit.parse_query(AuditQuery)).order_by(*NEWEST_FIRST.build_clauses())
-    rows = await load_export_rows(visit.transaction, query)
-    record_audit_entry(visit.transaction, visit.administrator, "audit.export", row_count=len(rows))
+async def export_entries(context: CurrentContext) -> Response:
+    query = select_entries(context, context.parse_query(AuditQuery)).order_by(*NEWEST_FIRST.build_clauses())
+    rows = await load_export_rows(context.transaction, query)
+    record_audit_entry(context.transaction, context.administrator, "audit.export", row_count=len(rows))
     cells = (
         (
-            entry.created_at.astimezone(visit.organization.zone_info).replace(tzinfo=None),
+            entry.created_at.astimezone(context.organization.zone_info).replace(tzinfo=None),
             actor.display_name,
             actor.username,
-            get_action_label(entry.action).translate(visit.language),
+            get_action_label(entry.action).translate(context.language),
             entry.subject,
             "; ".join(
-                f"{label}: {value}" for label, value in describe_details(entry.details, visit.language)
+                f"{label}: {value}" for label, value in describe_details(entry.details, context.language)
             ),
         )
         for entry, actor in rows
     )
-    return await build_spreadsheet_response("audit-log", visit.language, EXPORT_COLUMNS, cells)
+    return await build_spreadsheet_response("audit-log", context.language, EXPORT_COLUMNS, cells)

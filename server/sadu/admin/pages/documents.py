@@ -5,7 +5,7 @@ import uuid
 from fastapi import APIRouter, Response
 from sqlalchemy import select
 
-from sadu.admin.context import CurrentVisit
+from sadu.admin.context import CurrentContext
 from sadu.admin.listing import TIME_AND_ID_ADAPTER, AnySelect, ListQuery, SortOrder, load_listing
 from sadu.admin.pages.people import load_picked_people
 from sadu.admin.staff import build_staff_search_condition
@@ -35,39 +35,41 @@ def select_active_steps(administrator: User) -> AnySelect:
 
 
 @router.get("/routes")
-async def list_routes_in_progress(visit: CurrentVisit) -> Response:
-    query = select_active_steps(visit.administrator)
-    if search_query := visit.parse_query(ListQuery).query:
+async def list_routes_in_progress(context: CurrentContext) -> Response:
+    query = select_active_steps(context.administrator)
+    if search_query := context.parse_query(ListQuery).query:
         has_name = build_search_condition(Document.search_text, search_query)
         query = query.where(has_name | build_staff_search_condition(search_query))
-    return visit.render("documents/routes.html", listing=await load_listing(visit, query, OLDEST_ROUTE_FIRST))
+    return context.render(
+        "documents/routes.html", listing=await load_listing(context, query, OLDEST_ROUTE_FIRST)
+    )
 
 
 @router.get("/documents/deleted")
-async def list_deleted_documents(visit: CurrentVisit) -> Response:
+async def list_deleted_documents(context: CurrentContext) -> Response:
     query = (
-        administration.select_all_documents(visit.administrator, is_deleted=True)
+        administration.select_all_documents(context.administrator, is_deleted=True)
         .add_columns(Folder.name, User)
         .join(Folder, Folder.id == Document.folder_id)
         .join(User, User.id == Document.deleted_by_id)
     )
-    if search_query := visit.parse_query(ListQuery).query:
+    if search_query := context.parse_query(ListQuery).query:
         query = query.where(build_search_condition(Document.search_text, search_query))
-    return visit.render(
-        "documents/deleted.html", listing=await load_listing(visit, query, LAST_DELETED_FIRST)
+    return context.render(
+        "documents/deleted.html", listing=await load_listing(context, query, LAST_DELETED_FIRST)
     )
 
 
 @router.post("/documents/{document_id:uuid}/restore")
-async def restore_document(visit: CurrentVisit, document_id: uuid.UUID) -> Response:
-    document = await administration.restore_document(visit.transaction, visit.administrator, document_id)
-    return visit.redirect("/documents/deleted", Message("%(name)s was restored.", {"name": document.name}))
+async def restore_document(context: CurrentContext, document_id: uuid.UUID) -> Response:
+    document = await administration.restore_document(context.transaction, context.administrator, document_id)
+    return context.redirect("/documents/deleted", Message("%(name)s was restored.", {"name": document.name}))
 
 
 @router.get("/documents/{document_id:uuid}")
-async def show_document(visit: CurrentVisit, document_id: uuid.UUID) -> Response:
-    transaction = visit.transaction
-    document = await administration.get_document(transaction, visit.administrator, document_id)
+async def show_document(context: CurrentContext, document_id: uuid.UUID) -> Response:
+    transaction = context.transaction
+    document = await administration.get_document(transaction, context.administrator, document_id)
     route = await find_current_route(transaction, document)
     result = await transaction.session.execute(
         select(RoutingStep, User)
@@ -76,7 +78,7 @@ async def show_document(visit: CurrentVisit, document_id: uuid.UUID) -> Response
         .order_by(RoutingStep.order, RoutingStep.acted_at.nulls_last())
     )
     steps = result.all()
-    return visit.render(
+    return context.render(
         "documents/document.html",
         document=document,
         ancestors=await list_lineage(transaction, document.folder_id),
@@ -85,27 +87,27 @@ async def show_document(visit: CurrentVisit, document_id: uuid.UUID) -> Response
         pending_steps=[
             (step.id, approver.display_name) for step, approver in steps if step.state == "pending"
         ],
-        approvers=await load_picked_people(visit, "approver_ids", document.approver_ids),
+        approvers=await load_picked_people(context, "approver_ids", document.approver_ids),
     )
 
 
 @router.post("/documents/{document_id:uuid}/route")
-async def save_document_route(visit: CurrentVisit, document_id: uuid.UUID) -> Response:
-    async with visit.capture_refusal(visit.transaction):
-        approver_ids = visit.parse_form(RouteDefinition).approver_ids
+async def save_document_route(context: CurrentContext, document_id: uuid.UUID) -> Response:
+    async with context.capture_refusal(context.transaction):
+        approver_ids = context.parse_form(RouteDefinition).approver_ids
         await administration.set_document_route(
-            visit.transaction, visit.administrator, document_id, approver_ids
+            context.transaction, context.administrator, document_id, approver_ids
         )
-        return visit.redirect(f"/documents/{document_id}", Message("Route saved."))
-    return await show_document(visit, document_id)
+        return context.redirect(f"/documents/{document_id}", Message("Route saved."))
+    return await show_document(context, document_id)
 
 
 @router.post("/documents/{document_id:uuid}/reassignment")
-async def reassign_step(visit: CurrentVisit, document_id: uuid.UUID) -> Response:
-    async with visit.capture_refusal(visit.transaction):
-        form = visit.parse_form(ReassignmentForm)
+async def reassign_step(context: CurrentContext, document_id: uuid.UUID) -> Response:
+    async with context.capture_refusal(context.transaction):
+        form = context.parse_form(ReassignmentForm)
         await administration.reassign_step(
-            visit.transaction, visit.administrator, form.step_id, form.approver_id
+            context.transaction, context.administrator, form.step_id, form.approver_id
         )
-        return visit.redirect(f"/documents/{document_id}", Message("Step reassigned."))
-    return await show_document(visit, document_id)
+        return context.redirect(f"/documents/{document_id}", Message("Step reassigned."))
+    return await show_document(context, document_id)

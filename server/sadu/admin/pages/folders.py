@@ -5,7 +5,7 @@ from fastapi import APIRouter, Response
 from pydantic import BaseModel
 from sqlalchemy import func, select
 
-from sadu.admin.context import CurrentVisit
+from sadu.admin.context import CurrentContext
 from sadu.admin.forms import REQUIRED, FormError
 from sadu.admin.listing import NAME_AND_ID_ADAPTER, AnySelect, ListQuery, SortOrder, load_listing
 from sadu.admin.pages.people import load_people, load_picked_people
@@ -46,15 +46,15 @@ class GrantForm(BaseModel):
 
 
 async def list_child_folders(
-    visit: CurrentVisit, parent_id: uuid.UUID | None
+    context: CurrentContext, parent_id: uuid.UUID | None
 ) -> list[tuple[Folder, int, int]]:
     """Each folder with its number of documents and of permissions."""
     document_count = select(func.count()).where(
         Document.folder_id == Folder.id, Document.deleted_at.is_(None)
     )
     permission_count = select(func.count()).where(FolderPermission.folder_id == Folder.id)
-    result = await visit.transaction.session.execute(
-        administration.select_all_folders(visit.administrator)
+    result = await context.transaction.session.execute(
+        administration.select_all_folders(context.administrator)
         .add_columns(document_count.scalar_subquery(), permission_count.scalar_subquery())
         .where(Folder.parent_id == parent_id)
         .order_by(Folder.name_key)
@@ -62,11 +62,11 @@ async def list_child_folders(
     return [(folder, documents, permissions) for folder, documents, permissions in result]
 
 
-async def list_destinations(visit: CurrentVisit, moved_folder: Folder) -> list[tuple[uuid.UUID, str]]:
+async def list_destinations(context: CurrentContext, moved_folder: Folder) -> list[tuple[uuid.UUID, str]]:
     """The path of every folder outside `moved_folder`."""
-    query = administration.select_all_folders(visit.administrator).order_by(Folder.name_key)
+    query = administration.select_all_folders(context.administrator).order_by(Folder.name_key)
     children: dict[uuid.UUID | None, list[Folder]] = {}
-    for folder in await visit.transaction.session.scalars(query.where(Folder.id != moved_folder.id)):
+    for folder in await context.transaction.session.scalars(query.where(Folder.id != moved_folder.id)):
         children.setdefault(folder.parent_id, []).append(folder)
     destinations = []
     stack = [(folder, folder.name) for folder in reversed(children.get(None, []))]
@@ -77,46 +77,46 @@ async def list_destinations(visit: CurrentVisit, moved_folder: Folder) -> list[t
     return destinations
 
 
-def select_routed_rows(visit: CurrentVisit) -> AnySelect:
-    documents = administration.select_all_documents(visit.administrator)
+def select_routed_rows(context: CurrentContext) -> AnySelect:
+    documents = administration.select_all_documents(context.administrator)
     return documents.add_columns(ApprovalRoute).outerjoin(ApprovalRoute, IS_CURRENT_ROUTE)
 
 
 @router.get("")
-async def show_library(visit: CurrentVisit) -> Response:
+async def show_library(context: CurrentContext) -> Response:
     documents = None
-    if search_query := visit.parse_query(ListQuery).query:
-        query = select_routed_rows(visit).where(build_search_condition(Document.search_text, search_query))
-        documents = await load_listing(visit, query, DOCUMENT_NAME_ORDER)
-    return visit.render(
-        "documents/library.html", children=await list_child_folders(visit, None), documents=documents
+    if search_query := context.parse_query(ListQuery).query:
+        query = select_routed_rows(context).where(build_search_condition(Document.search_text, search_query))
+        documents = await load_listing(context, query, DOCUMENT_NAME_ORDER)
+    return context.render(
+        "documents/library.html", children=await list_child_folders(context, None), documents=documents
     )
 
 
 @router.post("")
-async def create_top_folder(visit: CurrentVisit) -> Response:
-    async with visit.capture_refusal(visit.transaction):
-        return await create_folder(visit, None)
-    return await show_library(visit)
+async def create_top_folder(context: CurrentContext) -> Response:
+    async with context.capture_refusal(context.transaction):
+        return await create_folder(context, None)
+    return await show_library(context)
 
 
 @router.post("/{folder_id:uuid}/folders")
-async def create_subfolder(visit: CurrentVisit, folder_id: uuid.UUID) -> Response:
-    async with visit.capture_refusal(visit.transaction):
-        return await create_folder(visit, folder_id)
-    return await show_folder(visit, folder_id)
+async def create_subfolder(context: CurrentContext, folder_id: uuid.UUID) -> Response:
+    async with context.capture_refusal(context.transaction):
+        return await create_folder(context, folder_id)
+    return await show_folder(context, folder_id)
 
 
-async def create_folder(visit: CurrentVisit, parent_id: uuid.UUID | None) -> Response:
-    name = visit.parse_form(LibraryItemName).name
-    folder = await administration.create_folder(visit.transaction, visit.administrator, parent_id, name)
-    return visit.redirect(f"/folders/{folder.id}", Message("Folder created."))
+async def create_folder(context: CurrentContext, parent_id: uuid.UUID | None) -> Response:
+    name = context.parse_form(LibraryItemName).name
+    folder = await administration.create_folder(context.transaction, context.administrator, parent_id, name)
+    return context.redirect(f"/folders/{folder.id}", Message("Folder created."))
 
 
 @router.get("/{folder_id:uuid}")
-async def show_folder(visit: CurrentVisit, folder_id: uuid.UUID) -> Response:
-    transaction = visit.transaction
-    folder = await administration.get_folder(transaction, visit.administrator, folder_id)
+async def show_folder(context: CurrentContext, folder_id: uuid.UUID) -> Response:
+    transaction = context.transaction
+    folder = await administration.get_folder(transaction, context.administrator, folder_id)
     lineage = await list_lineage(transaction, folder.id)
     permissions = await transaction.session.execute(
         select(FolderPermission, Folder, Department.name, User)
@@ -126,63 +126,67 @@ async def show_folder(visit: CurrentVisit, folder_id: uuid.UUID) -> Response:
         .where(Folder.id.in_([ancestor.id for ancestor in lineage]))
         .order_by(Folder.id != folder.id, User.display_name.nulls_first(), Department.name.nulls_first())
     )
-    documents = select_routed_rows(visit).where(Document.folder_id == folder.id)
-    return visit.render(
+    documents = select_routed_rows(context).where(Document.folder_id == folder.id)
+    return context.render(
         "documents/folder.html",
         folder=folder,
         ancestors=lineage[:-1],
-        children=await list_child_folders(visit, folder.id),
-        documents=await load_listing(visit, documents, DOCUMENT_NAME_ORDER),
+        children=await list_child_folders(context, folder.id),
+        documents=await load_listing(context, documents, DOCUMENT_NAME_ORDER),
         permissions=permissions.all(),
-        departments=await list_departments(transaction, visit.administrator),
-        grantees=await load_picked_people(visit, "user_id"),
-        approvers=await load_picked_people(visit, "approver_ids", folder.approver_ids),
-        inherited_approvers=await load_people(visit, get_inherited_approver_ids(lineage[:-1])),
-        destinations=await list_destinations(visit, folder),
+        departments=await list_departments(transaction, context.administrator),
+        grantees=await load_picked_people(context, "user_id"),
+        approvers=await load_picked_people(context, "approver_ids", folder.approver_ids),
+        inherited_approvers=await load_people(context, get_inherited_approver_ids(lineage[:-1])),
+        destinations=await list_destinations(context, folder),
     )
 
 
 @router.post("/{folder_id:uuid}")
-async def update_folder(visit: CurrentVisit, folder_id: uuid.UUID) -> Response:
-    transaction, administrator = visit.transaction, visit.administrator
-    async with visit.capture_refusal(transaction):
-        form = visit.parse_form(FolderForm)
+async def update_folder(context: CurrentContext, folder_id: uuid.UUID) -> Response:
+    transaction, administrator = context.transaction, context.administrator
+    async with context.capture_refusal(transaction):
+        form = context.parse_form(FolderForm)
         folder = await administration.get_folder(transaction, administrator, folder_id)
         if form.new_name != folder.name:
             await administration.rename_folder(transaction, administrator, folder_id, form.new_name)
         if form.parent_id != folder.parent_id:
             await administration.move_folder(transaction, administrator, folder_id, form.parent_id)
-        return visit.redirect(f"/folders/{folder_id}", Message("Changes saved."))
-    return await show_folder(visit, folder_id)
+        return context.redirect(f"/folders/{folder_id}", Message("Changes saved."))
+    return await show_folder(context, folder_id)
 
 
 @router.post("/{folder_id:uuid}/delete")
-async def delete_folder(visit: CurrentVisit, folder_id: uuid.UUID) -> Response:
-    async with visit.capture_refusal(visit.transaction):
-        await administration.delete_folder(visit.transaction, visit.administrator, folder_id)
-        return visit.redirect("/folders", Message("Folder deleted."))
-    return await show_folder(visit, folder_id)
+async def delete_folder(context: CurrentContext, folder_id: uuid.UUID) -> Response:
+    async with context.capture_refusal(context.transaction):
+        await administration.delete_folder(context.transaction, context.administrator, folder_id)
+        return context.redirect("/folders", Message("Folder deleted."))
+    return await show_folder(context, folder_id)
 
 
 @router.post("/{folder_id:uuid}/permissions")
-async def grant_permission(visit: CurrentVisit, folder_id: uuid.UUID) -> Response:
-    async with visit.capture_refusal(visit.transaction):
-        grant = visit.parse_form(GrantForm).build_grant()
-        await administration.grant_permission(visit.transaction, visit.administrator, folder_id, grant)
-        return visit.redirect(f"/folders/{folder_id}", Message("Access granted."))
-    return await show_folder(visit, folder_id)
+async def grant_permission(context: CurrentContext, folder_id: uuid.UUID) -> Response:
+    async with context.capture_refusal(context.transaction):
+        grant = context.parse_form(GrantForm).build_grant()
+        await administration.grant_permission(context.transaction, context.administrator, folder_id, grant)
+        return context.redirect(f"/folders/{folder_id}", Message("Access granted."))
+    return await show_folder(context, folder_id)
 
 
 @router.post("/{folder_id:uuid}/permissions/{permission_id:uuid}/delete")
-async def revoke_permission(visit: CurrentVisit, folder_id: uuid.UUID, permission_id: uuid.UUID) -> Response:
-    await administration.revoke_permission(visit.transaction, visit.administrator, permission_id)
-    return visit.redirect(f"/folders/{folder_id}", Message("Access removed."))
+async def revoke_permission(
+    context: CurrentContext, folder_id: uuid.UUID, permission_id: uuid.UUID
+) -> Response:
+    await administration.revoke_permission(context.transaction, context.administrator, permission_id)
+    return context.redirect(f"/folders/{folder_id}", Message("Access removed."))
 
 
 @router.post("/{folder_id:uuid}/route")
-async def save_folder_route(visit: CurrentVisit, folder_id: uuid.UUID) -> Response:
-    async with visit.capture_refusal(visit.transaction):
-        approver_ids = visit.parse_form(RouteDefinition).approver_ids
-        await administration.set_folder_route(visit.transaction, visit.administrator, folder_id, approver_ids)
-        return visit.redirect(f"/folders/{folder_id}", Message("Route saved."))
-    return await show_folder(visit, folder_id)
+async def save_folder_route(context: CurrentContext, folder_id: uuid.UUID) -> Response:
+    async with context.capture_refusal(context.transaction):
+        approver_ids = context.parse_form(RouteDefinition).approver_ids
+        await administration.set_folder_route(
+            context.transaction, context.administrator, folder_id, approver_ids
+        )
+        return context.redirect(f"/folders/{folder_id}", Message("Route saved."))
+    return await show_folder(context, folder_id)

@@ -5,7 +5,7 @@ from fastapi import APIRouter, Response
 from pydantic import BaseModel
 from sqlalchemy import distinct, func
 
-from sadu.admin.context import CurrentVisit
+from sadu.admin.context import CurrentContext
 from sadu.admin.listing import AnySelect
 from sadu.admin.pages.projects import select_all_projects
 from sadu.admin.spreadsheets import Column, build_spreadsheet_response, load_export_rows
@@ -38,42 +38,42 @@ class HoursQuery(BaseModel):
     project_id: uuid.UUID | None = None
 
 
-def get_period(visit: CurrentVisit) -> tuple[date, date]:
+def get_period(context: CurrentContext) -> tuple[date, date]:
     """By default, from the start of last month until today."""
-    filters = visit.parse_query(HoursQuery)
-    today = visit.transaction.now.astimezone(visit.organization.zone_info).date()
+    filters = context.parse_query(HoursQuery)
+    today = context.transaction.now.astimezone(context.organization.zone_info).date()
     last_month = today.replace(day=1) - timedelta(days=1)
     return filters.first_day or last_month.replace(day=1), filters.last_day or today
 
 
-def select_entries(visit: CurrentVisit) -> AnySelect:
-    query = select_approved_time_entries(visit.administrator).where(
-        TimeEntry.date.between(*get_period(visit))
+def select_entries(context: CurrentContext) -> AnySelect:
+    query = select_approved_time_entries(context.administrator).where(
+        TimeEntry.date.between(*get_period(context))
     )
-    project_id = visit.parse_query(HoursQuery).project_id
+    project_id = context.parse_query(HoursQuery).project_id
     return query.where(Project.id == project_id) if project_id else query
 
 
 @router.get("")
-async def show_hours(visit: CurrentVisit) -> Response:
-    session, minutes = visit.transaction.session, func.sum(TimeEntry.minutes)
+async def show_hours(context: CurrentContext) -> Response:
+    session, minutes = context.transaction.session, func.sum(TimeEntry.minutes)
     totals = await session.execute(
-        select_entries(visit)
+        select_entries(context)
         .with_only_columns(Project.name, func.count(distinct(User.id)), minutes)
         .group_by(Project.id)
         .order_by(minutes.desc())
     )
-    projects = await session.scalars(select_all_projects(visit.administrator).order_by(Project.name))
-    return visit.render(
-        "projects/hours.html", totals=totals.all(), projects=list(projects), period=get_period(visit)
+    projects = await session.scalars(select_all_projects(context.administrator).order_by(Project.name))
+    return context.render(
+        "projects/hours.html", totals=totals.all(), projects=list(projects), period=get_period(context)
     )
 
 
 @router.get("/export")
-async def export_hours(visit: CurrentVisit) -> Response:
+async def export_hours(context: CurrentContext) -> Response:
     rows = await load_export_rows(
-        visit.transaction,
-        select_entries(visit)
+        context.transaction,
+        select_entries(context)
         .with_only_columns(
             TimeEntry.date,
             User.display_name,
@@ -88,10 +88,12 @@ async def export_hours(visit: CurrentVisit) -> Response:
         .outerjoin(Task, Task.id == TimeEntry.task_id)
         .order_by(TimeEntry.date, User.username, Project.name),
     )
-    first_day, last_day = get_period(visit)
+    first_day, last_day = get_period(context)
     period = f"{first_day}_{last_day}"
     record_audit_entry(
-        visit.transaction, visit.administrator, "timesheet.export", period, row_count=len(rows)
+        context.transaction, context.administrator, "timesheet.export", period, row_count=len(rows)
     )
     cells = ((*row, row.minutes / 60) for row in rows)
-    return await build_spreadsheet_response(f"approved-hours_{period}", visit.language, EXPORT_COLUMNS, cells)
+    return await build_spreadsheet_response(
+        f"approved-hours_{period}", context.language, EXPORT_COLUMNS, cells
+    )

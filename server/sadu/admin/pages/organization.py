@@ -5,7 +5,7 @@ from babel.dates import get_day_names
 from fastapi import APIRouter, Response
 from pydantic import BaseModel, Field, field_validator
 
-from sadu.admin.context import CurrentVisit
+from sadu.admin.context import CurrentContext
 from sadu.admin.forms import apply_changes
 from sadu.admin.translation import Message
 from sadu.audit.service import record_audit_entry
@@ -42,27 +42,27 @@ class OrganizationForm(BaseModel):
 
 
 @router.get("")
-async def show_settings(visit: CurrentVisit) -> Response:
+async def show_settings(context: CurrentContext) -> Response:
     cities = [
-        (city.key, city.arabic_name if visit.language == "ar" else city.english_name)
+        (city.key, city.arabic_name if context.language == "ar" else city.english_name)
         for city in CITIES.values()
     ]
     # Babel counts days from Monday, and `week_start` from Sunday.
-    day_names = get_day_names(locale=visit.language)
+    day_names = get_day_names(locale=context.language)
     weekdays = [(index, day_names[(index - 1) % 7]) for index in range(7)]
     time_zones = [(name, name) for name in TIME_ZONES]
-    return visit.render("settings.html", time_zones=time_zones, weekdays=weekdays, cities=cities)
+    return context.render("settings.html", time_zones=time_zones, weekdays=weekdays, cities=cities)
 
 
 @router.post("")
-async def save_settings(visit: CurrentVisit) -> Response:
-    transaction, organization = visit.transaction, visit.organization
-    async with visit.capture_refusal(transaction):
-        if changes := apply_changes(organization, visit.parse_form(OrganizationForm)):
+async def save_settings(context: CurrentContext) -> Response:
+    transaction, organization = context.transaction, context.organization
+    async with context.capture_refusal(transaction):
+        if changes := apply_changes(organization, context.parse_form(OrganizationForm)):
             record_audit_entry(
-                transaction, visit.administrator, "organization.update", organization.name, **changes
+                transaction, context.administrator, "organization.update", organization.name, **changes
             )
             transaction.publish_change([organization.id], "account")
             transaction.publish_change([organization.id], "timesheets")
-        return visit.redirect("/settings", Message("Changes saved."))
-    return await show_settings(visit)
+        return context.redirect("/settings", Message("Changes saved."))
+    return await show_settings(context)

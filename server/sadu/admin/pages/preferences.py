@@ -5,7 +5,7 @@ from urllib.parse import urlsplit, urlunsplit
 from fastapi import APIRouter, Response
 from pydantic import BaseModel
 
-from sadu.admin.context import CONSOLE_PATH, LANGUAGE_COOKIE, THEME_COOKIE, AnonymousVisit
+from sadu.admin.context import CONSOLE_PATH, LANGUAGE_COOKIE, THEME_COOKIE, AnonymousContext
 from sadu.core.schemas import Language
 
 COOKIE_LIFETIME_SECONDS = int(timedelta(days=365).total_seconds())
@@ -20,12 +20,12 @@ class PreferencesForm(BaseModel):
 
 
 @router.post("/preferences")
-async def save_preferences(visit: AnonymousVisit) -> Response:
-    form = visit.parse_form(PreferencesForm)
+async def save_preferences(context: AnonymousContext) -> Response:
+    form = context.parse_form(PreferencesForm)
     url = urlsplit(form.return_path)
     path = "/" + url.path.removeprefix(CONSOLE_PATH).lstrip("/")
-    response = visit.redirect(urlunsplit(("", "", path, url.query, "")))
+    response = context.redirect(urlunsplit(("", "", path, url.query, "")))
     for name, value in ((LANGUAGE_COOKIE, form.language), (THEME_COOKIE, form.theme)):
         if value:
-            visit.set_cookie(response, name, value, COOKIE_LIFETIME_SECONDS)
+            context.set_cookie(response, name, value, COOKIE_LIFETIME_SECONDS)
     return response

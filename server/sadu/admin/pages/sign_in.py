@@ -4,7 +4,7 @@ from typing import Annotated
 from fastapi import APIRouter, Response
 from pydantic import BaseModel, StringConstraints
 
-from sadu.admin.context import SESSION_COOKIE, AnonymousVisit, CurrentVisit
+from sadu.admin.context import SESSION_COOKIE, AnonymousContext, CurrentContext
 from sadu.admin.forms import FormError
 from sadu.admin.sessions import start_session
 from sadu.admin.translation import Message
@@ -45,60 +45,60 @@ def check_console_access(user: User) -> None:
 
 
 @router.get("/sign-in")
-async def show_sign_in(visit: AnonymousVisit) -> Response:
-    return visit.render("sign_in/credentials.html")
+async def show_sign_in(context: AnonymousContext) -> Response:
+    return context.render("sign_in/credentials.html")
 
 
 @router.post("/sign-in")
 async def submit_credentials(
-    visit: AnonymousVisit, transaction: CurrentTransaction, client_address: ClientAddress
+    context: AnonymousContext, transaction: CurrentTransaction, client_address: ClientAddress
 ) -> Response:
-    async with visit.capture_refusal(transaction):
-        form = visit.parse_form(CredentialsForm)
-        user = await verify_credentials(visit.runtime, form.login_name, form.password, client_address)
+    async with context.capture_refusal(transaction):
+        form = context.parse_form(CredentialsForm)
+        user = await verify_credentials(context.runtime, form.login_name, form.password, client_address)
         check_console_access(user)
         challenge = await codes.start_challenge(transaction, user, CONSOLE_PURPOSE)
-        return visit.render(
+        return context.render(
             "sign_in/code.html", challenge_id=challenge.challenge_id, masked_email=challenge.masked_email
         )
-    return await show_sign_in(visit)
+    return await show_sign_in(context)
 
 
-def render_code_form(visit: AnonymousVisit) -> Response:
-    return visit.render(
+def render_code_form(context: AnonymousContext) -> Response:
+    return context.render(
         "sign_in/code.html",
-        challenge_id=visit.form.get("challenge_id", ""),
-        masked_email=visit.form.get("masked_email", ""),
+        challenge_id=context.form.get("challenge_id", ""),
+        masked_email=context.form.get("masked_email", ""),
     )
 
 
 @router.post("/sign-in/code")
 async def submit_code(
-    visit: AnonymousVisit, transaction: CurrentTransaction, client_address: ClientAddress
+    context: AnonymousContext, transaction: CurrentTransaction, client_address: ClientAddress
 ) -> Response:
-    async with visit.capture_refusal(transaction):
-        form = visit.parse_form(CodeForm)
+    async with context.capture_refusal(transaction):
+        form = context.parse_form(CodeForm)
         user = await verify_sign_in_code(
-            visit.runtime, form.challenge_id, CONSOLE_PURPOSE, form.code, client_address
+            context.runtime, form.challenge_id, CONSOLE_PURPOSE, form.code, client_address
         )
         check_console_access(user)
-        response = visit.redirect(form.destination)
-        visit.set_cookie(response, SESSION_COOKIE, await start_session(transaction, user, client_address))
+        response = context.redirect(form.destination)
+        context.set_cookie(response, SESSION_COOKIE, await start_session(transaction, user, client_address))
         return response
-    return render_code_form(visit)
+    return render_code_form(context)
 
 
 @router.post("/sign-in/resend")
-async def resend_code(visit: AnonymousVisit, transaction: CurrentTransaction) -> Response:
-    async with visit.capture_refusal(transaction):
-        await codes.resend_code(transaction, visit.parse_form(ChallengeForm).challenge_id, CONSOLE_PURPOSE)
-        visit.notice = Message("A new code is on its way.").translate(visit.language)
-    return render_code_form(visit)
+async def resend_code(context: AnonymousContext, transaction: CurrentTransaction) -> Response:
+    async with context.capture_refusal(transaction):
+        await codes.resend_code(transaction, context.parse_form(ChallengeForm).challenge_id, CONSOLE_PURPOSE)
+        context.notice = Message("A new code is on its way.").translate(context.language)
+    return render_code_form(context)
 
 
 @router.post("/sign-out")
-async def sign_out(visit: CurrentVisit) -> Response:
-    await visit.transaction.session.delete(visit.login)
-    response = visit.redirect("/sign-in")
-    visit.set_cookie(response, SESSION_COOKIE, "", max_age=0)
+async def sign_out(context: CurrentContext) -> Response:
+    await context.transaction.session.delete(context.login)
+    response = context.redirect("/sign-in")
+    context.set_cookie(response, SESSION_COOKIE, "", max_age=0)
     return response

@@ -6,7 +6,7 @@ from pydantic import BaseModel
 from sqlalchemy import ColumnElement, and_, select
 
 from sadu.admin import staff
-from sadu.admin.context import CurrentVisit
+from sadu.admin.context import CurrentContext
 from sadu.admin.listing import NAME_AND_ID_ADAPTER, ListQuery, SortOrder, count_rows, load_listing
 from sadu.admin.staff import StaffForm
 from sadu.admin.translation import Message
@@ -37,96 +37,100 @@ class FirstSignInForm(BaseModel):
 
 
 @router.get("")
-async def list_staff(visit: CurrentVisit) -> Response:
-    filters = visit.parse_query(StaffQuery)
-    query = select_colleagues(visit.administrator)
+async def list_staff(context: CurrentContext) -> Response:
+    filters = context.parse_query(StaffQuery)
+    query = select_colleagues(context.administrator)
     if filters.query:
         query = query.where(staff.build_staff_search_condition(filters.query))
     if filters.status:
         query = query.where(STATUS_CONDITIONS[filters.status])
     if filters.department_id:
         query = query.where(User.department_id == filters.department_id)
-    return visit.render(
+    return context.render(
         "staff/list.html",
         listing=await load_listing(
-            visit, query.add_columns(Department.name).outerjoin(Department), NAME_ORDER
+            context, query.add_columns(Department.name).outerjoin(Department), NAME_ORDER
         ),
-        staff_count=await count_rows(visit.transaction, query),
-        departments=await staff.list_departments(visit.transaction, visit.administrator),
+        staff_count=await count_rows(context.transaction, query),
+        departments=await staff.list_departments(context.transaction, context.administrator),
     )
 
 
 @router.get("/new")
-async def show_new_account(visit: CurrentVisit) -> Response:
-    departments = await staff.list_departments(visit.transaction, visit.administrator)
-    return visit.render("staff/new.html", departments=departments)
+async def show_new_account(context: CurrentContext) -> Response:
+    departments = await staff.list_departments(context.transaction, context.administrator)
+    return context.render("staff/new.html", departments=departments)
 
 
 @router.post("/new")
-async def create_account(visit: CurrentVisit) -> Response:
-    async with visit.capture_refusal(visit.transaction):
-        user = await staff.create_account(visit.transaction, visit.administrator, visit.parse_form(StaffForm))
-        if visit.parse_form(FirstSignInForm).first_sign_in == "password":
-            return await issue_temporary_password(visit, user.id)
-        return await send_invitation(visit, user.id)
-    return await show_new_account(visit)
+async def create_account(context: CurrentContext) -> Response:
+    async with context.capture_refusal(context.transaction):
+        user = await staff.create_account(
+            context.transaction, context.administrator, context.parse_form(StaffForm)
+        )
+        if context.parse_form(FirstSignInForm).first_sign_in == "password":
+            return await issue_temporary_password(context, user.id)
+        return await send_invitation(context, user.id)
+    return await show_new_account(context)
 
 
 @router.get("/{user_id:uuid}")
-async def show_account(visit: CurrentVisit, user_id: uuid.UUID) -> Response:
-    user = await get_colleague(visit.transaction, visit.administrator, user_id)
-    logins = await visit.transaction.session.scalars(
+async def show_account(context: CurrentContext, user_id: uuid.UUID) -> Response:
+    user = await get_colleague(context.transaction, context.administrator, user_id)
+    logins = await context.transaction.session.scalars(
         select(Login)
         .where(Login.user_id == user.id, Login.revoked_at.is_(None))
         .order_by(Login.refreshed_at.desc())
     )
-    departments = await staff.list_departments(visit.transaction, visit.administrator)
-    return visit.render("staff/account.html", user=user, logins=list(logins), departments=departments)
+    departments = await staff.list_departments(context.transaction, context.administrator)
+    return context.render("staff/account.html", user=user, logins=list(logins), departments=departments)
 
 
 @router.post("/{user_id:uuid}")
-async def update_account(visit: CurrentVisit, user_id: uuid.UUID) -> Response:
-    async with visit.capture_refusal(visit.transaction):
-        user = await get_colleague(visit.transaction, visit.administrator, user_id)
-        await staff.update_account(visit.transaction, visit.administrator, user, visit.parse_form(StaffForm))
-        return visit.redirect(f"/staff/{user_id}", Message("Changes saved."))
-    return await show_account(visit, user_id)
+async def update_account(context: CurrentContext, user_id: uuid.UUID) -> Response:
+    async with context.capture_refusal(context.transaction):
+        user = await get_colleague(context.transaction, context.administrator, user_id)
+        await staff.update_account(
+            context.transaction, context.administrator, user, context.parse_form(StaffForm)
+        )
+        return context.redirect(f"/staff/{user_id}", Message("Changes saved."))
+    return await show_account(context, user_id)
 
 
 @router.post("/{user_id:uuid}/disable")
-async def disable_account(visit: CurrentVisit, user_id: uuid.UUID) -> Response:
-    async with visit.capture_refusal(visit.transaction):
-        user = await get_colleague(visit.transaction, visit.administrator, user_id)
-        await staff.disable_account(visit.transaction, visit.administrator, user)
-        return visit.redirect(f"/staff/{user_id}", Message("Account disabled and signed out everywhere."))
-    return await show_account(visit, user_id)
+async def disable_account(context: CurrentContext, user_id: uuid.UUID) -> Response:
+    async with context.capture_refusal(context.transaction):
+        user = await get_colleague(context.transaction, context.administrator, user_id)
+        await staff.disable_account(context.transaction, context.administrator, user)
+        return context.redirect(f"/staff/{user_id}", Message("Account disabled and signed out everywhere."))
+    return await show_account(context, user_id)
 
 
 @router.post("/{user_id:uuid}/enable")
-async def enable_account(visit: CurrentVisit, user_id: uuid.UUID) -> Response:
-    user = await get_colleague(visit.transaction, visit.administrator, user_id)
-    staff.enable_account(visit.transaction, visit.administrator, user)
-    return visit.redirect(f"/staff/{user_id}", Message("Account enabled."))
+async def enable_account(context: CurrentContext, user_id: uuid.UUID) -> Response:
+    user = await get_colleague(context.transaction, context.administrator, user_id)
+    staff.enable_account(context.transaction, context.administrator, user)
+    return context.redirect(f"/staff/{user_id}", Message("Account enabled."))
 
 
 @router.post("/{user_id:uuid}/sign-out")
-async def sign_out_everywhere(visit: CurrentVisit, user_id: uuid.UUID) -> Response:
-    user = await get_colleague(visit.transaction, visit.administrator, user_id)
-    await staff.sign_out_everywhere(visit.transaction, visit.administrator, user)
-    return visit.redirect(f"/staff/{user_id}", Message("Signed out everywhere."))
+async def sign_out_everywhere(context: CurrentContext, user_id: uuid.UUID) -> Response:
+    user = await get_colleague(context.transaction, context.administrator, user_id)
+    await staff.sign_out_everywhere(context.transaction, context.administrator, user)
+    return context.redirect(f"/staff/{user_id}", Message("Signed out everywhere."))
 
 
 @router.post("/{user_id:uuid}/invitation")
-async def send_invitation(visit: CurrentVisit, user_id: uuid.UUID) -> Response:
-    user = await get_colleague(visit.transaction, visit.administrator, user_id)
-    staff.invite_account(visit.transaction, visit.administrator, user)
+async def send_invitation(context: CurrentContext, user_id: uuid.UUID) -> Response:
+    user = await get_colleague(context.transaction, context.administrator, user_id)
+    staff.invite_account(context.transaction, context.administrator, user)
     notice = Message("An invitation is on its way to %(email)s.", {"email": user.email})
-    return visit.redirect(f"/staff/{user_id}", notice)
+    return context.redirect(f"/staff/{user_id}", notice)
 
 
 @router.post("/{user_id:uuid}/password")
-async def issue_temporary_password(visit: CurrentVisit, user_id: uuid.UUID) -> Response:
+async def issue_temporary_password(context: CurrentContext, user_id: uuid.UUID) -> Response:
     """The password is in this response only: no cookie, URL or log holds it."""
-    user = await get_colleague(visit.transaction, visit.administrator, user_id)
-    password = await staff.issue_temporary_password(visit.transaction, visit.administrator, user)
-    return visit.render("staff/password.html", user=user, password=password)
+    user = await get_colleague(context.transaction, context.administrator, user_id)
+    password = await staff.issue_temporary_password(context.transaction, context.administrator, user)
+    return context.render("staff/password.html", user=user, password=password)

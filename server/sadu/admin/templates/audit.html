@@ -2,7 +2,7 @@
 {% set section = "audit" %}
 {% block title %}{{ _("Audit log") }}{% endblock %}
 {% block subtitle %}{{ _("Sign-ins, access changes, approvals and administrator actions. Entries can't be edited or deleted.") }}{% endblock %}
-{% block actions %}{{ ui.link_button("audit/export?" ~ visit.request.url.query, "download", _("Export to Excel")) }}{% endblock %}
+{% block actions %}{{ ui.link_button("audit/export?" ~ context.request.url.query, "download", _("Export to Excel")) }}{% endblock %}
 {% block content %}
 {% call fields.filters(_("Subject")) %}
   {{ fields.people("actor_id", _("Person"), actors, "single") }}

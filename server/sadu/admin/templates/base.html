@@ -1,5 +1,5 @@
 <!doctype html>
-<html lang="{{ language }}" dir="{{ 'rtl' if language == 'ar' else 'ltr' }}" data-theme="{{ visit.theme }}">
+<html lang="{{ language }}" dir="{{ 'rtl' if language == 'ar' else 'ltr' }}" data-theme="{{ context.theme }}">
   <head>
     <meta charset="utf-8">
     <meta name="viewport" content="width=device-width, initial-scale=1">

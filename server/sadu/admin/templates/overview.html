@@ -1,7 +1,7 @@
 {% extends "page.html" %}
 {% set section = "" %}
 {% block title %}{{ _("Overview") }}{% endblock %}
-{% block subtitle %}{{ visit.organization.name|text }}{% endblock %}
+{% block subtitle %}{{ context.organization.name|text }}{% endblock %}
 {% block content %}
 {% if counts.stalled_routes %}
 <a class="banner error" href="/admin/routes">

@@ -14,7 +14,7 @@
       <span class="logo"></span>
       <span>
         <span class="display">{{ _("Sadu") }}</span>
-        <span class="secondary">{{ visit.organization.name|text }}</span>
+        <span class="secondary">{{ context.organization.name|text }}</span>
       </span>
     </a>
     <nav aria-label="{{ _('Sections') }}">
@@ -36,7 +36,7 @@
       {% include "components/preferences.html" %}
       <form class="row" method="post" action="/admin/sign-out">
         {{ fields.csrf_token() }}
-        <div class="grow">{{ ui.person(visit.administrator, visit.administrator.username) }}</div>
+        <div class="grow">{{ ui.person(context.administrator, context.administrator.username) }}</div>
         {{ ui.icon_button("logout", _("Sign out"), is_directional=true) }}
       </form>
     </div>

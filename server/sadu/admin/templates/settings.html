@@ -1,6 +1,6 @@
 {% extends "page.html" %}
 {% set section = "settings" %}
-{% set organization = visit.organization %}
+{% set organization = context.organization %}
 {% block title %}{{ _("Settings") }}{% endblock %}
 {% block content %}
 {% call fields.form("settings", "stack wide narrow") %}

@@ -1,8 +1,8 @@
 {# A field shows the submitted value after a refusal, the query's value in a filter, or else `value`. #}
 {% import "components/ui.html" as ui with context %}
-{% set submitted = visit.form if visit.request.method == "POST" else visit.request.query_params %}
+{% set submitted = context.form if context.request.method == "POST" else context.request.query_params %}
 
-{% macro csrf_token() %}<input type="hidden" name="csrf_token" value="{{ visit.csrf_token }}">{% endmacro %}
+{% macro csrf_token() %}<input type="hidden" name="csrf_token" value="{{ context.csrf_token }}">{% endmacro %}
 
 {% macro form(path, class_name="stack", confirmation=none, is_guarded=true) %}
 <form class="{{ class_name }}" method="post" action="/admin/{{ path }}"{{ {"data-confirm": confirmation, "data-guarded": is_guarded or none}|xmlattr }}>
@@ -17,15 +17,15 @@
 {% macro submit(label) %}<div><button class="button primary">{{ label }}</button></div>{% endmacro %}
 
 {% macro control_attributes(name) -%}
-id="{{ name }}" aria-describedby="{{ name }}-note" {% if name in visit.errors %}aria-invalid="true"{% endif %}
+id="{{ name }}" aria-describedby="{{ name }}-note" {% if name in context.errors %}aria-invalid="true"{% endif %}
 {%- endmacro %}
 
 {% macro field(name, label, hint) %}
 <div class="field">
   <label class="section-label" for="{{ name }}">{{ label }}</label>
   {{ caller() }}
-  {% if name in visit.errors %}
-  <p class="field-error" id="{{ name }}-note">{{ visit.errors[name]|translate }}</p>
+  {% if name in context.errors %}
+  <p class="field-error" id="{{ name }}-note">{{ context.errors[name]|translate }}</p>
   {% else %}
   <p class="secondary" id="{{ name }}-note" {{ "hidden" if not hint }}>{{ hint }}</p>
   {% endif %}

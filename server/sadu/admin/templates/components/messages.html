@@ -1,9 +1,9 @@
 {% import "components/ui.html" as ui with context %}
-{% if visit.errors %}
+{% if context.errors %}
 <p class="banner error" role="alert">
   {{ ui.icon("warning-diamond") }}
-  {{ visit.errors[""]|translate if "" in visit.errors else _("Nothing was saved. Correct the marked fields.") }}
+  {{ context.errors[""]|translate if "" in context.errors else _("Nothing was saved. Correct the marked fields.") }}
 </p>
-{% elif visit.notice %}
-<p class="banner" role="status">{{ ui.icon("check") }}{{ visit.notice }}</p>
+{% elif context.notice %}
+<p class="banner" role="status">{{ ui.icon("check") }}{{ context.notice }}</p>
 {% endif %}

@@ -33,7 +33,7 @@
 {%- endmacro %}
 
 {% macro time(value) -%}
-<time class="nowrap" datetime="{{ value.isoformat() }}">{{ value|time(visit.organization.zone_info) }}</time>
+<time class="nowrap" datetime="{{ value.isoformat() }}">{{ value|time(context.organization.zone_info) }}</time>
 {%- endmacro %}
 
 {% macro breadcrumbs(links) %}
@@ -62,10 +62,10 @@
 {% endmacro %}
 
 {% macro pager(listing) %}
-{% set url = visit.request.url %}
-{% if listing.next_cursor or "cursor" in visit.request.query_params %}
+{% set url = context.request.url %}
+{% if listing.next_cursor or "cursor" in context.request.query_params %}
 <nav class="pager" aria-label="{{ _('Pages') }}">
-  {% if "cursor" in visit.request.query_params %}
+  {% if "cursor" in context.request.query_params %}
   <a class="button quiet" href="?{{ url.remove_query_params('cursor').query }}">{{ _("First page") }}</a>
   {% endif %}
   {% if listing.next_cursor %}

@@ -16,7 +16,7 @@
   {% endfor %}
 {% endcall %}
 {{ ui.pager(listing) }}
-{% elif visit.request.query_params %}
+{% elif context.request.query_params %}
 {{ ui.no_matches() }}
 {% else %}
 {{ ui.empty("trash", _("No deleted documents"), _("Documents that staff delete in the app can be restored here.")) }}

@@ -17,7 +17,7 @@
   {% endfor %}
 {% endcall %}
 {{ ui.pager(listing) }}
-{% elif visit.request.query_params %}
+{% elif context.request.query_params %}
 {{ ui.no_matches() }}
 {% else %}
 {{ ui.empty("checklist", _("Nothing is waiting for approval"), _("Set a route on a folder or a document in the library.")) }}

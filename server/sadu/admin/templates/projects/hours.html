@@ -2,7 +2,7 @@
 {% set section = "hours" %}
 {% block title %}{{ _("Approved hours") }}{% endblock %}
 {% block subtitle %}{{ _("Time entries in weeks that every lead has approved.") }}{% endblock %}
-{% block actions %}{{ ui.link_button("hours/export?" ~ visit.request.url.query, "download", _("Export to Excel"), "primary") if totals }}{% endblock %}
+{% block actions %}{{ ui.link_button("hours/export?" ~ context.request.url.query, "download", _("Export to Excel"), "primary") if totals }}{% endblock %}
 {% block content %}
 {% call fields.filters(none) %}
   {{ fields.select("project_id", _("Project"), projects|options, empty_label=_("All")) }}

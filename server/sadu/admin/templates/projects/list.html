@@ -21,7 +21,7 @@
   {% endfor %}
 {% endcall %}
 {{ ui.pager(listing) }}
-{% elif visit.request.query_params %}
+{% elif context.request.query_params %}
 {{ ui.no_matches() }}
 {% else %}
 {{ ui.empty("briefcase", _("No projects yet"), _("Create one so that its members can track tasks and log time.")) }}

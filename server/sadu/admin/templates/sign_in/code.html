@@ -5,7 +5,7 @@
 {% block subtitle %}{{ _("We emailed six digits to %(email)s.", email=masked_email|text) }}{% endblock %}
 {% block content %}
 {% call fields.form("sign-in/code", is_guarded=false) %}
-  <input type="hidden" name="destination" value="{{ visit.form.get('destination', '/') }}">
+  <input type="hidden" name="destination" value="{{ context.form.get('destination', '/') }}">
   <input type="hidden" name="challenge_id" value="{{ challenge_id }}">
   <input type="hidden" name="masked_email" value="{{ masked_email }}">
   {{ fields.input("code", _("One-time code"), required=true, autofocus=true, inputmode="numeric", autocomplete="one-time-code", maxlength=6, dir="ltr") }}

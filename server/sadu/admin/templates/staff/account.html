@@ -21,7 +21,7 @@
       {{ fields.action(path ~ "/enable", "check", _("Enable account"), "block primary") }}
       {% else %}
       {% if not user.password_hash %}{{ fields.action(path ~ "/invitation", "mail", _("Email an invitation"), "block") }}{% endif %}
-      {% if user != visit.administrator %}
+      {% if user != context.administrator %}
       {{ fields.action(path ~ "/password", "key", _("Issue a temporary password"), "block", _("The current password stops working, and every device is signed out.")) }}
       {% endif %}
       {{ fields.action(path ~ "/sign-out", "smartphone", _("Sign out everywhere"), "block", _("Every device is signed out and erases its copy of the account's data.")) }}
