@@ -5,8 +5,8 @@ import { App } from '@/app';
 import { useAppearanceStore, useDirection, useLanguage } from '@/shared/appearance';
 import { navigationRef } from '@/shared/navigation';
 import { createBrowserServices } from './browser-services';
+import { emulateTextSizing } from './emulate-text-sizing';
 import { mirrorTextAlignment } from './mirror-text-alignment';
-import { scaleText } from './scale-text';
 
 const services = createBrowserServices();
 // react-native-web resolves start and end styles from the `dir` prop, not the `direction` style.
@@ -29,6 +29,6 @@ Object.assign(window, {
 
 // A phone has its fonts offline too.
 document.fonts.forEach(font => font.load());
-scaleText(TEXT_SCALE);
+emulateTextSizing(TEXT_SCALE);
 mirrorTextAlignment();
 createRoot(document.querySelector('#root') as HTMLElement).render(<Preview />);

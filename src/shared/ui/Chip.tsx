@@ -36,7 +36,13 @@ export function Chip({
       ]}
     >
       {icon && <Icon name={icon} size={16} color={color} />}
-      <Text variant="secondary" color={color} numberOfLines={1} style={styles.label}>
+      <Text
+        variant="secondary"
+        color={color}
+        numberOfLines={2}
+        maxFontSizeMultiplier={1.5}
+        style={styles.label}
+      >
         {label}
       </Text>
     </View>
@@ -61,11 +67,13 @@ const useStyles = createThemedStyles(colors => ({
   target: { minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET, maxWidth: '100%', justifyContent: 'center' },
   chip: {
     minHeight: 26,
+    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
     gap: 6,
     paddingHorizontal: 8,
+    paddingVertical: 2,
     borderRadius: RADIUS.chip,
     backgroundColor: colors.fillStrong,
   },

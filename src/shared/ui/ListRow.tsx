@@ -1,9 +1,11 @@
 import type { ComponentProps, ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { createThemedStyles, GUTTER } from '@/shared/theme';
 import { Icon, type IconName } from './icons/Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+
+const LARGE_TEXT_SCALE = 1.15;
 
 type ListRowProps = Omit<ComponentProps<typeof Touchable>, 'children'> & {
   title: string;
@@ -28,15 +30,17 @@ export function ListRow({
 }: ListRowProps): ReactElement {
   const styles = useStyles();
   const color = isDanger ? 'danger' : 'foreground';
+  const isLargeText = useWindowDimensions().fontScale > LARGE_TEXT_SCALE;
+  const maxLineCount = leading ? (isLargeText ? 2 : 1) : undefined;
   const content = (
     <>
       {icon ? <Icon name={icon} color={color} /> : leading}
       <View style={styles.texts}>
-        <Text variant={leading ? 'title' : 'body'} color={color} numberOfLines={leading ? 1 : undefined}>
+        <Text variant={leading ? 'title' : 'body'} color={color} numberOfLines={maxLineCount}>
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="secondary" numberOfLines={leading ? 1 : undefined}>
+          <Text variant="secondary" numberOfLines={maxLineCount}>
             {subtitle}
           </Text>
         ) : null}

@@ -40,11 +40,11 @@ export function ScreenHeader({
       <TitleContainer onPress={onPressTitle} style={styles.titleRow}>
         {leading}
         <View style={styles.titles}>
-          <Text role="heading" variant="heading" numberOfLines={1} maxFontSizeMultiplier={1.4}>
+          <Text role="heading" variant="heading" numberOfLines={leading ? 1 : 2} maxFontSizeMultiplier={1.4}>
             {title}
           </Text>
           {subtitle ? (
-            <Text variant="secondary" numberOfLines={1} maxFontSizeMultiplier={1.4}>
+            <Text variant="secondary" numberOfLines={leading ? 1 : 2} maxFontSizeMultiplier={1.4}>
               {subtitle}
             </Text>
           ) : null}
