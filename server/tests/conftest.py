@@ -2,6 +2,7 @@
 
 import itertools
 from contextlib import contextmanager
+from unittest.mock import patch
 
 import httpx
 import pytest
@@ -170,7 +171,14 @@ def record_statements(runtime):
             statements.append(statement)
 
         event.listen(runtime.engine.sync_engine, "before_cursor_execute", add_statement)
-        yield statements
+        fetch_rows = runtime.direct_pool.fetch_rows
+
+        def record_and_fetch_rows(statement, parameters):
+            statements.append(statement.sql)
+            return fetch_rows(statement, parameters)
+
+        with patch.object(runtime.direct_pool, "fetch_rows", record_and_fetch_rows):
+            yield statements
         event.remove(runtime.engine.sync_engine, "before_cursor_execute", add_statement)
 
     return record

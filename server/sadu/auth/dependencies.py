@@ -1,17 +1,24 @@
+import uuid
 from typing import Annotated
 
 from fastapi import Depends, Request
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
 from sadu.auth.errors import InvalidTokenError
-from sadu.auth.logins import Identity, check_password_permanent, load_identity
+from sadu.auth.logins import Identity, authenticate_user_id, check_password_permanent, load_identity
 from sadu.auth.tokens import decode_login_id
-from sadu.core.dependencies import CurrentTransaction
+from sadu.core.dependencies import AutocommitTransaction, CurrentTransaction
 from sadu.core.schemas import Language
 from sadu.users.models import User
 
 bearer_scheme = HTTPBearer(auto_error=False)
 BearerCredentials = Annotated[HTTPAuthorizationCredentials | None, Depends(bearer_scheme)]
+
+
+def get_access_token(credentials: HTTPAuthorizationCredentials | None) -> str:
+    if credentials is None:
+        raise InvalidTokenError("Authorization header has no bearer token")
+    return credentials.credentials
 
 
 async def get_restricted_identity(
@@ -20,9 +27,7 @@ async def get_restricted_identity(
     if upload_identity := getattr(request.state, "upload_identity", None):
         # The token was valid when the upload began, and a slow upload can outlast it.
         return await load_identity(transaction, upload_identity.login.id)
-    if credentials is None:
-        raise InvalidTokenError("Authorization header has no bearer token")
-    return await load_identity(transaction, decode_login_id(transaction, credentials.credentials))
+    return await load_identity(transaction, decode_login_id(transaction, get_access_token(credentials)))
 
 
 # Only for the routes that stay open while a temporary password is in force.
@@ -42,6 +47,15 @@ async def get_current_user(identity: CurrentIdentity) -> User:
 
 
 CurrentUser = Annotated[User, Depends(get_current_user)]
+
+
+async def get_current_user_id(
+    transaction: AutocommitTransaction, credentials: BearerCredentials
+) -> uuid.UUID:
+    return await authenticate_user_id(transaction, get_access_token(credentials))
+
+
+CurrentUserId = Annotated[uuid.UUID, Depends(get_current_user_id)]
 
 
 async def get_reader_language(request: Request, user: CurrentUser) -> Language:

@@ -17,6 +17,7 @@ from sadu.auth.errors import (
 from sadu.auth.models import Login, RefreshToken
 from sadu.auth.schemas import LoginEndedEvent, Session
 from sadu.auth.tokens import decode_login_id, hash_refresh_token, issue_session
+from sadu.core.compiled_statements import CompiledStatement
 from sadu.core.runtime import Runtime, Transaction
 from sadu.users.models import User
 
@@ -24,6 +25,11 @@ LOGIN_IDLE_LIFETIME = timedelta(days=30)
 ROTATION_GRACE_PERIOD = timedelta(minutes=2)
 # Built once, because every request runs it.
 SELECT_IDENTITY = select(Login, User).join(User).where(Login.id == bindparam("login_id"))
+SELECT_ACTIVE_USER_ID = CompiledStatement(
+    SELECT_IDENTITY.with_only_columns(Login.user_id).where(
+        Login.revoked_at.is_(None), ~User.is_disabled, ~User.must_change_password
+    )
+)
 
 
 @dataclass(frozen=True)
@@ -61,6 +67,14 @@ async def authenticate_token(transaction: Transaction, access_token: str) -> Ide
     identity = await load_identity(transaction, decode_login_id(transaction, access_token))
     check_password_permanent(identity.user)
     return identity
+
+
+async def authenticate_user_id(transaction: Transaction, access_token: str) -> uuid.UUID:
+    """Like `authenticate_token`, which it calls only to raise the error, but without loading any model."""
+    login_id = decode_login_id(transaction, access_token)
+    rows = await transaction.fetch_values(SELECT_ACTIVE_USER_ID, login_id=login_id)
+    user_id: uuid.UUID = rows[0][0] if rows else (await authenticate_token(transaction, access_token)).user.id
+    return user_id
 
 
 async def load_identity(transaction: Transaction, login_id: uuid.UUID) -> Identity:

@@ -3,9 +3,9 @@ from typing import Annotated
 
 from fastapi import APIRouter, Query, Response
 
-from sadu.auth.dependencies import CurrentUser
+from sadu.auth.dependencies import CurrentUser, CurrentUserId
 from sadu.chat import conversations, history, listing, schemas, stars
-from sadu.core.dependencies import CurrentTransaction
+from sadu.core.dependencies import AutocommitTransaction, CurrentTransaction
 from sadu.core.pagination import Cursor, Page
 
 router = APIRouter(prefix="/conversations", tags=["chat"])
@@ -96,8 +96,8 @@ async def remove_conversation_member(
 @router.get("/{conversation_id}/messages", response_model=Page[schemas.Message])
 async def list_messages(
     conversation_id: uuid.UUID,
-    transaction: CurrentTransaction,
-    user: CurrentUser,
+    transaction: AutocommitTransaction,
+    user_id: CurrentUserId,
     cursor: Cursor = None,
     before: SequenceQuery = None,
     after: SequenceQuery = None,
@@ -106,7 +106,7 @@ async def list_messages(
     """Newest first. `before` and `after` exclude their sequence; `nextCursor` leads to older messages."""
     before = history.decode_sequence(cursor) if cursor else before
     page = await history.render_message_page(
-        transaction, user, conversation_id, before=before, after=after, around=around
+        transaction, user_id, conversation_id, before=before, after=after, around=around
     )
     return Response(page, media_type="application/json")
 

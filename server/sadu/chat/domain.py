@@ -9,8 +9,8 @@ DOMAIN = Domain(
         FrameRoute(frames.MessageEditFrame, handlers.handle_edit),
         FrameRoute(frames.MessageDeleteFrame, handlers.handle_delete),
         FrameRoute(frames.MessageReactFrame, handlers.handle_react),
-        FrameRoute(frames.MessageDeliveredFrame, handlers.handle_delivered),
-        FrameRoute(frames.MessageReadFrame, handlers.handle_read),
+        FrameRoute(frames.MessageDeliveredFrame, handlers.handle_delivered, is_commutative=True),
+        FrameRoute(frames.MessageReadFrame, handlers.handle_read, is_commutative=True),
         FrameRoute(frames.TypingFrame, handlers.handle_typing),
     ],
     events=[

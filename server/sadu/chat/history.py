@@ -12,6 +12,7 @@ from sadu.chat.listing import load_conversation
 from sadu.chat.models import Conversation, Member, Message, MessageKind
 from sadu.chat.rows import MESSAGE_ROWS
 from sadu.chat.serialization import MessageJson, encode_json, load_messages, render_messages
+from sadu.core.compiled_statements import CompiledStatement
 from sadu.core.pagination import PAGE_SIZE, Page, decode_cursor, encode_cursor, split_page
 from sadu.core.runtime import Transaction
 from sadu.users.models import User
@@ -31,15 +32,19 @@ newest_sequence = (
     .scalar_subquery()
 )
 # Sequences have no gaps, so a page is a range of them.
-PAGE_ROWS = MESSAGE_ROWS.where(
-    Message.conversation_id == bindparam("conversation_id"),
-    Message.sequence > func.greatest(bindparam("after", type_=Integer), newest_sequence - PAGE_SIZE),
-    Message.sequence <= newest_sequence,
-).order_by(Message.sequence.desc())
-OTHER_RECEIPTS = select(Member.user_id, Member.read_sequence, Member.delivered_sequence).where(
-    Member.conversation_id == bindparam("conversation_id"),
-    Member.user_id != bindparam("user_id"),
-    Member.delivered_sequence >= bindparam("min_sequence"),
+PAGE_ROWS = CompiledStatement(
+    MESSAGE_ROWS.where(
+        Message.conversation_id == bindparam("conversation_id"),
+        Message.sequence > func.greatest(bindparam("after", type_=Integer), newest_sequence - PAGE_SIZE),
+        Message.sequence <= newest_sequence,
+    ).order_by(Message.sequence.desc())
+)
+OTHER_RECEIPTS = CompiledStatement(
+    select(Member.user_id, Member.read_sequence, Member.delivered_sequence).where(
+        Member.conversation_id == bindparam("conversation_id"),
+        Member.user_id != bindparam("user_id"),
+        Member.delivered_sequence >= bindparam("min_sequence"),
+    )
 )
 
 
@@ -59,7 +64,7 @@ def find_max_sequence(before: int | None, after: int | None, around: int | None)
 
 async def render_message_page(
     transaction: Transaction,
-    user: User,
+    user_id: uuid.UUID,
     conversation_id: uuid.UUID,
     *,
     before: int | None = None,
@@ -67,37 +72,41 @@ async def render_message_page(
     around: int | None = None,
 ) -> bytes:
     """Return a Page of Message as JSON."""
-    rows = await transaction.fetch_rows(
+    rows = await transaction.fetch_values(
         PAGE_ROWS,
         conversation_id=conversation_id,
-        user_id=user.id,
+        user_id=user_id,
         after=after or 0,
         max_sequence=find_max_sequence(before, after, around),
     )
     if not rows:
         # Tells an empty page from a conversation that the user may not see.
+        user = await transaction.session.get_one(User, user_id)
         await access.get_conversation(transaction, user, conversation_id)
     messages = await render_messages(transaction, rows)
     await derive_statuses(
-        transaction, user, [message for message in messages if message["senderId"] == user.id]
+        transaction, user_id, [message for message in messages if message["senderId"] == user_id]
     )
-    next_cursor = encode_cursor((rows[-1].sequence,)) if rows and rows[-1].sequence > 1 else None
+    oldest_sequence = messages[-1]["sequence"] if messages else 1
+    next_cursor = encode_cursor((oldest_sequence,)) if oldest_sequence > 1 else None
     return encode_json({"items": messages, "nextCursor": next_cursor})
 
 
-async def derive_statuses(transaction: Transaction, user: User, own_messages: Sequence[MessageJson]) -> None:
+async def derive_statuses(
+    transaction: Transaction, user_id: uuid.UUID, own_messages: Sequence[MessageJson]
+) -> None:
     """Set `status` and `readBy` on the user's messages of one conversation."""
     if not own_messages:
         return
-    receipts = await transaction.fetch_rows(
+    receipts = await transaction.fetch_values(
         OTHER_RECEIPTS,
         conversation_id=own_messages[0]["conversationId"],
-        user_id=user.id,
+        user_id=user_id,
         min_sequence=min(message["sequence"] for message in own_messages),
     )
     delivered_sequence = max((delivered for _, _, delivered in receipts), default=0)
     for message in own_messages:
-        message["readBy"] = [user_id for user_id, read, _ in receipts if read >= message["sequence"]]
+        message["readBy"] = [reader_id for reader_id, read, _ in receipts if read >= message["sequence"]]
         if message["sequence"] <= delivered_sequence:
             message["status"] = "read" if message["readBy"] else "delivered"
 

@@ -12,6 +12,7 @@ from sqlalchemy.dialects.postgresql import JSON
 from sadu.chat.models import Conversation, Message, MessageKind
 from sadu.chat.rows import list_row_columns
 from sadu.chat.serialization import MessageJson, encode_json, render_messages
+from sadu.core.compiled_statements import CompiledStatement
 from sadu.core.events import Delivery
 from sadu.core.runtime import Transaction
 
@@ -80,7 +81,7 @@ stamped = (
     .returning(Conversation.id, func.array_to_string(Conversation.member_ids, ",").label("recipient_ids"))
     .cte("stamped")
 )
-INSERT_MESSAGES = (
+INSERT_MESSAGES = CompiledStatement(
     select(*list_row_columns(inserted), stamped.c.recipient_ids)
     .join_from(inserted, stamped, stamped.c.id == inserted.c.conversation_id)
     .order_by(inserted.c.version)
@@ -89,13 +90,14 @@ INSERT_MESSAGES = (
 
 async def insert_messages(transaction: Transaction, new_messages: Sequence[NewMessage]) -> list[MessageJson]:
     """Insert and publish `new_messages`, except duplicates and those whose sender is not a member."""
-    rows = await transaction.fetch_rows(
+    rows = await transaction.fetch_values(
         INSERT_MESSAGES,
         messages=encode_json(new_messages).decode(),
         conversation_ids=list({message.conversation_id for message in new_messages}),
     )
     messages = await render_messages(transaction, rows)
     for row, message in zip(rows, messages, strict=True):
+        recipient_ids = row[-1].split(",")
         frame = encode_json({"type": "message.new", "message": message}).decode()
-        transaction.deliveries.append(Delivery(row.recipient_ids.split(","), frame))
+        transaction.deliveries.append(Delivery(recipient_ids, frame))
     return messages

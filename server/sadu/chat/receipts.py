@@ -10,7 +10,6 @@ from sqlalchemy import (
     Integer,
     SQLColumnExpression,
     Uuid,
-    and_,
     any_,
     bindparam,
     case,
@@ -23,6 +22,7 @@ from sqlalchemy import (
 from sadu.chat.frames import ReceiptEvent
 from sadu.chat.mentions import mark_mention_items_read
 from sadu.chat.models import Conversation, Member, Message
+from sadu.core.compiled_statements import CompiledStatement
 from sadu.core.errors import NotFoundError
 from sadu.core.runtime import Runtime, Transaction
 
@@ -49,33 +49,34 @@ requested = (
 )
 
 
+# Locks are taken in key order, so that the batches of two processes cannot deadlock.
+ordered = select(requested).order_by(requested.c.conversation_id, requested.c.user_id).subquery("ordered")
+
+
 def advance_sequence(
     current: SQLColumnExpression[int], target: SQLColumnExpression[int]
 ) -> ColumnElement[int]:
     return func.greatest(current, func.least(target, Conversation.last_sequence))
 
 
-# Locks are taken in key order, so that the batches of two processes cannot deadlock.
-locked = (
+# A lateral subquery looks each member up by key. A join may read every member of a group per receipt.
+member = (
     select(
         Member.conversation_id,
         Member.user_id,
         Conversation.member_ids,
         Member.delivered_sequence.label("previous_delivered"),
         Member.read_sequence.label("previous_read"),
-        advance_sequence(Member.delivered_sequence, requested.c.delivered).label("delivered"),
-        advance_sequence(Member.read_sequence, requested.c.read).label("read"),
+        advance_sequence(Member.delivered_sequence, ordered.c.delivered).label("delivered"),
+        advance_sequence(Member.read_sequence, ordered.c.read).label("read"),
     )
-    .join_from(
-        requested,
-        Member,
-        and_(Member.conversation_id == requested.c.conversation_id, Member.user_id == requested.c.user_id),
-    )
-    .join(Conversation, Conversation.id == Member.conversation_id)
-    .order_by(Member.conversation_id, Member.user_id)
+    .join(Conversation)
+    .where(Member.conversation_id == ordered.c.conversation_id, Member.user_id == ordered.c.user_id)
     .with_for_update(key_share=True, of=Member)
-    .cte("locked")
+    .correlate(ordered)
+    .lateral("member")
 )
+locked = select(member).join_from(ordered, member, true()).cte("locked")
 has_read = locked.c.read > locked.c.previous_read
 advanced = (
     update(Member)
@@ -86,26 +87,37 @@ advanced = (
 )
 is_newly_read = (Message.sequence > locked.c.previous_read) & (Message.sequence <= locked.c.read)
 covered = (
-    select(
-        func.array_agg(Message.sender_id.distinct())
-        .filter(Message.sender_id != locked.c.user_id, Message.sender_id == any_(locked.c.member_ids))
-        .label("sender_ids"),
-        func.array_agg(Message.id)
-        .filter(is_newly_read, locked.c.user_id == any_(Message.mention_user_ids))
-        .label("mention_message_ids"),
-    )
+    select(Message.id, Message.sender_id, Message.mention_user_ids, is_newly_read.label("is_newly_read"))
     .where(
         Message.conversation_id == locked.c.conversation_id,
         Message.sequence > case((has_read, locked.c.previous_read), else_=locked.c.previous_delivered),
         Message.sequence <= locked.c.delivered,
         is_newly_read | (Message.sequence > locked.c.previous_delivered),
     )
+    # The order selects the sequence index. Without it, a plan that was cached while the table was small
+    # may use another index, and read the whole conversation for each receipt.
+    .order_by(Message.sequence)
     .correlate(locked)
     .lateral("covered")
 )
-ADVANCE_RECEIPTS = (
-    select(locked.c.conversation_id, locked.c.user_id, locked.c.delivered, locked.c.read, has_read, covered)
-    .join_from(locked, covered, true())
+affected = (
+    select(
+        func.array_to_string(
+            func.array_agg(covered.c.sender_id.distinct()).filter(
+                covered.c.sender_id != locked.c.user_id, covered.c.sender_id == any_(locked.c.member_ids)
+            ),
+            " ",
+        ).label("sender_ids"),
+        func.array_agg(covered.c.id)
+        .filter(covered.c.is_newly_read, locked.c.user_id == any_(covered.c.mention_user_ids))
+        .label("mention_message_ids"),
+    )
+    .correlate(locked)
+    .lateral("affected")
+)
+ADVANCE_RECEIPTS = CompiledStatement(
+    select(locked.c.conversation_id, locked.c.user_id, locked.c.delivered, locked.c.read, has_read, affected)
+    .join_from(locked, affected, true())
     .add_cte(advanced)
 )
 
@@ -117,7 +129,7 @@ async def advance_receipts(transaction: Transaction, receipts: Sequence[Receipt]
         key = (receipt.conversation_id, receipt.user_id)
         delivered, read = sequences.get(key, (0, 0))
         sequences[key] = (max(delivered, receipt.delivered_sequence), max(read, receipt.read_sequence))
-    rows = await transaction.fetch_rows(
+    rows = await transaction.fetch_values(
         ADVANCE_RECEIPTS,
         conversation_ids=[conversation_id for conversation_id, _ in sequences],
         user_ids=[user_id for _, user_id in sequences],
@@ -130,7 +142,8 @@ async def advance_receipts(transaction: Transaction, receipts: Sequence[Receipt]
         event = ReceiptEvent(
             conversation_id=conversation_id, user_id=user_id, delivered_sequence=delivered, read_sequence=read
         )
-        transaction.publish_event([*(sender_ids or ()), *([user_id] if has_advanced_read else ())], event)
+        recipient_ids = sender_ids.split() if sender_ids else []
+        transaction.publish_event([*recipient_ids, user_id] if has_advanced_read else recipient_ids, event)
         if mention_message_ids:
             await mark_mention_items_read(transaction, conversation_id, user_id, mention_message_ids)
     return member_keys

@@ -3,8 +3,8 @@
 import uuid
 from collections.abc import Sequence
 
+from asyncpg import UniqueViolationError
 from sqlalchemy import select
-from sqlalchemy.exc import IntegrityError
 
 from sadu.attachments import service as attachments
 from sadu.attachments.models import Attachment, AttachmentKind
@@ -152,7 +152,7 @@ async def insert_plain_messages(runtime: Runtime, new_messages: Sequence[NewMess
     try:
         async with runtime.begin_autocommit() as transaction:
             return {message["id"] for message in await insert_messages(transaction, new_messages)}
-    except IntegrityError:
+    except UniqueViolationError:
         # A message and its retry were in flight together, so the statement could see neither.
         return set()
 

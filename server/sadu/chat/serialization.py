@@ -13,7 +13,8 @@ from sadu.attachments.schemas import Attachment as AttachmentSchema
 from sadu.chat import schemas
 from sadu.chat.models import Message
 from sadu.chat.rows import MESSAGE_ROWS, MessageRow
-from sadu.core.runtime import AnyRow, Transaction
+from sadu.core.compiled_statements import RowValues
+from sadu.core.runtime import Transaction
 from sadu.users.models import User
 
 EXCERPT_LENGTH = 200
@@ -42,7 +43,7 @@ async def load_messages_by_id(
     return await load_messages(transaction, query)
 
 
-async def render_messages(transaction: Transaction, results: Sequence[AnyRow]) -> list[MessageJson]:
+async def render_messages(transaction: Transaction, results: Sequence[RowValues]) -> list[MessageJson]:
     """`results` start with the columns of MessageRow. Runs at most two statements; none for plain text."""
     rows = [MessageRow._make(result[: len(MessageRow._fields)]) for result in results]
     attachments = await load_attachments(

@@ -8,6 +8,9 @@ from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession, create_async_engine
 from sqlalchemy.orm import DeclarativeBase, mapped_column
 
+MAX_POOL_OVERFLOW = 5
+DIRECT_POOL_SIZE = 5
+
 UuidPrimaryKey = Annotated[uuid.UUID, mapped_column(primary_key=True, default=uuid.uuid4)]
 
 
@@ -34,7 +37,12 @@ def build_driver_url(database_url: str) -> URL:
 
 def create_engine(database_url: str, pool_size: int) -> AsyncEngine:
     # hide_parameters keeps message text out of exception messages and logs.
-    return create_async_engine(build_driver_url(database_url), pool_size=pool_size, hide_parameters=True)
+    return create_async_engine(
+        build_driver_url(database_url),
+        pool_size=pool_size,
+        max_overflow=MAX_POOL_OVERFLOW,
+        hide_parameters=True,
+    )
 
 
 def build_id_array(ids: Iterable[uuid.UUID]) -> BindParameter[Sequence[uuid.UUID]]:

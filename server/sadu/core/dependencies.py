@@ -24,6 +24,14 @@ async def begin_transaction(connection: HTTPConnection) -> AsyncIterator[Transac
 CurrentTransaction = Annotated[Transaction, Depends(begin_transaction, scope="function")]
 
 
+async def begin_autocommit(connection: HTTPConnection) -> AsyncIterator[Transaction]:
+    async with (await get_runtime(connection)).begin_autocommit() as transaction:
+        yield transaction
+
+
+AutocommitTransaction = Annotated[Transaction, Depends(begin_autocommit, scope="function")]
+
+
 async def get_client_address(request: Request) -> str:
     return request.client.host if request.client else "unknown"
 

@@ -1,3 +1,4 @@
+import asyncpg
 import structlog
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
@@ -19,7 +20,17 @@ from sadu.core.errors import (
 
 logger = structlog.get_logger()
 
-CONNECTION_ERRORS = (ConnectionError, RedisError, InterfaceError, OperationalError, PoolTimeoutError)
+CONNECTION_ERRORS = (
+    ConnectionError,
+    RedisError,
+    InterfaceError,
+    OperationalError,
+    PoolTimeoutError,
+    asyncpg.InterfaceError,
+    asyncpg.PostgresConnectionError,
+    asyncpg.OperatorInterventionError,
+    asyncpg.TooManyConnectionsError,
+)
 ERROR_CLASS_BY_STATUS_CODE: dict[int, type[ApiError]] = {404: NotFoundError, 405: MethodNotAllowedError}
 
 
@@ -55,6 +66,13 @@ async def handle_exception(_request: Request, exception: Exception) -> JSONRespo
 
 
 def add_error_handlers(app: FastAPI) -> None:
-    handled_classes = (ApiError, RequestValidationError, HTTPException, DBAPIError, Exception)
+    handled_classes = (
+        ApiError,
+        RequestValidationError,
+        HTTPException,
+        DBAPIError,
+        asyncpg.PostgresError,
+        Exception,
+    )
     for exception_class in (*handled_classes, *CONNECTION_ERRORS):
         app.add_exception_handler(exception_class, handle_exception)

@@ -10,10 +10,11 @@ import structlog
 from redis.asyncio import BlockingConnectionPool, Redis
 from redis.exceptions import RedisError
 from sqlalchemy import Executable, Row
-from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession, async_sessionmaker
+from sqlalchemy.ext.asyncio import AsyncSession
 
 from sadu.core.batching import Batcher, Item, Result
 from sadu.core.clock import Clock
+from sadu.core.compiled_statements import CompiledStatement, DirectPool, RowValues
 from sadu.core.database import create_engine
 from sadu.core.events import ChangedEvent, Delivery, Topic, encode_deliveries
 from sadu.core.mail import Mailer
@@ -35,8 +36,8 @@ class Runtime:
         self.mailer = mailer
         self.storage = FileStorage(settings.storage_directory)
         self.engine = create_engine(settings.database_url, settings.database_pool_size)
-        self.create_session = async_sessionmaker(self.engine, expire_on_commit=False)
         self.autocommit_engine = self.engine.execution_options(isolation_level="AUTOCOMMIT")
+        self.direct_pool = DirectPool(settings.database_url)
         self.batchers: dict[object, Batcher[Any, Any]] = {}
         self.redis = Redis.from_pool(BlockingConnectionPool.from_url(settings.redis_url))
         self.event_channel = self.build_redis_key("events")
@@ -50,17 +51,20 @@ class Runtime:
     @asynccontextmanager
     async def begin(self) -> AsyncIterator["Transaction"]:
         """Commit on success, then publish the events. An exception rolls back and publishes nothing."""
-        async with self.create_session() as session, session.begin():
-            transaction = Transaction(self, session, self.clock.now())
+        transaction = Transaction(self, self.clock.now())
+        async with transaction.session as session, session.begin():
             yield transaction
         await self.finish_transaction(transaction)
 
     @asynccontextmanager
     async def begin_autocommit(self) -> AsyncIterator["Transaction"]:
         """Like `begin`, without BEGIN and COMMIT: each statement commits itself, and nothing is flushed."""
-        async with self.autocommit_engine.connect() as connection:
-            transaction = Transaction(self, AsyncSession(connection), self.clock.now(), connection)
+        transaction = Transaction(self, self.clock.now(), is_autocommit=True)
+        try:
             yield transaction
+        finally:
+            if transaction.opened_session:
+                await transaction.opened_session.close()
         await self.finish_transaction(transaction)
 
     async def finish_transaction(self, transaction: "Transaction") -> None:
@@ -89,6 +93,7 @@ class Runtime:
 
     async def close(self) -> None:
         await self.redis.aclose()
+        await self.direct_pool.close()
         await self.engine.dispose()
 
 
@@ -97,18 +102,32 @@ class Transaction:
     """The unit of work of one HTTP request, socket frame or job. Every service function takes one."""
 
     runtime: Runtime
-    session: AsyncSession
     now: datetime
-    connection: AsyncConnection | None = None
+    is_autocommit: bool = False
+    opened_session: AsyncSession | None = None
     deliveries: list[Delivery] = field(default_factory=list)
     commit_callbacks: list[Callable[[], Awaitable[None]]] = field(default_factory=list)
 
+    @property
+    def session(self) -> AsyncSession:
+        """Opened on first use. A plain message or a receipt needs none."""
+        if self.opened_session is None:
+            engine = self.runtime.autocommit_engine if self.is_autocommit else self.runtime.engine
+            self.opened_session = AsyncSession(engine, expire_on_commit=False)
+        return self.opened_session
+
     async def fetch_rows(self, statement: Executable, **parameters: object) -> Sequence[AnyRow]:
         """Run a statement without the ORM's overhead. Pending changes of the session are not flushed."""
-        connection = self.connection or await self.session.connection()
+        connection = await self.session.connection()
         return (await connection.execute(statement, parameters)).all()
 
-    def publish_event(self, recipient_ids: Iterable[uuid.UUID], event: Schema) -> None:
+    async def fetch_values(self, statement: CompiledStatement, **parameters: object) -> Sequence[RowValues]:
+        """Like `fetch_rows`. In autocommit mode, the statement runs directly on asyncpg."""
+        if self.is_autocommit:
+            return await self.runtime.direct_pool.fetch_rows(statement, parameters)
+        return await self.fetch_rows(statement.source, **parameters)
+
+    def publish_event(self, recipient_ids: Iterable[uuid.UUID | str], event: Schema) -> None:
         """Send `event` after commit to the sockets of the given users, logins or organizations."""
         if recipients := [str(recipient_id) for recipient_id in recipient_ids]:
             self.deliveries.append(Delivery(recipients, event.model_dump_json()))

@@ -55,10 +55,14 @@ Frame = TypeVar("Frame", bound=ClientFrameBase)
 
 @dataclass(frozen=True)
 class FrameRoute(Generic[Frame]):
-    """`handle` runs for each frame of `schema`, in order per socket, and opens its own transaction."""
+    """`handle` runs for each frame of `schema`, in order per socket, and opens its own transaction.
+
+    Consecutive frames of commutative routes run together, because their order does not change the result.
+    """
 
     schema: type[Frame]
     handle: Callable[[Runtime, Connection, Frame], Awaitable[None]]
+    is_commutative: bool = False
 
 
 AnyFrameRoute = FrameRoute[Any]

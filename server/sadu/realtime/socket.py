@@ -24,6 +24,7 @@ from sadu.realtime.hub import Hub
 
 AUTHENTICATION_TIMEOUT_SECONDS = 10
 CLOSE_TIMEOUT_SECONDS = 1
+MAX_CONCURRENT_FRAMES = 100
 MAX_FRAME_BYTES = 128 * 1024
 
 
@@ -47,8 +48,8 @@ class SocketServer:
     def __init__(self, runtime: Runtime, hub: Hub, routes: Sequence[AnyFrameRoute]) -> None:
         self.runtime = runtime
         self.hub = hub
-        self.handlers = {route.schema: route.handle for route in routes}
-        frame_union: Any = Union[tuple(self.handlers)]  # noqa: UP007
+        self.routes = {route.schema: route for route in routes}
+        frame_union: Any = Union[tuple(self.routes)]  # noqa: UP007
         self.frame_adapter: TypeAdapter[ClientFrameBase] = TypeAdapter(
             Annotated[frame_union, Field(discriminator="type")]
         )
@@ -102,14 +103,34 @@ class SocketServer:
             await asyncio.gather(*tasks, return_exceptions=True)
 
     async def read_frames(self, websocket: WebSocket, connection: Connection) -> None:
+        commutative_tasks: set[asyncio.Task[None]] = set()
+
+        async def finish_commutative_frames() -> None:
+            if commutative_tasks:
+                await asyncio.wait(commutative_tasks)
+
         while (message := await websocket.receive())["type"] == "websocket.receive":
             text = message.get("text") or ""
             try:
                 connection.count_received_frame()
                 frame = self.frame_adapter.validate_json(text)
-                await self.handlers[type(frame)](self.runtime, connection, frame)
             except Exception as exception:
                 connection.send_event(build_error_event(exception, read_frame_id(text)))
+                continue
+            if self.routes[type(frame)].is_commutative and len(commutative_tasks) < MAX_CONCURRENT_FRAMES:
+                task = asyncio.create_task(self.handle_frame(connection, frame))
+                commutative_tasks.add(task)
+                task.add_done_callback(commutative_tasks.discard)
             else:
-                if frame.id is not None:
-                    connection.send_event(AcknowledgementEvent(id=frame.id))
+                await finish_commutative_frames()
+                await self.handle_frame(connection, frame)
+        await finish_commutative_frames()
+
+    async def handle_frame(self, connection: Connection, frame: ClientFrameBase) -> None:
+        try:
+            await self.routes[type(frame)].handle(self.runtime, connection, frame)
+        except Exception as exception:
+            connection.send_event(build_error_event(exception, frame.id))
+        else:
+            if frame.id is not None:
+                connection.send_event(AcknowledgementEvent(id=frame.id))

@@ -86,3 +86,21 @@ async def test_concurrent_receipts_are_all_stored(sara, omar, noura, group_id):
     await asyncio.gather(send_receipt(omar, message), send_receipt(noura, message))
 
     assert set((await list_messages(sara, group_id))[0]["readBy"]) == {omar.id, noura.id}
+
+
+async def send_read_burst(client, conversation_id, last_sequence):
+    socket = await client.connect()
+    for sequence in range(1, last_sequence + 1):
+        await socket.send("message.read", conversationId=conversation_id, sequence=sequence)
+    return socket
+
+
+async def test_frame_after_a_burst_of_receipts_waits_for_them(sara, omar, direct_id):
+    for _ in range(20):
+        await send_message(sara, direct_id)
+
+    socket = await send_read_burst(omar, direct_id, 20)
+    await socket.send("ping")
+    await socket.receive("pong")
+
+    assert (await get_conversation(omar, direct_id))["unreadCount"] == 0
