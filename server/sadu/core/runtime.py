@@ -1,3 +1,4 @@
+import asyncio
 import uuid
 from collections.abc import AsyncIterator, Awaitable, Callable, Iterable, Sequence
 from contextlib import asynccontextmanager
@@ -24,6 +25,8 @@ from sadu.core.storage import FileStorage
 
 logger = structlog.get_logger()
 
+PUBLISH_TIMEOUT_SECONDS = 5
+
 AnyRow = Row[*tuple[Any, ...]]
 
 
@@ -40,6 +43,10 @@ class Runtime:
         self.direct_pool = DirectPool(settings.database_url)
         self.batchers: dict[object, Batcher[Any, Any]] = {}
         self.redis = Redis.from_pool(BlockingConnectionPool.from_url(settings.redis_url))
+        # With a socket timeout, redis-py writes from a new task, which would run after the local fan-out.
+        self.publisher = Redis.from_pool(
+            BlockingConnectionPool.from_url(settings.redis_url, socket_timeout=None)
+        )
         self.event_channel = self.build_redis_key("events")
         self.process_id = uuid.uuid4().hex
         # The hub of an API process sets this, so that its own sockets do not wait for Redis.
@@ -77,8 +84,11 @@ class Runtime:
             return
         self.deliver_locally(deliveries)
         try:
-            await self.redis.publish(self.event_channel, encode_deliveries(self.process_id, deliveries))
-        except RedisError:
+            async with asyncio.timeout(PUBLISH_TIMEOUT_SECONDS):
+                await self.publisher.publish(
+                    self.event_channel, encode_deliveries(self.process_id, deliveries)
+                )
+        except (RedisError, TimeoutError):
             # The change is committed, so the request succeeded. Clients catch up by version.
             logger.warning("event_publish_failed", delivery_count=len(deliveries))
 
@@ -93,6 +103,7 @@ class Runtime:
 
     async def close(self) -> None:
         await self.redis.aclose()
+        await self.publisher.aclose()
         await self.direct_pool.close()
         await self.engine.dispose()
 

@@ -155,7 +155,7 @@ async def test_message_is_stored_and_acknowledged_when_its_publication_fails(
     sara, direct_id, runtime, monkeypatch
 ):
     await sara.connect()
-    monkeypatch.setattr(runtime.redis, "publish", AsyncMock(side_effect=RedisError))
+    monkeypatch.setattr(runtime.publisher, "publish", AsyncMock(side_effect=RedisError))
 
     message = await send_message(sara, direct_id)
 
