@@ -142,3 +142,26 @@ test('the actions of the last message scroll into view', async ({ openApp, serve
 
   await expect(getButton(page, 'Reply')).toBeInViewport({ ratio: 1 });
 });
+
+test('the actions of the lowest visible message scroll into view in old history', async ({
+  openApp,
+  server,
+}) => {
+  const { group, page } = await openGroup({ openApp, server }, 120);
+  await expect.poll(group.getReadSequence).toBeGreaterThan(1);
+  await page.waitForTimeout(SETTLE_DELAY_MS);
+  const { y, height } = await page.getByTestId('timeline').boundingBox();
+
+  await page.mouse.click(40, y + height - 4);
+
+  await expect(getButton(page, 'Reply')).toBeInViewport({ ratio: 1 });
+});
+
+test('the day stays at the top of the list after its marker has scrolled away', async ({
+  openApp,
+  server,
+}) => {
+  const { page } = await openGroupAtLatest({ openApp, server }, 60);
+
+  await expect(page.getByTestId('sticky-day')).toContainText(/Today|Yesterday/);
+});

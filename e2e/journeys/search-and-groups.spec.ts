@@ -46,7 +46,7 @@ test('the owner renames a group and changes its members', async ({ openApp }) =>
   await layla.getByLabel('Group name').fill('Banking app');
   await getButton(layla, 'Save').click();
   await getButton(layla, 'Add members').click();
-  await layla.getByPlaceholder('Name, title or department').fill('majed');
+  await layla.getByPlaceholder('Search colleagues').fill('majed');
   await layla.getByRole('checkbox', { name: /Majed/ }).click();
   await getButton(layla, 'Add 1 member').click();
   await expect(getButton(majed, /^Banking app/)).toBeVisible();

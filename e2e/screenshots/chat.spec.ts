@@ -2,6 +2,13 @@ import { capturePrompt, captureScreen } from '../support/capture';
 import { getMessage, openChat, pressMessage, sendText } from '../support/chat';
 import { createPeerGroup } from '../support/conversation-peer';
 import { expect, getButton, getText, test } from '../support/fixtures';
+import { buildFile, searchMessages, sendFiles } from '../support/media';
+
+const LONG_NAME = 'Abdulrahman bin Abdulaziz bin Mohammed Al-Dossary Al-Qahtani';
+const LONG_ARABIC_NAME = 'نورة بنت عبد الرحمن بن عبد العزيز بن محمد آل سعيد القحطاني';
+const LONG_TITLE = 'Steering committee for the digital transformation of regional branches';
+const LONG_ARABIC_TITLE = 'اللجنة التوجيهية للتحول الرقمي في فروع المنطقة الشرقية والمنطقة الغربية';
+const LONG_FILE_NAME = 'Q1_budget_reconciliation_final_revised_approved_by_finance_v12_signed.pdf';
 
 test('chats list', async ({ openApp }) => {
   const page = await openApp('sara');
@@ -118,4 +125,76 @@ test('removal from an open group', async ({ openApp, server }) => {
   await group.removeSara();
   await expect(getText(page, "This chat isn't available")).toBeVisible();
   await captureScreen(page, 'conversation-unavailable');
+});
+
+test('conversation while loading and after an error', async ({ openApp, server }) => {
+  const group = await createPeerGroup(server);
+  await group.sendLines(120);
+  const page = await openApp('sara');
+  const requestRoute = new Promise(resolve => page.route(/\/messages\?before=51/, resolve));
+  await openChat(page, 'Release log');
+  await captureScreen(page, 'conversation-loading');
+  await page.route(/\/messages\?before=51/, route => route.abort());
+  await (await requestRoute).abort();
+  await expect(getButton(page, 'Retry')).toBeVisible();
+  await captureScreen(page, 'conversation-error');
+});
+
+test('people picker without results', async ({ openApp }) => {
+  const page = await openApp('sara');
+  await getButton(page, 'New chat').click();
+  await page.getByPlaceholder('Search colleagues').fill('zebra');
+  await expect(getText(page, 'Nobody found')).toBeVisible();
+  await captureScreen(page, 'chats-new-empty');
+  await page.context().setOffline(true);
+  await page.getByPlaceholder('Search colleagues').fill('finance');
+  await expect(getButton(page, 'Retry')).toBeVisible();
+  await captureScreen(page, 'chats-new-offline');
+});
+
+test('long names', async ({ openApp, server }) => {
+  await server.renameUser('omar', LONG_NAME);
+  await server.renameUser('noura', LONG_ARABIC_NAME);
+  await createPeerGroup(server, LONG_ARABIC_TITLE);
+  const group = await createPeerGroup(server, LONG_TITLE);
+  await group.sendTexts([
+    'The minutes: https://files.example.com/committees/steering/2027/minutes-of-the-first-meeting',
+    'Thanks',
+    'شكرًا',
+  ]);
+  const page = await openApp('sara');
+  await captureScreen(page, 'long-chats');
+
+  await openChat(page, 'Steering committee');
+  await pressMessage(page, 'The minutes');
+  await getButton(page, 'Reply').click();
+  await sendFiles(page, 'File', [buildFile(LONG_FILE_NAME)]);
+  await expect(getMessage(page, LONG_FILE_NAME)).toBeVisible();
+  await pressMessage(page, 'The minutes', { isLong: true });
+  await getButton(page, 'Star').click();
+  await pressMessage(page, 'The minutes');
+  await getButton(page, 'Reply').click();
+  await captureScreen(page, 'long-conversation');
+
+  await getButton(page, /^Steering committee/).click();
+  await captureScreen(page, 'long-group');
+  await getButton(page, 'Back').click();
+  await getButton(page, 'Back').click();
+
+  await getButton(page, 'Starred').click();
+  await captureScreen(page, 'long-starred');
+  await getButton(page, 'Back').click();
+
+  await getButton(page, 'Search messages').click();
+  await searchMessages(page, 'budget');
+  await expect(getText(page, 'reconciliation')).toBeVisible();
+  await captureScreen(page, 'long-search');
+  await getButton(page, 'Back').click();
+
+  await getButton(page, 'New chat').click();
+  await page.getByRole('checkbox', { name: LONG_NAME }).click();
+  await captureScreen(page, 'long-new-chat');
+  await getButton(page, 'Start chat').click();
+  await expect(page.getByTestId('composer')).toBeVisible();
+  await captureScreen(page, 'long-direct');
 });

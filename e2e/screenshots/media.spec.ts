@@ -156,3 +156,17 @@ test('group details', async ({ openApp }) => {
   await page.getByLabel('Group name').fill('');
   await captureScreen(page, 'media-group-rename', () => page.getByRole('textbox').last().press('Enter'));
 });
+
+test('group details and shared media that cannot load', async ({ openApp }) => {
+  const page = await openApp('sara', {
+    prepare: newPage => newPage.route('**/members', route => route.abort()),
+  });
+  await page.route(/\/shared\?/, () => {});
+  await openChat(page, 'Mobile Banking');
+  await getButton(page, /^Mobile Banking/).click();
+  await expect(getButton(page, 'Retry')).toBeVisible();
+  await captureScreen(page, 'media-group-error');
+
+  await getButton(page, 'Media and files').click();
+  await captureScreen(page, 'media-shared-loading');
+});

@@ -16,13 +16,13 @@ async function requestFrame(socket, frame, replyType) {
   );
 }
 
-/** Creates the group "Release log" of omar and sara. Omar sends "Line 1", "Line 2", ... without a browser. */
-export async function createPeerGroup(server) {
+/** Creates a group of omar and sara, in which omar sends messages without a browser. */
+export async function createPeerGroup(server, title = 'Release log') {
   const callApi = await server.signIn('omar');
   const sara = await (await server.signIn('sara'))('GET', '/me');
   const group = await callApi('POST', '/conversations', {
     type: 'group',
-    title: 'Release log',
+    title,
     memberIds: [sara.id],
   });
   const response = await fetch(`${API_URL}/auth/login`, {
@@ -33,18 +33,21 @@ export async function createPeerGroup(server) {
   const { accessToken } = await response.json();
   let lineCount = 0;
 
+  async function sendTexts(texts) {
+    const socket = new WebSocket(`${API_URL.replace(/^http/, 'ws')}/ws`);
+    await once(socket, 'open');
+    await requestFrame(socket, { type: 'auth', accessToken }, 'ready');
+    for (const text of texts) {
+      const message = { conversationId: group.id, clientMessageId: randomUUID(), kind: 'text', text };
+      await requestFrame(socket, { type: 'message.send', id: 'line', ...message }, 'ack');
+    }
+    socket.close();
+  }
+
   return {
-    async sendLines(count) {
-      const socket = new WebSocket(`${API_URL.replace(/^http/, 'ws')}/ws`);
-      await once(socket, 'open');
-      await requestFrame(socket, { type: 'auth', accessToken }, 'ready');
-      for (let index = 0; index < count; index++) {
-        const message = { conversationId: group.id, clientMessageId: randomUUID(), kind: 'text' };
-        const frame = { type: 'message.send', id: 'line', ...message, text: `Line ${++lineCount}` };
-        await requestFrame(socket, frame, 'ack');
-      }
-      socket.close();
-    },
+    sendTexts,
+    /** Sends "Line 1", "Line 2", ... */
+    sendLines: count => sendTexts(Array.from({ length: count }, () => `Line ${++lineCount}`)),
     removeSara: () => callApi('DELETE', `/conversations/${group.id}/members/${sara.id}`),
     /** The sequence up to which sara has read. */
     async getReadSequence() {

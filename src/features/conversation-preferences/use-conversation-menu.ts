@@ -10,8 +10,13 @@ import { translateError } from '@/shared/i18n';
 import { useServices } from '@/shared/services';
 import { showMenu, showToast, type MenuAction } from '@/shared/ui';
 
+type MenuConversation = Pick<Conversation, 'id' | 'title' | 'peer' | 'isPinned' | 'isMuted'>;
+
 /** Returns the function that offers pin and mute, after any `leadingActions`. */
-export function useConversationMenu(): (conversation: Conversation, leadingActions?: MenuAction[]) => void {
+export function useConversationMenu(): (
+  conversation: MenuConversation,
+  leadingActions?: MenuAction[],
+) => void {
   const { t } = useTranslation();
   const { haptics } = useServices();
   const { sync } = useChat();

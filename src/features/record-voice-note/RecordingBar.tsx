@@ -38,7 +38,7 @@ export function RecordingBar({ state, isHeld, onDiscard }: RecordingBarProps): R
       {isHeld && (
         <View style={styles.hint}>
           <Icon name="chevron-left" size={16} color="textSecondary" />
-          <Text variant="secondary" numberOfLines={1} maxFontSizeMultiplier={1.1}>
+          <Text variant="secondary" numberOfLines={2} maxFontSizeMultiplier={1.3} style={styles.hintText}>
             {t('media.voice.slideToCancel')}
           </Text>
         </View>
@@ -60,5 +60,7 @@ const useStyles = createThemedStyles(colors => ({
   },
   indicator: { width: 12, height: 12, marginStart: 10, backgroundColor: colors.foreground },
   content: { flex: 1, overflow: 'hidden' },
-  hint: { flexDirection: 'row', alignItems: 'center' },
+  // The held button is scaled up, so the hint keeps further away from it.
+  hint: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', marginEnd: 8 },
+  hintText: { flexShrink: 1 },
 }));

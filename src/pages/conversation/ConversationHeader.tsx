@@ -20,7 +20,18 @@ import { IconButton, ScreenHeader } from '@/shared/ui';
 /** On a narrower screen, the avatar would leave the title only a few letters. */
 const MIN_WIDTH_FOR_AVATAR = 360;
 
-function useSubtitle({ id, peer, memberIds, memberCount }: LocalConversation): string {
+type HeaderConversation = Pick<
+  LocalConversation,
+  'id' | 'title' | 'peer' | 'memberIds' | 'memberCount' | 'isPinned' | 'isMuted'
+>;
+
+/** Leaves out what each message and receipt changes. */
+function selectHeaderFields(conversation: LocalConversation): HeaderConversation {
+  const { id, title, peer, memberIds, memberCount, isPinned, isMuted } = conversation;
+  return { id, title, peer, memberIds, memberCount, isPinned, isMuted };
+}
+
+function useSubtitle({ id, peer, memberIds, memberCount }: HeaderConversation): string {
   const { t } = useTranslation();
   const { joinParts } = useFormatters();
   const { userId } = useAccount();
@@ -41,7 +52,7 @@ function useSubtitle({ id, peer, memberIds, memberCount }: LocalConversation): s
   );
 }
 
-function StoredConversationHeader({ conversation }: { conversation: LocalConversation }): ReactElement {
+function StoredConversationHeader({ conversation }: { conversation: HeaderConversation }): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const showConversationMenu = useConversationMenu();
@@ -82,6 +93,6 @@ function StoredConversationHeader({ conversation }: { conversation: LocalConvers
 }
 
 export function ConversationHeader({ conversationId }: { conversationId: string }): ReactElement | null {
-  const conversation = useConversation(conversationId, stored => stored);
+  const conversation = useConversation(conversationId, stored => stored && selectHeaderFields(stored));
   return conversation ? <StoredConversationHeader conversation={conversation} /> : null;
 }

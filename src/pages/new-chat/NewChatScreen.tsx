@@ -59,6 +59,7 @@ export function NewChatScreen({ navigation }: ScreenProps<'NewChat'>): ReactElem
               value={title}
               maxLength={MAX_TITLE_LENGTH}
               onChangeText={setTitle}
+              returnKeyType="done"
               error={isTitleMissing && !title.trim() ? t('common.required') : undefined}
             />
           )}

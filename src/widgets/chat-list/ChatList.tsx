@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useChat, useConversations, type LocalConversation } from '@/entities/chat';
 import { ApiError } from '@/shared/api';
@@ -18,6 +18,9 @@ import {
 } from '@/shared/ui';
 import { ConversationRow } from './ConversationRow';
 
+/** In points at the default text size. Below it, the search shortcut takes its short label. */
+const MIN_WIDTH_FOR_FULL_LABEL = 350;
+
 function renderRow({ item }: { item: LocalConversation }): ReactElement {
   return <ConversationRow conversation={item} />;
 }
@@ -26,15 +29,17 @@ function Shortcuts(): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useAppNavigation();
+  const { width, fontScale } = useWindowDimensions();
   return (
     <View style={styles.shortcuts}>
       <Touchable
+        aria-label={t('chat.searchMessages')}
         onPress={() => navigation.navigate('MessageSearch')}
         style={[styles.shortcut, styles.search]}
       >
         <Icon name="search" color="textSecondary" />
-        <Text color="textSecondary" numberOfLines={1} style={styles.search}>
-          {t('chat.searchMessages')}
+        <Text color="textSecondary">
+          {t(width / fontScale < MIN_WIDTH_FOR_FULL_LABEL ? 'chat.search' : 'chat.searchMessages')}
         </Text>
       </Touchable>
       <Touchable onPress={() => navigation.navigate('Starred')} style={styles.shortcut}>
@@ -86,7 +91,7 @@ export function ChatList(): ReactElement {
 const useStyles = createThemedStyles(colors => ({
   container: { flex: 1 },
   list: { paddingBottom: FLOATING_BUTTON_CLEARANCE },
-  shortcuts: { flexDirection: 'row', gap: 8, paddingHorizontal: GUTTER, paddingBottom: 6 },
+  shortcuts: { flexDirection: 'row', flexWrap: 'wrap', gap: 8, paddingHorizontal: GUTTER, paddingBottom: 6 },
   shortcut: {
     minHeight: TOUCH_TARGET,
     flexDirection: 'row',
@@ -96,5 +101,5 @@ const useStyles = createThemedStyles(colors => ({
     borderRadius: RADIUS.control,
     backgroundColor: colors.fillSubtle,
   },
-  search: { flex: 1 },
+  search: { flexGrow: 1 },
 }));

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { Avatar, useColleagueSearch } from '@/entities/user';
@@ -20,6 +20,7 @@ export function PeoplePicker({ selectedUsers, onChange, excludedIds = [] }: Peop
   const { joinParts } = useFormatters();
   const styles = useStyles();
   const [searchText, setSearchText] = useState('');
+  const selectionRef = useRef<ScrollView>(null);
   const query = useColleagueSearch(useDebouncedValue(searchText));
 
   function isSelected(user: UserSummary): boolean {
@@ -39,6 +40,8 @@ export function PeoplePicker({ selectedUsers, onChange, excludedIds = [] }: Peop
         style={styles.search}
       />
       <ScrollView
+        ref={selectionRef}
+        onContentSizeChange={() => selectionRef.current?.scrollToEnd({ animated: false })}
         keyboardShouldPersistTaps="handled"
         style={styles.selection}
         contentContainerStyle={styles.chips}
@@ -85,7 +88,8 @@ export function PeoplePicker({ selectedUsers, onChange, excludedIds = [] }: Peop
 }
 
 const useStyles = createThemedStyles(colors => ({
-  picker: { flex: 1 },
+  // With the keyboard open on a small phone, the picker yields to the fields below it.
+  picker: { flex: 1, overflow: 'hidden' },
   search: { marginHorizontal: GUTTER, marginBottom: 4 },
   selection: { flexGrow: 0, flexShrink: 0, maxHeight: 96 },
   chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8, paddingHorizontal: GUTTER },

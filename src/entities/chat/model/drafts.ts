@@ -11,7 +11,7 @@ export class Drafts {
     this.texts = createStore(() => Object.fromEntries(rows.map(({ id, text }) => [id, text])));
   }
 
-  getText(conversationId: string): string {
+  private getText(conversationId: string): string {
     return this.texts.getState()[conversationId] ?? '';
   }
 

@@ -3,11 +3,11 @@ import { Linking } from 'react-native';
 import { createFakeServices } from '@test/fakes';
 import { Refusal } from '@test/fakes/api';
 import { FakeChatServer } from '@test/fakes/chat-server';
-import { renderScreen } from '@test/render';
+import { getCurrentRoute, renderScreen } from '@test/render';
 import { chatModule } from '@/entities/chat';
 import { useDeviceStore } from '@/shared/lib';
 import { ConversationScreen } from '../ConversationScreen';
-import * as logLine from '../message/LogLine';
+import { renderConversation } from './render-conversation';
 
 // With real timers, FlashList, React Query and receipts would update the screen outside `act`.
 jest.useFakeTimers();
@@ -20,22 +20,6 @@ beforeEach(() => {
 });
 
 afterEach(() => jest.restoreAllMocks());
-
-async function renderConversation(options = {}) {
-  const rendered = await renderScreen(ConversationScreen, {
-    services,
-    modules: [chatModule],
-    params: { conversationId: 'team' },
-    ...options,
-  });
-  await screen.findByTestId('composer');
-  const timeline = screen.queryByTestId('timeline');
-  if (timeline) {
-    fireEvent(screen.getByTestId('timeline-frame'), 'layout', { nativeEvent: { layout: { height: 900 } } });
-    fireEvent(timeline, 'contentSizeChange', 400, 900);
-  }
-  return rendered;
-}
 
 function publish(event) {
   return act(async () => services.socketServer.emit(event));
@@ -50,6 +34,16 @@ function sendText(text) {
   fireEvent.press(screen.getByRole('button', { name: 'Send' }));
 }
 
+function scrollTimeline({ offset, contentHeight, listHeight }) {
+  fireEvent.scroll(screen.getByTestId('timeline'), {
+    nativeEvent: {
+      contentOffset: { x: 0, y: offset },
+      contentSize: { width: 400, height: contentHeight },
+      layoutMeasurement: { width: 400, height: listHeight },
+    },
+  });
+}
+
 async function listMenuActions(text) {
   fireEvent(await screen.findByText(text), 'longPress');
   const buttons = within(await screen.findByLabelText('Dialog')).getAllByRole('button', {
@@ -61,7 +55,7 @@ async function listMenuActions(text) {
 const minutesAgo = minutes => new Date(Date.now() - minutes * 60_000).toISOString();
 
 it('shows a sent message with its tick', async () => {
-  await renderConversation();
+  await renderConversation(services);
 
   sendText('Hello');
 
@@ -70,7 +64,7 @@ it('shows a sent message with its tick', async () => {
 
 it('counts the readers of an own message', async () => {
   team.addMessage({ senderId: 'sara' });
-  await renderConversation();
+  await renderConversation(services);
 
   await publish(team.markRead('omar', 1));
 
@@ -81,20 +75,11 @@ it('offers Retry for a refused message', async () => {
   services.socketServer.on('message.send', () => {
     throw new Refusal(403, 'forbidden');
   });
-  await renderConversation();
+  await renderConversation(services);
 
   sendText('Hello');
 
   expect(await screen.findByRole('button', { name: 'Retry' })).toBeOnTheScreen();
-});
-
-it('keeps a message that is over the limit in the composer', async () => {
-  await renderConversation();
-
-  sendText('x'.repeat(10_001));
-
-  expect(screen.getByTestId('composer').props.value).toHaveLength(10_001);
-  expect(screen.getByText('Use at most 10000 characters.')).toBeOnTheScreen();
 });
 
 it.each([
@@ -104,7 +89,7 @@ it.each([
   team.addMessage();
   useDeviceStore.setState(deviceState);
 
-  await renderConversation();
+  await renderConversation(services);
   await waitForReceiptInterval();
 
   expect(services.socketServer.getFrames('message.read')).toEqual([]);
@@ -113,7 +98,7 @@ it.each([
 it('sends the read receipt on returning to the foreground', async () => {
   team.addMessage();
   useDeviceStore.setState({ isForeground: false });
-  await renderConversation();
+  await renderConversation(services);
 
   act(() => useDeviceStore.setState({ isForeground: true }));
 
@@ -125,7 +110,7 @@ it('sends the read receipt on returning to the foreground', async () => {
 it.each(['en', 'ar'])('lays out Arabic after a mention right to left in the %s interface', async language => {
   team.addMessage({ text: '@sara راجعي ملف Q3' });
 
-  await renderConversation({ language });
+  await renderConversation(services, { language });
 
   expect(await screen.findByText(/راجعي ملف/)).toHaveStyle({ writingDirection: 'rtl' });
 });
@@ -144,38 +129,37 @@ it.each([
   ["another user's message", {}, ['Star']],
 ])('offers the long-press actions of %s', async (_subject, overrides, expectedActions) => {
   team.addMessage(overrides);
-  await renderConversation();
+  await renderConversation(services);
 
   expect(await listMenuActions('Message 1')).toEqual(expectedActions);
 });
 
-it('completes a mention from the picker', async () => {
-  await renderConversation();
-  fireEvent.changeText(screen.getByTestId('composer'), 'Ask @om');
+it("opens the sender's profile from the actions of a group message", async () => {
+  team.addMessage();
+  await renderConversation(services, { otherRoutes: ['Colleague'] });
+  fireEvent.press(screen.getByRole('button', { name: /^Message actions/ }));
 
-  fireEvent.press(await screen.findByRole('button', { name: /@omar/ }));
+  fireEvent.press(screen.getByRole('button', { name: 'View profile' }));
 
-  expect(screen.getByTestId('composer')).toHaveDisplayValue('Ask @omar ');
+  expect(getCurrentRoute()).toEqual({ name: 'Colleague', params: { userId: 'omar' } });
 });
 
-it('keeps the caret at the end of a mention after a backspace', async () => {
-  await renderConversation();
-  fireEvent.changeText(screen.getByTestId('composer'), '@omx');
-  const { onChangeText, onSelectionChange } = screen.getByTestId('composer').props;
-  act(() => {
-    onChangeText('@om');
-    onSelectionChange({ nativeEvent: { selection: { start: 3, end: 3 } } });
-  });
+it('keeps following the end when shrinking content pulls the offset back', async () => {
+  team.addMessages(20);
+  team.markRead('sara', 20);
+  await renderConversation(services);
+  fireEvent(screen.getByTestId('timeline'), 'contentSizeChange', 400, 2000);
+  scrollTimeline({ offset: 1100, contentHeight: 2000, listHeight: 900 });
 
-  fireEvent.press(await screen.findByRole('button', { name: /@omar/ }));
+  scrollTimeline({ offset: 1050, contentHeight: 1950, listHeight: 600 });
 
-  expect(screen.getByTestId('composer')).toHaveDisplayValue('@omar ');
+  expect(screen.queryByRole('button', { name: 'Jump to latest' })).not.toBeOnTheScreen();
 });
 
 it('explains a link that no app opens', async () => {
   jest.spyOn(Linking, 'openURL').mockRejectedValue(new Error('No activity found'));
   team.addMessage({ text: 'omar@example.com' });
-  await renderConversation();
+  await renderConversation(services);
 
   fireEvent.press(await screen.findByRole('link'));
 
@@ -206,57 +190,15 @@ describe('a conversation that is not stored', () => {
   });
 });
 
-it('restores the draft after a restart', async () => {
-  const { manager } = await renderConversation();
-  fireEvent.changeText(screen.getByTestId('composer'), 'Unfinished');
-  screen.unmount();
-  manager.closeAccount();
-
-  await renderConversation();
-
-  expect(screen.getByTestId('composer')).toHaveDisplayValue('Unfinished');
-});
-
 it('draws the stored messages before any network reply', async () => {
   team.addMessage();
-  const { manager } = await renderConversation();
+  const { manager } = await renderConversation(services);
   screen.unmount();
   manager.closeAccount();
   services.socketServer.isReachable = false;
   services.api.handlers.clear();
 
-  await renderConversation();
+  await renderConversation(services);
 
   expect(screen.getByText('Message 1')).toBeOnTheScreen();
-});
-
-describe('render counts', () => {
-  let renderLine;
-
-  beforeEach(async () => {
-    team.addMessages(4, { senderId: 'sara' });
-    renderLine = jest.spyOn(logLine, 'LogLine');
-    await renderConversation();
-    await waitForReceiptInterval();
-    renderLine.mockClear();
-  });
-
-  it('renders no row for a keystroke', () => {
-    fireEvent.changeText(screen.getByTestId('composer'), 'H');
-
-    expect(renderLine).not.toHaveBeenCalled();
-  });
-
-  it('renders only the new row for an incoming message', async () => {
-    await publish(team.addMessage());
-
-    expect(renderLine.mock.calls.map(([props]) => props.isOwn)).toEqual([false]);
-  });
-
-  it('renders only the ticks for a receipt', async () => {
-    await publish(team.markRead('omar', 2));
-
-    expect(await screen.findAllByText('read by 1')).toHaveLength(2);
-    expect(renderLine).not.toHaveBeenCalled();
-  });
 });

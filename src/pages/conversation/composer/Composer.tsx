@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useChat, type MessageContent } from '@/entities/chat';
 import {
   AttachButtons,
@@ -10,21 +10,26 @@ import {
 } from '@/features/attach-media';
 import { VoiceNoteButton } from '@/features/record-voice-note';
 import type { Message, MessageQuote } from '@/shared/api';
+import { useDiscardGuard } from '@/shared/navigation';
 import { useServices } from '@/shared/services';
-import { GUTTER } from '@/shared/theme';
+import { createThemedStyles, GUTTER } from '@/shared/theme';
 import { IconButton } from '@/shared/ui';
 import { Quote } from '../message/Quote';
 import { useSendFrame } from '../use-send-frame';
 import { useViewState, useViewStore } from '../view-state';
 import { PromptField } from './PromptField';
 import { useDraftText } from './use-draft-text';
+import { useTargetUpdates } from './use-target-updates';
 
-function buildQuote({ id, sequence, sender, kind, text, deleted }: Message): MessageQuote {
-  return { id, sequence, sender, kind, text, deleted };
+/** As on the server, a file without a caption is quoted by its name. */
+function buildQuote({ id, sequence, sender, kind, text, attachment, deleted }: Message): MessageQuote {
+  const fileName = kind === 'file' ? attachment?.name : undefined;
+  return { id, sequence, sender, kind, text: text ?? fileName ?? null, deleted };
 }
 
 function TargetBar({ message, label }: { message: Message; label: string }): ReactElement {
   const { t } = useTranslation();
+  const styles = useStyles();
   const viewStore = useViewStore();
   return (
     <View style={styles.targetBar}>
@@ -44,6 +49,7 @@ function EditPrompt({ message }: { message: Message }): ReactElement {
   const viewStore = useViewStore();
   const sendFrame = useSendFrame();
   const [text, setText] = useState(message.text ?? '');
+  useDiscardGuard(text.trim() !== message.text);
 
   async function saveEdit(): Promise<void> {
     const frame = { type: 'message.edit', messageId: message.id, text: text.trim() } as const;
@@ -126,6 +132,7 @@ function DraftPrompt({ conversationId }: { conversationId: string }): ReactEleme
 
 export function Composer({ conversationId }: { conversationId: string }): ReactElement {
   const editTarget = useViewState(state => state.editTarget);
+  useTargetUpdates();
   return editTarget ? (
     <EditPrompt key={editTarget.id} message={editTarget} />
   ) : (
@@ -133,13 +140,15 @@ export function Composer({ conversationId }: { conversationId: string }): ReactE
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(colors => ({
   targetBar: {
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',
     paddingStart: GUTTER,
     paddingEnd: 16,
-    paddingTop: 6,
+    paddingVertical: 4,
+    borderTopWidth: 2,
+    borderColor: colors.foreground,
   },
-});
+}));

@@ -1,7 +1,7 @@
 import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type TextInput } from 'react-native';
-import { GUTTER, TOUCH_TARGET } from '@/shared/theme';
+import { GUTTER } from '@/shared/theme';
 import { BareInput, ErrorMessage, IconButton, Text } from '@/shared/ui';
 import { MentionPicker } from './MentionPicker';
 
@@ -111,7 +111,7 @@ const styles = StyleSheet.create({
     paddingEnd: 16,
     paddingVertical: 8,
   },
-  prompt: { height: TOUCH_TARGET, justifyContent: 'center', alignSelf: 'flex-start' },
+  prompt: { alignSelf: 'flex-start', paddingTop: 11 },
   input: { maxHeight: 132, marginHorizontal: 10, paddingTop: 12 },
   error: { paddingHorizontal: GUTTER, paddingTop: 8 },
 });

@@ -1,21 +1,30 @@
-import { useEffect, useRef, useState } from 'react';
-import { useChat } from '@/entities/chat';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { useChat, useDraft } from '@/entities/chat';
 
 const SAVE_DELAY_MS = 400;
 
-/** The composer's text, saved shortly after each change and when the screen closes. */
+/**
+ * The composer's text, saved shortly after each change and when the screen closes. Once saved, it follows
+ * the stored draft, which a second screen of the same conversation can change.
+ */
 export function useDraftText(conversationId: string): [string, (text: string) => void] {
   const { drafts } = useChat();
-  const [text, setText] = useState(() => drafts.getText(conversationId));
-  const latestText = useRef(text);
+  const savedText = useDraft(conversationId);
+  const [unsavedText, setUnsavedText] = useState<string>();
+
+  const saveDraft = useEffectEvent(() => {
+    if (unsavedText !== undefined) {
+      drafts.saveText(conversationId, unsavedText);
+      setUnsavedText(latestText => (latestText === unsavedText ? undefined : latestText));
+    }
+  });
 
   useEffect(() => {
-    latestText.current = text;
     // An emptied draft is saved at once, so that a sent message cannot return as a draft.
-    const timer = setTimeout(() => drafts.saveText(conversationId, text), text ? SAVE_DELAY_MS : 0);
+    const timer = setTimeout(() => saveDraft(), unsavedText ? SAVE_DELAY_MS : 0);
     return () => clearTimeout(timer);
-  }, [drafts, conversationId, text]);
-  useEffect(() => () => drafts.saveText(conversationId, latestText.current), [drafts, conversationId]);
+  }, [unsavedText]);
+  useEffect(() => () => saveDraft(), []);
 
-  return [text, setText];
+  return [unsavedText ?? savedText, setUnsavedText];
 }

@@ -1,21 +1,27 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useAccount } from '@/entities/account';
+import { useConversation } from '@/entities/chat';
 import type { Message } from '@/shared/api';
-import { useServices } from '@/shared/services';
+import { useAppNavigation } from '@/shared/navigation';
 import { IconButton, showToast } from '@/shared/ui';
 import { useViewStore } from '../view-state';
 import { ReactionButtons } from './Reactions';
 
+const BUTTON_GAP = 4;
+
 export function InlineActions({ message }: { message: Message }): ReactElement {
   const { t } = useTranslation();
-  const { clipboard } = useServices();
+  const { userId, services } = useAccount();
+  const navigation = useAppNavigation();
   const { setState } = useViewStore();
   const [isReacting, setIsReacting] = useState(false);
-  const { text } = message;
+  const isGroup = useConversation(message.conversationId, conversation => conversation?.type === 'group');
+  const { text, senderId } = message;
 
   function copyText(): void {
-    clipboard.setText(text ?? '');
+    services.clipboard.setText(text ?? '');
     showToast(t('chat.copied'));
     setState({ selectedId: undefined });
   }
@@ -47,12 +53,23 @@ export function InlineActions({ message }: { message: Message }): ReactElement {
           {text ? (
             <IconButton variant="outline" icon="copy" label={t('chat.actions.copy')} onPress={copyText} />
           ) : null}
+          {isGroup && senderId !== userId && (
+            <IconButton
+              variant="outline"
+              icon="user"
+              label={t('chat.viewProfile')}
+              onPress={() => navigation.push('Colleague', { userId: senderId })}
+            />
+          )}
         </>
       )}
+      <View style={styles.spacer} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: 5, paddingVertical: 4 },
+  // The spacer keeps the buttons at the start. On a narrow screen, they overflow into the time margin.
+  row: { flexDirection: 'row', justifyContent: 'flex-end', gap: BUTTON_GAP, paddingVertical: 4 },
+  spacer: { flexGrow: 1, marginStart: -BUTTON_GAP },
 });

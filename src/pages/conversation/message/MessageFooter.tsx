@@ -3,11 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { getMessageStatus, useConversation, useConversationMembers } from '@/entities/chat';
 import type { Message } from '@/shared/api';
+import { TOUCH_TARGET } from '@/shared/theme';
 import { Icon, Text, Touchable } from '@/shared/ui';
 import { useViewStore } from '../view-state';
-import { StatusLabel } from './StatusLabel';
+import { LINE_PADDING } from './LogLine';
+import { STATUS_HEIGHT, StatusLabel } from './StatusLabel';
 
-const READERS_HIT_SLOP = { top: 14, bottom: 14 };
+const READERS_TOP_PADDING = TOUCH_TARGET - STATUS_HEIGHT - LINE_PADDING;
 
 function ReaderCount({ message }: { message: Message }): ReactElement {
   const { t } = useTranslation();
@@ -19,7 +21,7 @@ function ReaderCount({ message }: { message: Message }): ReactElement {
         .length,
   ).data;
   return (
-    <Touchable hitSlop={READERS_HIT_SLOP} onPress={() => viewStore.setState({ readersTarget: message })}>
+    <Touchable onPress={() => viewStore.setState({ readersTarget: message })} style={styles.readers}>
       <StatusLabel status="read" label={count ? t('chat.readBy', { count }) : undefined} />
     </Touchable>
   );
@@ -57,4 +59,12 @@ export function MessageFooter({ message, isOwn, isStarred }: MessageFooterProps)
 
 const styles = StyleSheet.create({
   footer: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 10 },
+  // The margins cancel the padding, so the row keeps its height when the status becomes a control.
+  readers: {
+    minWidth: TOUCH_TARGET,
+    paddingTop: READERS_TOP_PADDING,
+    marginTop: -READERS_TOP_PADDING,
+    paddingBottom: LINE_PADDING,
+    marginBottom: -LINE_PADDING,
+  },
 });

@@ -1,10 +1,9 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet } from 'react-native';
 import { useAccount } from '@/entities/account';
 import { useIsStarred } from '@/entities/chat';
 import type { Message } from '@/shared/api';
-import { useAppNavigation } from '@/shared/navigation';
 import { useViewState, useViewStore } from '../view-state';
 import { InlineActions } from './InlineActions';
 import { LogLine } from './LogLine';
@@ -22,7 +21,6 @@ export const MessageRow = memo(function MessageRowContent({
 }: MessageRowProps): ReactElement {
   const { t } = useTranslation();
   const { userId, services } = useAccount();
-  const navigation = useAppNavigation();
   const viewStore = useViewStore();
   const isSelected = useViewState(state => state.selectedId === message.id);
   const isJumpTarget = useViewState(state => state.jump?.sequence === message.sequence);
@@ -55,35 +53,22 @@ export const MessageRow = memo(function MessageRowContent({
         <LogLine
           sentAt={message.sentAt}
           senderName={showsSender ? senderName : undefined}
-          onPressSender={
-            isOwn ? undefined : () => navigation.navigate('Colleague', { userId: message.senderId })
+          actions={
+            hasActions ? { isExpanded: isSelected, onToggle: toggleActions, onOpenMenu: openMenu } : undefined
           }
           isOwn={isOwn}
           isHighlighted={isJumpTarget}
         >
           <MessageBody message={message} onLongPress={openMenu} />
-          {message.reactions.length > 0 && <Reactions message={message} />}
           {!message.deleted && <MessageFooter message={message} isOwn={isOwn} isStarred={isStarred} />}
+          {message.reactions.length > 0 && <Reactions message={message} />}
           {isSelected && hasActions && <InlineActions message={message} />}
         </LogLine>
       </Pressable>
-      {hasActions && (
-        <View
-          accessible
-          role="button"
-          aria-label={t('chat.actions.label')}
-          accessibilityActions={[{ name: 'activate' }, { name: 'longpress', label: t('chat.actions.more') }]}
-          onAccessibilityAction={({ nativeEvent }) =>
-            nativeEvent.actionName === 'activate' ? toggleActions() : openMenu()
-          }
-          style={styles.screenReaderTarget}
-        />
-      )}
     </SwipeToReply>
   );
 });
 
 const styles = StyleSheet.create({
   pressed: { opacity: 0.7 },
-  screenReaderTarget: { position: 'absolute', top: 0, bottom: 0, start: 0, width: 20 },
 });

@@ -4,6 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { STATUS_ICONS } from '@/entities/chat';
 import { Icon, Text } from '@/shared/ui';
 
+export const STATUS_HEIGHT = 21;
+
 type StatusLabelProps = { status: keyof typeof STATUS_ICONS; label?: string };
 
 export function StatusLabel({ status, label }: StatusLabelProps): ReactElement {
@@ -20,6 +22,6 @@ export function StatusLabel({ status, label }: StatusLabelProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: 4 },
+  row: { minHeight: STATUS_HEIGHT, flexDirection: 'row', alignItems: 'center', gap: 4 },
   label: { flexShrink: 1 },
 });

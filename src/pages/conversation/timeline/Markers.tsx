@@ -1,14 +1,21 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { useFormatters } from '@/shared/i18n';
-import { GUTTER, useColors } from '@/shared/theme';
+import { createThemedStyles, GUTTER, useColors } from '@/shared/theme';
 import { Text } from '@/shared/ui';
 
-function Marker({ label, color }: { label: string; color: 'danger' | 'textSecondary' }): ReactElement {
+type MarkerProps = { label: string; color?: 'danger' | 'textSecondary'; style?: StyleProp<ViewStyle> };
+
+const Marker = memo(function MarkerContent({
+  label,
+  color = 'textSecondary',
+  style,
+}: MarkerProps): ReactElement {
+  const styles = useStyles();
   const rule = <View style={[styles.rule, { backgroundColor: useColors()[color] }]} />;
   return (
-    <View style={styles.marker}>
+    <View style={[styles.marker, style]}>
       {rule}
       <Text role="heading" variant="label" color={color} style={styles.label}>
         {label}
@@ -16,10 +23,20 @@ function Marker({ label, color }: { label: string; color: 'danger' | 'textSecond
       {rule}
     </View>
   );
+});
+
+export function DayMarker({ day }: { day: string }): ReactElement {
+  return <Marker label={useFormatters().formatDayHeading(day)} />;
 }
 
-export function DayMarker({ sentAt }: { sentAt: string }): ReactElement {
-  return <Marker label={useFormatters().formatDayHeading(sentAt)} color="textSecondary" />;
+/** Covers the top of the list. A screen reader gets the day from the markers in the list. */
+export function StickyDayMarker({ day }: { day: string }): ReactElement {
+  const styles = useStyles();
+  return (
+    <View aria-hidden style={styles.overlay} testID="sticky-day">
+      <Marker label={useFormatters().formatDayHeading(day)} style={styles.compact} />
+    </View>
+  );
 }
 
 export function UnreadMarker(): ReactElement {
@@ -27,7 +44,7 @@ export function UnreadMarker(): ReactElement {
   return <Marker label={t('chat.newMarker')} color="danger" />;
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(colors => ({
   marker: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -36,6 +53,15 @@ const styles = StyleSheet.create({
     paddingTop: 14,
     paddingBottom: 8,
   },
+  compact: { paddingTop: 0, paddingBottom: 6 },
+  overlay: {
+    position: 'absolute',
+    top: 0,
+    start: 0,
+    end: 0,
+    pointerEvents: 'none',
+    backgroundColor: colors.background,
+  },
   rule: { width: 14, height: 1 },
   label: { flexShrink: 1, textTransform: 'uppercase' },
-});
+}));

@@ -4,13 +4,13 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useAccount } from '@/entities/account';
 import { useChat, useOutboxItems, type MessageWindow } from '@/entities/chat';
-import { useFormatters } from '@/shared/i18n';
 import { EmptyState, ErrorState } from '@/shared/ui';
 import { useViewState, useViewStore } from '../view-state';
 import { JumpToLatestButton } from './JumpToLatestButton';
 import { buildTimelineItems } from './timeline-items';
 import { TimelineList } from './TimelineList';
 import { TimelineSkeleton } from './TimelineSkeleton';
+import { useCalendarDay } from './use-calendar-day';
 import { useOnSend } from './use-on-send';
 
 type WindowViewProps = { conversationId: string; anchorSequence?: number; firstUnreadSequence?: number };
@@ -23,7 +23,7 @@ function WindowContent({
   messageWindow,
 }: WindowContentProps): ReactElement {
   const { t } = useTranslation();
-  const { getCalendarDay } = useFormatters();
+  const getCalendarDay = useCalendarDay();
   const { userId } = useAccount();
   const { messages, isAtLatest, isPending, error } = useStore(messageWindow.state);
   const outboxItems = useOutboxItems(conversationId);

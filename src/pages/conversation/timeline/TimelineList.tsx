@@ -1,5 +1,5 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useRef, type ReactElement } from 'react';
+import { FlashList, type FlashListRef, type ViewToken } from '@shopify/flash-list';
+import { useCallback, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
@@ -8,12 +8,13 @@ import { Button } from '@/shared/ui';
 import { MessageRow } from '../message/MessageRow';
 import { OutboxRow } from '../message/OutboxRow';
 import { JumpToLatestButton } from './JumpToLatestButton';
-import { DayMarker, UnreadMarker } from './Markers';
+import { DayMarker, StickyDayMarker, UnreadMarker } from './Markers';
 import type { TimelineItem } from './timeline-items';
 import { useEndFollowing } from './use-end-following';
 import { useInitialPosition } from './use-initial-position';
 import { useOnSend } from './use-on-send';
 import { useReadReporting } from './use-read-reporting';
+import { useRevealSelection } from './use-reveal-selection';
 
 const ANCHOR_OFFSET = { viewOffset: -96 };
 const VIEWABILITY = { minimumViewTime: 50, itemVisiblePercentThreshold: 1 };
@@ -31,7 +32,7 @@ type TimelineListProps = {
 function renderItem({ item }: { item: TimelineItem }): ReactElement {
   switch (item.type) {
     case 'day':
-      return <DayMarker sentAt={item.sentAt} />;
+      return <DayMarker day={item.day} />;
     case 'unread':
       return <UnreadMarker />;
     case 'message':
@@ -70,7 +71,18 @@ export function TimelineList({
     lastItemKey: items.at(-1)?.key,
   });
   const reportViewableItems = useReadReporting(conversationId, following.isContentShort ? items : []);
+  const revealSelection = useRevealSelection(listRef, items);
+  const [stickyDay, setStickyDay] = useState<string>();
   useOnSend(conversationId, following.followEnd);
+
+  const handleViewableItemsChanged = useCallback(
+    ({ viewableItems }: { viewableItems: ViewToken<TimelineItem>[] }) => {
+      const visibleItems = viewableItems.flatMap(({ item }) => item ?? []);
+      reportViewableItems(visibleItems);
+      setStickyDay(visibleItems[0]?.type === 'day' ? undefined : visibleItems[0]?.day);
+    },
+    [reportViewableItems],
+  );
 
   /** FlashList also reports the start before its initial scroll has moved away from it. */
   async function loadOlderIfNearStart(): Promise<void> {
@@ -110,10 +122,12 @@ export function TimelineList({
         onEndReachedThreshold={1}
         onScroll={following.handleScroll}
         onContentSizeChange={following.handleContentSizeChange}
-        onViewableItemsChanged={reportViewableItems}
+        onCommitLayoutEffect={revealSelection}
+        onViewableItemsChanged={handleViewableItemsChanged}
         viewabilityConfig={VIEWABILITY}
         testID="timeline"
       />
+      {stickyDay && !hasError && <StickyDayMarker day={stickyDay} />}
       {isAtLatest && !following.isFollowing && !following.isContentShort && (
         <JumpToLatestButton conversationId={conversationId} onPress={following.followEnd} />
       )}

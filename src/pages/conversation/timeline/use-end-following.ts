@@ -36,7 +36,7 @@ export function useEndFollowing({
   const [isFollowing, setIsFollowing] = useState(startsAtEnd && isAtLatest);
   const [listHeight, setListHeight] = useState(0);
   const [contentHeight, setContentHeight] = useState(Infinity);
-  const lastOffset = useRef(0);
+  const lastScroll = useRef({ offset: 0, contentHeight: 0 });
   const isContentShort = contentHeight <= listHeight + 1;
 
   // Short content has no scroll events to report that its end is on screen.
@@ -60,12 +60,14 @@ export function useEndFollowing({
       void listRef.current?.scrollToEnd({ animated: false });
     },
     handleScroll({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) {
+      // Content that shrinks pulls the offset back, which is not the user scrolling up.
+      const shrinkage = Math.max(lastScroll.current.contentHeight - contentSize.height, 0);
       if (contentSize.height - contentOffset.y - layoutMeasurement.height <= END_DISTANCE) {
         setIsFollowing(isAtLatest);
-      } else if (contentOffset.y < lastOffset.current) {
+      } else if (contentOffset.y < lastScroll.current.offset - shrinkage) {
         setIsFollowing(false);
       }
-      lastOffset.current = contentOffset.y;
+      lastScroll.current = { offset: contentOffset.y, contentHeight: contentSize.height };
     },
     handleLayout: event => setListHeight(event.nativeEvent.layout.height),
     handleContentSizeChange: (_width, height) => setContentHeight(height),

@@ -4,8 +4,6 @@ import { useChat } from '@/entities/chat';
 import { isAppVisible, useDeviceStore } from '@/shared/lib';
 import type { TimelineItem } from './timeline-items';
 
-type ViewabilityChange = { viewableItems: { item: TimelineItem }[] };
-
 function getLastSequence(items: TimelineItem[]): number {
   return Math.max(0, ...items.map(item => (item.type === 'message' ? item.message.sequence : 0)));
 }
@@ -17,7 +15,7 @@ function getLastSequence(items: TimelineItem[]): number {
 export function useReadReporting(
   conversationId: string,
   fittingItems: TimelineItem[],
-): (change: ViewabilityChange) => void {
+): (viewableItems: TimelineItem[]) => void {
   const { receipts } = useChat();
   const isFocused = useIsFocused();
   const isVisible = useDeviceStore(isAppVisible) && isFocused;
@@ -37,8 +35,8 @@ export function useReadReporting(
   }, [isVisible, fittingSequence, reportRead]);
 
   return useCallback(
-    ({ viewableItems }) => {
-      viewport.current.lastSequence = getLastSequence(viewableItems.flatMap(({ item }) => item ?? []));
+    viewableItems => {
+      viewport.current.lastSequence = getLastSequence(viewableItems);
       reportRead();
     },
     [reportRead],

@@ -30,6 +30,7 @@ export function ScreenHeader({
   const { t } = useTranslation();
   const navigation = useContext(NavigationContext);
   const TitleContainer = onPressTitle ? Touchable : View;
+  const lineCount = leading || onPressTitle ? 1 : 2;
   return (
     <View style={styles.header}>
       <IconButton
@@ -40,11 +41,11 @@ export function ScreenHeader({
       <TitleContainer onPress={onPressTitle} style={styles.titleRow}>
         {leading}
         <View style={styles.titles}>
-          <Text role="heading" variant="heading" numberOfLines={leading ? 1 : 2} maxFontSizeMultiplier={1.4}>
+          <Text role="heading" variant="heading" numberOfLines={lineCount} maxFontSizeMultiplier={1.4}>
             {title}
           </Text>
           {subtitle ? (
-            <Text variant="secondary" numberOfLines={leading ? 1 : 2} maxFontSizeMultiplier={1.4}>
+            <Text variant="secondary" numberOfLines={lineCount} maxFontSizeMultiplier={1.4}>
               {subtitle}
             </Text>
           ) : null}

@@ -2,8 +2,8 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createFakeServices } from '@test/fakes';
 import { FakeChatServer } from '@test/fakes/chat-server';
 import { getCurrentRoute, renderScreen } from '@test/render';
+import { spyOnTextRenders } from '@test/render-spy';
 import { chatModule } from '@/entities/chat';
-import * as avatar from '@/entities/chat/ui/ConversationAvatar';
 import { ChatList } from '../ChatList';
 
 // With real timers, FlashList and receipts would update the list outside `act`.
@@ -81,17 +81,44 @@ it('draws the stored chats before any network reply', async () => {
   expect(screen.getByText('Team')).toBeOnTheScreen();
 });
 
-it('renders only one of 500 chats for an incoming message', async () => {
-  const [newest] = Array.from({ length: 500 }, (_, index) => server.addConversation(`chat${index}`));
-  newest.addMessage();
-  const renderAvatar = jest.spyOn(avatar, 'ConversationAvatar');
-  await renderList();
-  await screen.findByText('Message 1');
-  // FlashList mounts its off-screen rows a frame after the visible ones.
-  await act(() => jest.advanceTimersByTimeAsync(500));
-  renderAvatar.mockClear();
+describe('with 500 chats', () => {
+  let chats, takeRenderedTexts;
 
-  await act(async () => services.socketServer.emit(newest.addMessage()));
+  /** Covers the delays of receipts and of FlashList's off-screen rows. */
+  function runPendingUpdates() {
+    return act(() => jest.advanceTimersByTimeAsync(1000));
+  }
 
-  expect([...new Set(renderAvatar.mock.calls.map(([props]) => props.conversation.id))]).toEqual(['chat0']);
+  async function listRenderedTitles(event) {
+    await act(async () => services.socketServer.emit(event));
+    await runPendingUpdates();
+    return [...new Set(takeRenderedTexts().filter(text => /^Chat\d+$/.test(text)))];
+  }
+
+  beforeEach(async () => {
+    chats = Array.from({ length: 500 }, (_, index) => server.addConversation(`chat${index}`));
+    chats.forEach((chat, index) =>
+      chat.addMessage({
+        senderId: 'sara',
+        sentAt: new Date(Date.now() - (index + 1) * 60_000).toISOString(),
+      }),
+    );
+    takeRenderedTexts = spyOnTextRenders();
+    await renderList();
+    await screen.findByText('Chat0');
+    await runPendingUpdates();
+    takeRenderedTexts();
+  });
+
+  it.each([
+    ['the top chat', 0],
+    ['a chat on screen', 3],
+    ['a chat far below the screen', 499],
+  ])('renders only the row of %s for its incoming message', async (_position, index) => {
+    expect(await listRenderedTitles(chats[index].addMessage())).toEqual([`Chat${index}`]);
+  });
+
+  it('renders only one row for a receipt', async () => {
+    expect(await listRenderedTitles(chats[3].markRead('omar', 1))).toEqual(['Chat3']);
+  });
 });
