@@ -67,3 +67,18 @@ test('an expired access token is renewed without a new sign-in', async ({ openAp
   await getButton(page, 'New chat').click();
   await expect(page.getByRole('checkbox', { name: /Layla/ })).toBeVisible();
 });
+
+test('the link that launched the app opens at the first sign-in only', async ({ openApp, server }) => {
+  const page = await openApp();
+  await page.goto(`/?launch#sadu://announcement/${crypto.randomUUID()}`);
+  await submitCredentials(page, server.getUsername('sara'));
+  await getButton(page, 'Back').click();
+  await getButton(page, 'Settings').click();
+  await getButton(page, 'Sign out').click();
+  await getButton(page.getByRole('dialog'), 'Sign out').click();
+
+  await submitCredentials(page, server.getUsername('sara'));
+
+  await expect(getText(page, 'Mobile Banking').first()).toBeVisible();
+  await expect(getButton(page, 'Back')).toHaveCount(0);
+});

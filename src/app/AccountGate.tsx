@@ -1,28 +1,23 @@
-import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { useProfile } from '@/entities/account';
 import { openTarget, useMarkRead } from '@/entities/activity';
 import { TemporaryPasswordScreen } from '@/pages/change-password';
 import { LockGate } from '@/pages/lock';
 import { useDeviceStore } from '@/shared/lib';
-import { useServices, type NotificationTarget } from '@/shared/services';
-import { parseDeepLink } from './deep-links';
+import { usePendingTarget } from './pending-target';
 import { NavigationRoot } from './providers';
 
 /**
- * Holds a notification press or a deep link until the app is unlocked. A parent's effects run last, so the
+ * Opens a notification press or a deep link once the app is unlocked. A parent's effects run last, so the
  * navigator is ready by then.
  */
 function TargetRouter({ children }: { children: ReactNode }): ReactNode {
-  const { notifications, subscribeToLinks } = useServices();
   const markRead = useMarkRead();
   const isLocked = useDeviceStore(state => state.isLocked);
-  const [target, setTarget] = useState<NotificationTarget | null>(null);
+  const [target, setTarget] = usePendingTarget();
 
-  useEffect(() => notifications.subscribeToPresses(setTarget), [notifications]);
-  useEffect(
-    () => subscribeToLinks(url => setTarget(previous => parseDeepLink(url) ?? previous)),
-    [subscribeToLinks],
-  );
+  // A target that was still waiting at sign-out belongs to that account.
+  useEffect(() => () => setTarget(null), [setTarget]);
 
   useEffect(() => {
     if (target && !isLocked) {
@@ -30,7 +25,7 @@ function TargetRouter({ children }: { children: ReactNode }): ReactNode {
       openTarget(target);
       markRead({ refId: target.refId });
     }
-  }, [isLocked, markRead, target]);
+  }, [isLocked, markRead, setTarget, target]);
 
   return children;
 }

@@ -12,6 +12,7 @@ import { navigationRef } from '@/shared/navigation';
 import { ServicesContext, type Services } from '@/shared/services';
 import { useColors, useThemeName } from '@/shared/theme';
 import { PromptHost, ToastHost } from '@/shared/ui';
+import { PendingTargetProvider } from './pending-target';
 
 export function RootProviders({
   services,
@@ -29,7 +30,9 @@ export function RootProviders({
         <SafeAreaProvider initialMetrics={initialWindowMetrics}>
           <KeyboardProvider>
             <StatusBar barStyle={useThemeName() === 'dark' ? 'light-content' : 'dark-content'} />
-            <View style={[styles.root, { backgroundColor, direction }]}>{children}</View>
+            <View style={[styles.root, { backgroundColor, direction }]}>
+              <PendingTargetProvider>{children}</PendingTargetProvider>
+            </View>
           </KeyboardProvider>
         </SafeAreaProvider>
       </GestureHandlerRootView>

@@ -73,7 +73,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
 
 const useStyles = createThemedStyles(colors => ({
   container: { backgroundColor: colors.background },
-  tabs: { flexDirection: 'row', paddingHorizontal: 6 },
+  tabs: { flexDirection: 'row', paddingHorizontal: 2 },
   tab: { flexGrow: 1, alignItems: 'center', gap: 2, paddingTop: 8 },
   pill: {
     width: 52,
