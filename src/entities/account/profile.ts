@@ -3,6 +3,7 @@ import { getProfile, unwrapData, updateProfile, type Profile } from '@/shared/ap
 import { useAppearanceStore } from '@/shared/appearance';
 import { setTimeZone } from '@/shared/i18n';
 import { useAccount, type Account, type AccountModule } from './account';
+import { invalidateServerData } from './query-cache';
 
 export const PROFILE_QUERY_KEY = ['account', 'profile'];
 export const PROFILE_STORAGE_KEY = 'profile';
@@ -45,9 +46,7 @@ export const profileModule: AccountModule = {
     return useAppearanceStore.subscribe((appearance, previous) => {
       if (appearance.language !== previous.language) {
         // The server renders some text, such as Activity items, in the request's language.
-        // Invalidation alone would leave a first fetch in the previous language running.
-        void account.queryClient.cancelQueries({ queryKey: ['activity'] });
-        void account.queryClient.invalidateQueries();
+        invalidateServerData(account.queryClient);
       }
     });
   },

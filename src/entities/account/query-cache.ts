@@ -5,6 +5,7 @@ import {
   QueryClient,
   type DehydratedState,
   type Query,
+  type QueryKey,
 } from '@tanstack/react-query';
 import { getErrorCode, isTransientError } from '@/shared/api';
 import { translateError } from '@/shared/i18n';
@@ -47,6 +48,18 @@ export function createQueryClient(): QueryClient {
   });
 }
 
+/** `invalidateQueries` restarts a refetch, but joins a first fetch, whose response can predate the change. */
+export function invalidateServerData(queryClient: QueryClient, queryKey?: QueryKey): void {
+  const firstFetches = queryClient
+    .getQueryCache()
+    .findAll({ queryKey, fetchStatus: 'fetching', predicate: query => query.state.data === undefined });
+  void queryClient.invalidateQueries({ queryKey });
+  firstFetches.forEach(async query => {
+    await query.promise?.catch(() => undefined);
+    await queryClient.invalidateQueries({ queryKey: query.queryKey, exact: true }, { cancelRefetch: false });
+  });
+}
+
 function shouldSaveQuery({ state, meta }: Query): boolean {
   const isRefused = state.error !== null && !isTransientError(state.error);
   const isExpired = Date.now() - state.dataUpdatedAt > CACHE_LIFETIME_MS;
@@ -75,9 +88,9 @@ export const queryCacheModule: AccountModule = {
           saveTimer ??= setTimeout(saveCache, SAVE_DELAY_MS);
         }
       }),
-      socket.subscribe('changed', ({ topic }) => queryClient.invalidateQueries({ queryKey: [topic] })),
+      socket.subscribe('changed', ({ topic }) => invalidateServerData(queryClient, [topic])),
       // Events that were published while the socket was down are lost.
-      socket.subscribe('ready', () => queryClient.invalidateQueries()),
+      socket.subscribe('ready', () => invalidateServerData(queryClient)),
     ];
     return () => {
       unsubscribers.forEach(unsubscribe => unsubscribe());
