@@ -5,7 +5,8 @@ import { Dimensions, StyleSheet, Text, TextInput, type TextProps } from 'react-n
 type TextComponent = { render: (props: TextProps, ref: Ref<HTMLElement>) => ReactNode };
 
 const MIN_FITTED_FONT_SIZE = 4;
-const FIT_STEP = 0.5;
+const FIT_STEP = 0.25;
+const OVERFLOW_TOLERANCE = 0.02;
 
 function scaleFont(props: TextProps, fontScale: number): TextProps {
   const { allowFontScaling = true, maxFontSizeMultiplier, style } = props;
@@ -18,6 +19,13 @@ function scaleFont(props: TextProps, fontScale: number): TextProps {
   return { ...props, style: [style, scaledFont] };
 }
 
+/** `scrollWidth` is rounded, and a fraction of a point is enough for an ellipsis. */
+function isOverflowing(element: HTMLElement): boolean {
+  const range = document.createRange();
+  range.selectNodeContents(element);
+  return range.getBoundingClientRect().width > element.getBoundingClientRect().width + OVERFLOW_TOLERANCE;
+}
+
 /** Shrinks one line of text from `maxFontSize` until it fits, now and whenever its box is resized. */
 function fitFontSize(element: HTMLElement, maxFontSize: number): () => void {
   function shrinkFont(): void {
@@ -25,7 +33,7 @@ function fitFontSize(element: HTMLElement, maxFontSize: number): () => void {
     do {
       element.style.fontSize = `${fontSize}px`;
       fontSize -= FIT_STEP;
-    } while (element.scrollWidth > element.clientWidth && fontSize >= MIN_FITTED_FONT_SIZE);
+    } while (isOverflowing(element) && fontSize >= MIN_FITTED_FONT_SIZE);
   }
   shrinkFont();
   const observer = new ResizeObserver(shrinkFont);

@@ -51,3 +51,8 @@ textarea {
 * {
   scrollbar-width: none;
 }
+
+/* On a phone, text in a row can shrink below the width of its longest word. */
+:where(div[dir], h1[dir]) {
+  min-width: 0;
+}

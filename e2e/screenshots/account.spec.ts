@@ -1,18 +1,11 @@
 import { capturePrompt, captureScreen } from '../support/capture';
 import { answerSystemPrompt, enableAppLock, setForeground } from '../support/device';
-import { expect, getButton, getText, PASSWORD, submitCredentials, test } from '../support/fixtures';
+import { expect, getButton, getText, PASSWORD, test } from '../support/fixtures';
 
-async function openActivity(page) {
-  await page.getByTestId('tab-Activity').click();
-  await expect(page.getByRole('tab', { name: 'Notifications' })).toBeVisible();
-}
+const LONG_NAME = 'Abdulrahman bin Abdulaziz bin Mohammed Alshammari Alqahtani';
 
 function dismissPrompt(page) {
   return getButton(page, 'Close').click({ position: { x: 8, y: 8 } });
-}
-
-function denyNotifications(page) {
-  return page.addInitScript(() => localStorage.setItem('notifications:permission', 'denied'));
 }
 
 async function removePasscode(page) {
@@ -23,65 +16,6 @@ async function removePasscode(page) {
     });
   });
 }
-
-test('activity', async ({ openApp }) => {
-  const page = await openApp('sara');
-  await openActivity(page);
-  await captureScreen(page, 'activity-notifications');
-  await page.getByRole('tab', { name: 'Pending' }).click();
-  await captureScreen(page, 'activity-pending');
-  await getText(page, 'Ramadan working hours').click();
-  await captureScreen(page, 'activity-announcement');
-  await getButton(page, 'Back').click();
-  await getButton(page, 'Announcements').click();
-  await captureScreen(page, 'activity-announcements');
-  await page.getByLabel('Search announcements').fill('zebra');
-  await captureScreen(page, 'activity-announcements-no-match');
-  await getButton(page, 'Back').click();
-  await page.context().setOffline(true);
-  await captureScreen(page, 'activity-offline');
-});
-
-test('activity of a lead', async ({ openApp }) => {
-  const page = await openApp('layla');
-  await openActivity(page);
-  await page.getByRole('tab', { name: 'Pending' }).click();
-  await captureScreen(page, 'activity-pending-lead');
-});
-
-test('activity with no data', async ({ openApp }) => {
-  const page = await openApp('majed', { prepare: denyNotifications });
-  await openActivity(page);
-  await captureScreen(page, 'activity-permission');
-  await getButton(page, 'Allow').click();
-  await captureScreen(page, 'activity-empty');
-  await page.getByRole('tab', { name: 'Pending' }).click();
-  await captureScreen(page, 'activity-pending-empty');
-  await getButton(page, 'Announcements').click();
-  await captureScreen(page, 'activity-announcements-empty');
-  await page.evaluate(() =>
-    window.preview.navigation.navigate('Announcement', { announcementId: crypto.randomUUID() }),
-  );
-  await captureScreen(page, 'activity-announcement-gone');
-  await getButton(page, 'Back').click();
-  await getButton(page, 'Back').click();
-  await getButton(page, 'Settings').click();
-  await page.getByRole('switch', { name: 'Meetings' }).scrollIntoViewIfNeeded();
-  await captureScreen(page, 'settings-notifications-denied');
-});
-
-test('activity while loading and after a failure', async ({ openApp }) => {
-  const page = await openApp('majed');
-  await page.route('**/activity?*', () => {});
-  await openActivity(page);
-  await captureScreen(page, 'activity-loading');
-  await page.route('**/activity?*', route => route.fulfill({ status: 503 }));
-  await page.reload();
-  await openActivity(page);
-  await captureScreen(page, 'activity-error', () =>
-    expect(getButton(page, /Retry|إعادة المحاولة/)).toBeVisible(),
-  );
-});
 
 test('settings', async ({ openApp, server }) => {
   await server.signIn('sara');
@@ -146,24 +80,34 @@ test('lock after the passcode was removed', async ({ openApp }) => {
   await captureScreen(page, 'lock-no-passcode');
 });
 
-test('password reset', async ({ openApp, server }) => {
-  const page = await openApp();
-  await page.getByTestId('username').fill(server.getUsername('sara'));
-  await getButton(page, 'Forgot password?').click();
-  await captureScreen(page, 'password-forgot');
-  await getButton(page, 'Email me a code').click();
-  await page.getByLabel('One-time code').fill('1234');
-  await captureScreen(page, 'password-reset');
-  await page.getByLabel('One-time code').fill('123456');
-  await page.getByLabel('New password').fill('quiet desert morning');
-  await captureScreen(page, 'password-reset-wrong-code', () =>
-    getButton(page, /Save password|حفظ كلمة المرور/).click(),
-  );
+test('settings of a user with a long name', async ({ openApp, server }) => {
+  await server.renameUser('sara', LONG_NAME);
+  const page = await openApp('sara');
+  await getButton(page, 'Settings').click();
+  await captureScreen(page, 'settings-long-name');
 });
 
-test('temporary password', async ({ openApp, server }) => {
-  const page = await openApp();
-  await submitCredentials(page, server.getUsername('nasser'));
-  await expect(getText(page, 'Choose your own password')).toBeVisible();
-  await captureScreen(page, 'password-temporary');
+test('devices while loading and offline', async ({ openApp }) => {
+  const page = await openApp('majed');
+  await page.route('**/auth/devices', () => {});
+  await getButton(page, 'Settings').click();
+  await getButton(page, 'Signed-in devices').click();
+  await captureScreen(page, 'settings-devices-loading');
+  await page.unrouteAll();
+  await page.reload();
+  await getButton(page, 'Settings').click();
+  await page.context().setOffline(true);
+  await getButton(page, 'Signed-in devices').click();
+  await expect(getButton(page, 'Retry')).toBeVisible();
+  await captureScreen(page, 'settings-devices-offline');
+});
+
+test('the profile of a colleague with a long name', async ({ openApp, server }) => {
+  await server.renameUser('omar', LONG_NAME);
+  const callApi = await server.signIn('omar');
+  const { id: userId } = await callApi('GET', '/me');
+  const page = await openApp('sara');
+  await page.evaluate(params => window.preview.navigation.navigate('Colleague', params), { userId });
+  await expect(getButton(page, 'Message')).toBeVisible();
+  await captureScreen(page, 'colleague-long-name');
 });

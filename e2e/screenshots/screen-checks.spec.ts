@@ -27,6 +27,16 @@ const CASES = [
     '<div dir="auto" style="overflow-wrap: anywhere; width: 30px">Settings</div>',
     'broken word: Settings',
   ],
+  [
+    'an overflow of less than a point',
+    `<div dir="auto" style="${ELLIPSIS}; font-family: monospace; width: calc(4ch - 0.2px)">Save</div>`,
+    'truncated: Save',
+  ],
+  [
+    'text that leaves its card',
+    '<div style="border: 2px solid; width: 30px"><div dir="auto" style="width: 60px">Sara</div></div>',
+    'outside its border: Sara',
+  ],
   ['tiny text', '<div dir="auto" style="font-size: 8px">Save</div>', 'font size of 8: Save'],
   [
     'text that an ancestor cuts',

@@ -30,6 +30,31 @@ export function measureScreen() {
     return false;
   }
 
+  /** `scrollWidth` is rounded, and a fraction of a point is enough for an ellipsis. */
+  function isWiderThanBox(element) {
+    const range = document.createRange();
+    range.selectNodeContents(element);
+    const overflow = range.getBoundingClientRect().width - element.getBoundingClientRect().width;
+    const isSingleLine = getComputedStyle(element).whiteSpace === 'nowrap';
+    return element.scrollWidth > element.clientWidth || (isSingleLine && overflow > 0.05);
+  }
+
+  /** Whether `element` crosses the border of the card or button that lays it out. */
+  function crossesBorder(element) {
+    const box = element.getBoundingClientRect();
+    for (let child = element; child.parentElement; child = child.parentElement) {
+      const { borderLeftWidth, overflowX } = getComputedStyle(child.parentElement);
+      if (getComputedStyle(child).position === 'absolute' || overflowX !== 'visible') {
+        return false;
+      }
+      if (parseFloat(borderLeftWidth) > 0) {
+        const bounds = child.parentElement.getBoundingClientRect();
+        return box.left < bounds.left - TOLERANCE || box.right > bounds.right + TOLERANCE;
+      }
+    }
+    return false;
+  }
+
   function hasBrokenWord(element) {
     const range = document.createRange();
     return [...element.childNodes]
@@ -59,11 +84,11 @@ export function measureScreen() {
     return {
       text: element.textContent,
       fontSize: parseFloat(style.fontSize),
-      isTruncated:
-        style.overflowX !== 'visible' && (element.scrollWidth > element.clientWidth || hasHiddenLine),
+      isTruncated: style.overflowX !== 'visible' && (isWiderThanBox(element) || hasHiddenLine),
       isClipped:
         isClipped(element, { overflow: 'overflowX', start: 'left', end: 'right' }) ||
         isClipped(element, { overflow: 'overflowY', start: 'top', end: 'bottom' }),
+      crossesBorder: crossesBorder(element),
       hasBrokenWord: hasBrokenWord(element),
     };
   }

@@ -36,7 +36,7 @@ function listControlFaults({ role, label, width, height }, language) {
 }
 
 /** Users' text, such as a name, may end in an ellipsis or break inside a word. The app's own may not. */
-function listTextFaults({ text, fontSize, isTruncated, isClipped, hasBrokenWord }, language) {
+function listTextFaults({ text, fontSize, isTruncated, isClipped, crossesBorder, hasBrokenWord }, language) {
   const isOwnText = isTranslation(text, language);
   return [
     isUntranslated(text, language) && `untranslated: ${text}`,
@@ -44,6 +44,7 @@ function listTextFaults({ text, fontSize, isTruncated, isClipped, hasBrokenWord 
     isOwnText && hasBrokenWord && `broken word: ${text}`,
     isOwnText && fontSize < MIN_FONT_SIZE && `font size of ${fontSize}: ${text}`,
     isClipped && `clipped: ${text}`,
+    crossesBorder && `outside its border: ${text}`,
   ];
 }
 
