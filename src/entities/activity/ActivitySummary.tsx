@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useFormatters } from '@/shared/i18n';
-import { createThemedStyles, GUTTER } from '@/shared/theme';
+import { createThemedStyles, GUTTER, useIsLargeText } from '@/shared/theme';
 import { Text, Tile, type IconName } from '@/shared/ui';
 
 type ActivitySummaryProps = {
@@ -26,6 +26,12 @@ export function ActivitySummary({
   const { t } = useTranslation();
   const { formatRecentTime } = useFormatters();
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
+  const timeText = (
+    <Text variant="caption" style={styles.time}>
+      {formatRecentTime(time)}
+    </Text>
+  );
   return (
     <View style={styles.row}>
       <Tile icon={icon} />
@@ -34,9 +40,7 @@ export function ActivitySummary({
           <Text variant={isRead ? 'body' : 'title'} numberOfLines={3} style={styles.text}>
             {title}
           </Text>
-          <Text variant="caption" style={styles.time}>
-            {formatRecentTime(time)}
-          </Text>
+          {!isLargeText && timeText}
         </View>
         <View style={styles.line}>
           <Text variant="secondary" numberOfLines={2} style={styles.text}>
@@ -44,6 +48,7 @@ export function ActivitySummary({
           </Text>
           {isRead === false && <View role="img" aria-label={t('activity.unread')} style={styles.unreadDot} />}
         </View>
+        {isLargeText && timeText}
         {children}
       </View>
     </View>

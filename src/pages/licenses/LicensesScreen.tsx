@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
-import { ListRow, Screen, ScreenHeader, SectionLabel } from '@/shared/ui';
+import { Icon, ListRow, Screen, ScreenHeader, SectionLabel } from '@/shared/ui';
 import packages from './packages.gen.json';
 
 type Work = { name: string; license: string; copyright: string };
@@ -21,7 +21,8 @@ function renderWork({ name, license, copyright }: Work): ReactElement {
       key={name}
       role="link"
       title={name}
-      subtitle={`${license}\n${copyright}`.trim()}
+      subtitle={copyright ? `${license} · ${copyright}` : license}
+      trailing={<Icon name="external-link" size={20} color="textSecondary" />}
       onPress={() => Linking.openURL(`https://spdx.org/licenses/${license}.html`)}
     />
   );

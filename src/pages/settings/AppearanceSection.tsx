@@ -2,16 +2,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSettingsStore } from '@/entities/settings';
-import { useAppearanceStore, type Language } from '@/shared/appearance';
+import { useAppearanceStore } from '@/shared/appearance';
 import { useFormatters } from '@/shared/i18n';
 import { GUTTER } from '@/shared/theme';
 import { SectionLabel, SegmentedControl, SwitchRow } from '@/shared/ui';
 
-// Each language is named in itself.
-const LANGUAGE_OPTIONS: { value: Language; label: string }[] = [
-  { value: 'ar', label: 'العربية' },
-  { value: 'en', label: 'English' },
-];
+const LANGUAGES = ['ar', 'en'] as const;
 const THEMES = ['system', 'light', 'dark'] as const;
 
 export function AppearanceSection(): ReactElement {
@@ -24,7 +20,7 @@ export function AppearanceSection(): ReactElement {
     <>
       <SectionLabel>{t('settings.language')}</SectionLabel>
       <SegmentedControl
-        options={LANGUAGE_OPTIONS}
+        options={LANGUAGES.map(value => ({ value, label: t(`common.languageNames.${value}`) }))}
         value={appearance.language}
         onChange={language => useAppearanceStore.setState({ language })}
         style={styles.control}

@@ -65,7 +65,7 @@ function LockTimeoutRow(): ReactElement {
     <LinkRow
       icon="clock"
       title={t('settings.appLock.timeout')}
-      value={t('settings.appLock.minutes', { count: lockTimeoutMin })}
+      subtitle={t('settings.appLock.minutes', { count: lockTimeoutMin })}
       onPress={() => showMenu(choices, t('settings.appLock.timeout'))}
     />
   );

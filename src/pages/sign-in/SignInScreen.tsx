@@ -28,6 +28,7 @@ const resolver = createFormResolver(zLoginRequest);
 export function SignInScreen({ route, navigation }: SignInProps<'SignIn'>): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
+  const otherLanguage = language === 'ar' ? 'en' : 'ar';
   const { device } = useServices();
   const accountManager = useAccountManager();
   const endCode = useStore(accountManager.store, state => state.status === 'signedOut' && state.endCode);
@@ -109,8 +110,8 @@ export function SignInScreen({ route, navigation }: SignInProps<'SignIn'>): Reac
         </Text>
         <Chip
           icon="languages"
-          label={t('signIn.otherLanguage')}
-          onPress={() => useAppearanceStore.setState({ language: language === 'ar' ? 'en' : 'ar' })}
+          label={t(`common.languageNames.${otherLanguage}`)}
+          onPress={() => useAppearanceStore.setState({ language: otherLanguage })}
         />
       </View>
     </Screen>

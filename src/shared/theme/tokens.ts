@@ -29,7 +29,7 @@ function buildColors(background: string, foreground: string, danger: string): Co
 }
 
 export const PALETTES: Record<ThemeName, Colors> = {
-  light: buildColors('#FAF7F0', '#0B3D2E', '#C62828'),
+  light: buildColors('#FAF7F0', '#0B3D2E', '#B71C1C'),
   dark: buildColors('#07140F', '#BDF0D3', '#FF7B72'),
 };
 

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { GUTTER } from '@/shared/theme';
+import { GUTTER, useIsLargeText } from '@/shared/theme';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -24,6 +24,7 @@ export function DetailRow({
   isMuted,
   ...props
 }: DetailRowProps): ReactElement {
+  const isLargeText = useIsLargeText();
   return (
     <Touchable style={styles.row} {...props}>
       {leading}
@@ -36,7 +37,7 @@ export function DetailRow({
           {title}
         </Text>
         <View style={styles.details}>
-          <Text variant="secondary" numberOfLines={1} style={styles.subtitle}>
+          <Text variant="secondary" numberOfLines={isLargeText ? 2 : 1} style={styles.subtitle}>
             {subtitle}
           </Text>
           {detail}
@@ -61,7 +62,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    columnGap: 8,
+    columnGap: 16,
     rowGap: 4,
   },
   subtitle: { flexGrow: 1, flexShrink: 1 },

@@ -1,11 +1,9 @@
 import type { ComponentProps, ReactElement, ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
-import { createThemedStyles, GUTTER } from '@/shared/theme';
+import { View } from 'react-native';
+import { createThemedStyles, GUTTER, useIsLargeText } from '@/shared/theme';
 import { Icon, type IconName } from './icons/Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
-
-const LARGE_TEXT_SCALE = 1.15;
 
 type ListRowProps = Omit<ComponentProps<typeof Touchable>, 'children'> & {
   title: string;
@@ -30,7 +28,7 @@ export function ListRow({
 }: ListRowProps): ReactElement {
   const styles = useStyles();
   const color = isDanger ? 'danger' : 'foreground';
-  const isLargeText = useWindowDimensions().fontScale > LARGE_TEXT_SCALE;
+  const isLargeText = useIsLargeText();
   const maxLineCount = leading ? (isLargeText ? 2 : 1) : undefined;
   const content = (
     <>

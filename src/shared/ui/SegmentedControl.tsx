@@ -39,7 +39,7 @@ export function SegmentedControl<Value>({
             align="center"
             numberOfLines={1}
             adjustsFontSizeToFit
-            maxFontSizeMultiplier={1.3}
+            maxFontSizeMultiplier={1.2}
           >
             {option.label}
           </Text>
@@ -62,6 +62,6 @@ const useStyles = createThemedStyles(colors => ({
   },
   equal: { flex: 1 },
   fitted: { flexGrow: 1, flexShrink: 1 },
-  segment: { minHeight: TOUCH_TARGET, justifyContent: 'center', paddingHorizontal: 4 },
+  segment: { minHeight: TOUCH_TARGET, justifyContent: 'center', paddingHorizontal: 8 },
   selected: { backgroundColor: colors.foreground },
 }));

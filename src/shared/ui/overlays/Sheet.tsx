@@ -1,4 +1,4 @@
-import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import BottomSheet, { BottomSheetScrollView, type BottomSheetBackgroundProps } from '@gorhom/bottom-sheet';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -9,6 +9,14 @@ import { Overlay } from './Overlay';
 type SheetProps = { title?: string; onClose: () => void; children: ReactNode };
 
 const ANIMATION = { duration: 180 };
+
+function SheetBackground({ style }: BottomSheetBackgroundProps): ReactElement {
+  return <View style={[style, useStyles().background]} />;
+}
+
+function SheetHandle(): ReactElement {
+  return <View style={useStyles().handle} />;
+}
 
 /** A bottom sheet as tall as its content. It is open while it is mounted. Text input belongs on a screen. */
 export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
@@ -21,8 +29,8 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
         accessibilityRole="none"
         accessibilityLabel={null}
         animationConfigs={ANIMATION}
-        backgroundComponent={({ style }) => <View style={[style, styles.background]} />}
-        handleComponent={() => <View style={styles.handle} />}
+        backgroundComponent={SheetBackground}
+        handleComponent={SheetHandle}
         enablePanDownToClose
         onClose={onClose}
         topInset={insets.top + 48}

@@ -45,6 +45,7 @@ export function showMenu(actions: MenuAction[], title?: string): void {
       title={action.label}
       icon={action.icon}
       isDanger={action.isDestructive}
+      accessibilityState={{ selected: action.isSelected }}
       trailing={action.isSelected && <Icon name="check" />}
       onPress={() => {
         closePrompt();

@@ -60,7 +60,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: 6,
-    paddingHorizontal: 36,
+    paddingHorizontal: 28,
     paddingVertical: 48,
   },
   title: { marginTop: 12 },
