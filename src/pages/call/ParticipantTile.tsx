@@ -10,7 +10,7 @@ import { useFormatters } from '@/shared/i18n';
 import type { MediaTrack, PeerStatus } from '@/shared/room';
 import { useServices } from '@/shared/services';
 import { createThemedStyles, RADIUS } from '@/shared/theme';
-import { Icon, IconButton, Text } from '@/shared/ui';
+import { Icon, IconButton, Text, type IconName } from '@/shared/ui';
 
 type ParticipantTileProps = {
   user: UserSummary;
@@ -20,8 +20,30 @@ type ParticipantTileProps = {
   status?: PeerStatus;
   isSpeaking?: boolean;
   isMirrored?: boolean;
+  /** For a grid of many rows. */
+  isCompact?: boolean;
   children?: ReactNode;
 };
+
+function TileLabel({ text, icon }: { text: string; icon?: IconName }): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={styles.labelBackdrop}>
+      <View style={styles.label}>
+        {icon && <Icon name={icon} size={16} />}
+        <Text
+          variant="secondary"
+          color="foreground"
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.15}
+          style={styles.labelText}
+        >
+          {text}
+        </Text>
+      </View>
+    </View>
+  );
+}
 
 export function ParticipantTile(props: ParticipantTileProps): ReactElement {
   const { user, name = user.displayName, videoTrack, isMuted, status = 'connected', isSpeaking } = props;
@@ -30,6 +52,7 @@ export function ParticipantTile(props: ParticipantTileProps): ReactElement {
   const { VideoView } = useServices();
   const styles = useStyles();
   const statusText = status !== 'connected' && t(`meetings.call.${status}`);
+  const speakingIcon = isSpeaking ? 'volume-3' : undefined;
   const label = joinParts(
     name,
     statusText,
@@ -43,18 +66,11 @@ export function ParticipantTile(props: ParticipantTileProps): ReactElement {
         {videoTrack ? (
           <VideoView track={videoTrack} isMirrored={props.isMirrored} />
         ) : (
-          <Avatar user={user} size={72} />
+          <Avatar user={user} size={props.isCompact ? 44 : 72} />
         )}
-        {statusText && <Text variant="secondary">{statusText}</Text>}
+        {statusText && <TileLabel text={statusText} />}
         <View style={styles.nameRow}>
-          <View style={styles.nameBackdrop}>
-            <View style={styles.name}>
-              {(isMuted || isSpeaking) && <Icon name={isMuted ? 'mic-off' : 'volume-3'} size={16} />}
-              <Text variant="secondary" color="foreground" numberOfLines={1} style={styles.nameText}>
-                {name}
-              </Text>
-            </View>
-          </View>
+          <TileLabel text={name} icon={isMuted ? 'mic-off' : speakingIcon} />
         </View>
       </View>
       {props.children}
@@ -62,7 +78,7 @@ export function ParticipantTile(props: ParticipantTileProps): ReactElement {
   );
 }
 
-export function OwnTile({ session }: { session: CallSession }): ReactElement {
+export function OwnTile({ session, isCompact }: { session: CallSession; isCompact?: boolean }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { cameraTrack, cameraFacing, isMuted } = useStore(session.room.store);
@@ -73,6 +89,7 @@ export function OwnTile({ session }: { session: CallSession }): ReactElement {
       videoTrack={cameraTrack}
       isMuted={isMuted}
       isMirrored={cameraFacing === 'user'}
+      isCompact={isCompact}
     >
       {cameraTrack && (
         <IconButton
@@ -98,14 +115,14 @@ const useStyles = createThemedStyles(colors => ({
   speaking: { borderColor: colors.foreground },
   picture: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 8 },
   nameRow: { position: 'absolute', start: 8, end: 8, bottom: 8, flexDirection: 'row' },
-  // Opaque, so that the name keeps its contrast over video.
-  nameBackdrop: {
+  // Opaque, so that a label keeps its contrast over video.
+  labelBackdrop: {
     flexShrink: 1,
     overflow: 'hidden',
     borderRadius: RADIUS.chip,
     backgroundColor: colors.background,
   },
-  name: {
+  label: {
     minHeight: 26,
     flexDirection: 'row',
     alignItems: 'center',
@@ -113,6 +130,6 @@ const useStyles = createThemedStyles(colors => ({
     paddingHorizontal: 8,
     backgroundColor: colors.fillStrong,
   },
-  nameText: { flexShrink: 1 },
+  labelText: { flexShrink: 1 },
   flipButton: { position: 'absolute', top: 8, end: 8, backgroundColor: colors.background },
 }));

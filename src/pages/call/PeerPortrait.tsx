@@ -1,19 +1,22 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Avatar } from '@/entities/user';
 import type { UserSummary } from '@/shared/api';
 import { createThemedStyles, GUTTER } from '@/shared/theme';
 import { Text } from '@/shared/ui';
 
+const SHORT_SCREEN_HEIGHT = 700;
+
 type PeerPortraitProps = { peer: UserSummary; children: ReactNode };
 
 export function PeerPortrait({ peer, children }: PeerPortraitProps): ReactElement {
   const styles = useStyles();
+  const avatarSize = useWindowDimensions().height < SHORT_SCREEN_HEIGHT ? 56 : 104;
   return (
     <View style={styles.portrait}>
       <View style={styles.outerRing}>
         <View style={styles.innerRing}>
-          <Avatar user={peer} size={104} />
+          <Avatar user={peer} size={avatarSize} />
         </View>
       </View>
       <Text role="heading" variant="heading" align="center" numberOfLines={2}>

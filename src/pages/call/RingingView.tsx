@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { CallStatus, type CallSession } from '@/features/calling';
 import type { UserSummary } from '@/shared/api';
@@ -45,17 +45,19 @@ export function RingingView({ session, peer }: { session: CallSession; peer: Use
   const isCameraOn = useStore(session.room.store, state => state.cameraTrack !== null);
   return (
     <Screen header={<CallHeader />} offlineMessage={t('meetings.call.offline')}>
-      <CameraNotice session={session} />
-      <PeerPortrait peer={peer}>
-        <CallStatus session={session} aria-live="polite" align="center" />
-      </PeerPortrait>
-      {isCameraOn ? (
-        <View style={styles.preview}>
-          <OwnTile session={session} />
-        </View>
-      ) : (
-        <WeaveBand />
-      )}
+      <ScrollView contentContainerStyle={styles.content}>
+        <CameraNotice session={session} />
+        <PeerPortrait peer={peer}>
+          <CallStatus session={session} aria-live="polite" align="center" />
+        </PeerPortrait>
+        {isCameraOn ? (
+          <View style={styles.preview}>
+            <OwnTile session={session} />
+          </View>
+        ) : (
+          <WeaveBand />
+        )}
+      </ScrollView>
       {isIncoming ? (
         <AnswerControls session={session} />
       ) : (
@@ -66,5 +68,6 @@ export function RingingView({ session, peer }: { session: CallSession; peer: Use
 }
 
 const styles = StyleSheet.create({
-  preview: { flexBasis: 280, flexShrink: 1, marginHorizontal: 12 },
+  content: { flexGrow: 1 },
+  preview: { flexGrow: 3, minHeight: 120, maxHeight: 320, marginHorizontal: 12 },
 });

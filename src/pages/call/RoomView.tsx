@@ -12,6 +12,7 @@ import { ParticipantSheet } from './ParticipantSheet';
 import { OwnTile, ParticipantTile } from './ParticipantTile';
 
 const MAX_SINGLE_COLUMN_TILES = 2;
+const MAX_FULL_SIZE_ROWS = 2;
 
 export function RoomView({ session }: { session: CallSession }): ReactElement {
   const { t } = useTranslation();
@@ -23,6 +24,7 @@ export function RoomView({ session }: { session: CallSession }): ReactElement {
   const tileCount = participants.length + 1;
   const columnCount = tileCount > MAX_SINGLE_COLUMN_TILES ? 2 : 1;
   const rowCount = Math.ceil(tileCount / columnCount);
+  const isCompact = rowCount > MAX_FULL_SIZE_ROWS;
   // One wrapping parent keeps each video mounted when the grid changes.
   const cellStyle = [
     styles.cell,
@@ -52,11 +54,15 @@ export function RoomView({ session }: { session: CallSession }): ReactElement {
       <View style={styles.grid}>
         {participants.map(participant => (
           <View key={participant.id} style={cellStyle}>
-            <ParticipantTile {...participant} isSpeaking={participant.id === activeSpeakerId} />
+            <ParticipantTile
+              {...participant}
+              isSpeaking={participant.id === activeSpeakerId}
+              isCompact={isCompact}
+            />
           </View>
         ))}
         <View style={cellStyle}>
-          <OwnTile session={session} />
+          <OwnTile session={session} isCompact={isCompact} />
         </View>
       </View>
       {status === 'connected' && tileCount === 1 && (
