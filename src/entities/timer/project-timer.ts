@@ -12,7 +12,7 @@ import {
   type RunningTimer,
 } from '@/shared/api';
 import { i18n } from '@/shared/i18n';
-import { getBackoffDelay } from '@/shared/lib';
+import { getBackoffDelay, MINUTE_MS } from '@/shared/lib';
 import { showToast } from '@/shared/ui';
 
 export type TimerTarget = Omit<RunningTimer, 'id' | 'startedAt'>;
@@ -29,7 +29,7 @@ export type TimerData = {
 export const TIMER_STORAGE_KEY = 'timer';
 
 export function getRunMinutes(run: StoppedRun): number {
-  return Math.max(0, Math.floor((Date.parse(run.stoppedAt) - Date.parse(run.startedAt)) / 60_000));
+  return Math.max(0, Math.floor((Date.parse(run.stoppedAt) - Date.parse(run.startedAt)) / MINUTE_MS));
 }
 
 /** Starts and stops on the phone first, then mirrors to the server, which turns runs into time entries. */

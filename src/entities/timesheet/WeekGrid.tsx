@@ -4,9 +4,10 @@ import { useWindowDimensions, View } from 'react-native';
 import { useProfile } from '@/entities/account';
 import type { TimesheetDetail } from '@/shared/api';
 import { useFormatters } from '@/shared/i18n';
+import { isWeekend } from '@/shared/lib';
 import { createThemedStyles, GUTTER, RADIUS, TOUCH_TARGET } from '@/shared/theme';
 import { Text, Touchable } from '@/shared/ui';
-import { getWeekdayIndex, listWeekDays, sumMinutes } from './week';
+import { listWeekDays, sumMinutes } from './week';
 
 type GridProject = { id: string; name: string };
 export type GridCell = { project: GridProject; day: string };
@@ -19,8 +20,9 @@ type WeekGridProps = {
   onPressCell: (cell: GridCell) => void;
 };
 
-const WORK_DAY_COUNT = 5;
 const CELL_GAP = 2;
+/** Below this width, in points at normal text size, a weekday is shown as one letter. */
+const MIN_WEEKDAY_NAME_WIDTH = 340;
 const FITTED_TEXT = {
   align: 'center',
   numberOfLines: 1,
@@ -46,8 +48,10 @@ export function WeekGrid({
   const firstWeekday = useProfile().organization.weekStart;
   const days = listWeekDays(timesheet);
   const today = getCalendarDay(Date.now());
+  const { width, fontScale } = useWindowDimensions();
+  const weekdayFormat = width / fontScale < MIN_WEEKDAY_NAME_WIDTH ? 'narrow' : 'short';
   // On a narrow phone the gutter gives way, so that the cells keep their touch target.
-  const paddingHorizontal = Math.min(GUTTER - CELL_GAP, (useWindowDimensions().width - 7 * TOUCH_TARGET) / 2);
+  const paddingHorizontal = Math.min(GUTTER - CELL_GAP, (width - 7 * TOUCH_TARGET) / 2);
 
   function getMinutes(day: string | null, projectId: string | null): number {
     return sumMinutes(
@@ -60,7 +64,7 @@ export function WeekGrid({
 
   /** Arabic has no short weekday names, so its calendars drop the definite article to save width. */
   function formatWeekday(day: string): string {
-    return formatDate(day, { weekday: 'short' }).replace(/^ال/, '');
+    return formatDate(day, { weekday: weekdayFormat }).replace(/^ال/, '');
   }
 
   function describeDay(day: string, minutes: number): string {
@@ -69,7 +73,7 @@ export function WeekGrid({
 
   function renderCell(project: GridProject, day: string): ReactElement {
     const minutes = getMinutes(day, project.id);
-    const emptyStyle = getWeekdayIndex(day, firstWeekday) < WORK_DAY_COUNT ? styles.empty : styles.weekend;
+    const emptyStyle = isWeekend(day, firstWeekday) ? styles.weekend : styles.empty;
     return (
       <Touchable
         key={day}
@@ -108,7 +112,7 @@ export function WeekGrid({
       {listGridProjects(timesheet, extraProjects).map(project => (
         <View key={project.id}>
           <View style={styles.projectLine}>
-            <Text variant="label" color="foreground" numberOfLines={1} style={styles.projectName}>
+            <Text variant="label" color="foreground" numberOfLines={2} style={styles.projectName}>
               {project.name}
             </Text>
             <Text variant="caption">{formatMinutes(getMinutes(null, project.id))}</Text>
@@ -138,7 +142,7 @@ const useStyles = createThemedStyles(colors => ({
   row: { flexDirection: 'row' },
   column: { flex: 1, padding: CELL_GAP },
   today: { borderRadius: RADIUS.chip, backgroundColor: colors.foreground },
-  projectLine: { flexDirection: 'row', alignItems: 'center', gap: 8, paddingHorizontal: CELL_GAP },
+  projectLine: { flexDirection: 'row', alignItems: 'flex-end', gap: 8, paddingHorizontal: CELL_GAP },
   projectName: { flex: 1 },
   cell: { minHeight: TOUCH_TARGET, justifyContent: 'center', borderRadius: RADIUS.chip },
   filled: { backgroundColor: colors.fillStrong },

@@ -1,9 +1,9 @@
 import { addDays } from 'date-fns/addDays';
 import { eachDayOfInterval } from 'date-fns/eachDayOfInterval';
-import { getDay } from 'date-fns/getDay';
 import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
 import type { Formatters } from '@/shared/i18n';
+import { getWeekdayIndex } from '@/shared/lib';
 
 /** Days are `YYYY-MM-DD`, and both bounds are inclusive. */
 export type Week = { weekStart: string; weekEnd: string };
@@ -12,11 +12,6 @@ const DAY_FORMAT = 'yyyy-MM-dd';
 
 export function shiftDay(day: string, dayCount: number): string {
   return lightFormat(addDays(parseISO(day), dayCount), DAY_FORMAT);
-}
-
-/** From 0 to 6. `firstWeekday` is the organization's week start, where 0 is Sunday. */
-export function getWeekdayIndex(day: string, firstWeekday: number): number {
-  return (getDay(parseISO(day)) - firstWeekday + 7) % 7;
 }
 
 export function getCalendarWeek(day: string, firstWeekday: number): Week {

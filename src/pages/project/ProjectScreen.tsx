@@ -62,7 +62,7 @@ function ProjectTasks({ projectId, header }: ProjectTasksProps): ReactElement {
   );
 }
 
-export function ProjectScreen({ route }: ScreenProps<'Project'>): ReactElement {
+export function ProjectScreen({ route, navigation }: ScreenProps<'Project'>): ReactElement {
   const { t } = useTranslation();
   const query = useProject(route.params.projectId);
   const [segment, setSegment] = useState<(typeof SEGMENTS)[number]>('tasks');
@@ -98,6 +98,7 @@ export function ProjectScreen({ route }: ScreenProps<'Project'>): ReactElement {
             title={item.displayName}
             subtitle={item.title}
             trailing={item.isLead && <Chip label={t('projects.project.lead')} />}
+            onPress={() => navigation.navigate('Colleague', { userId: item.id })}
           />
         )}
         ListHeaderComponent={header}

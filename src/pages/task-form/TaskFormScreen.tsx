@@ -16,6 +16,7 @@ import {
   FormField,
   Screen,
   ScreenHeader,
+  showToast,
 } from '@/shared/ui';
 import { AssigneeField } from './AssigneeField';
 
@@ -57,6 +58,7 @@ export function TaskFormScreen({ route, navigation }: ScreenProps<'TaskForm'>): 
   });
 
   function closeForm(): void {
+    showToast(t(task ? 'projects.task.saved' : 'projects.task.added'));
     allowLeaving();
     navigation.goBack();
   }

@@ -72,6 +72,8 @@ export function TaskDetails({ task }: { task: TaskDetail }): ReactElement {
         leading={assignee ? <Avatar user={assignee} /> : <Tile icon="user" />}
         title={assignee?.displayName ?? t('projects.task.unassigned')}
         subtitle={t('projects.task.assignee')}
+        trailing={assignee && <Icon name="chevron-right" />}
+        onPress={assignee ? () => navigation.navigate('Colleague', { userId: assignee.id }) : undefined}
       />
       <ListRow
         leading={<Tile icon="calendar" />}

@@ -1,6 +1,7 @@
+export { getWeekday, getWeekdayIndex, isWeekend } from './calendar';
 export { createCoalescingQueue } from './coalescing-queue';
 export { isAppVisible, isAudioAvailable, useDeviceStore, useIsOnline } from './device-store';
-export { getBackoffDelay, useDebouncedValue, useNow } from './timing';
+export { getBackoffDelay, MINUTE_MS, useDebouncedValue, useNow } from './timing';
 export {
   foldText,
   getTextDirection,

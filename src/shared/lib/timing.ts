@@ -1,5 +1,7 @@
 import { useEffect, useState } from 'react';
 
+export const MINUTE_MS = 60_000;
+
 const BASE_BACKOFF_MS = 1000;
 const MAX_BACKOFF_MS = 20_000;
 

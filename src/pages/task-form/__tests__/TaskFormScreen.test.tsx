@@ -34,6 +34,15 @@ it('refuses a blank title', async () => {
   expect(await screen.findByText('Fill in this field.')).toBeOnTheScreen();
 });
 
+it('confirms that a task was added', async () => {
+  (await renderForm()).on(`POST /projects/${PROJECT_ID}/tasks`, buildTask());
+
+  fireEvent.changeText(screen.getByLabelText('Title'), 'Review limits');
+  await pressButton('Save');
+
+  expect(await screen.findByText('Task added')).toBeOnTheScreen();
+});
+
 it('removes a due date', async () => {
   const api = await renderForm({ params: { task: buildTask({ dueDate: '2027-01-12' }) } });
   api.on('PUT /tasks/task', buildTask());

@@ -1,14 +1,21 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { buildTask, createProjectServices } from '@test/factories/projects';
+import { buildColleague } from '@test/factories/users';
 import { Refusal } from '@test/fakes/api';
-import { renderScreen } from '@test/render';
+import { pressButton } from '@test/press';
+import { getCurrentRoute, renderScreen } from '@test/render';
 import { timerModule } from '@/entities/timer';
 import { TaskScreen } from '../TaskScreen';
 
 async function renderTask(task = buildTask()) {
   const services = createProjectServices();
   services.api.on('GET /tasks/task', task).on('GET /tasks/task/time', { ownMinutes: 95, teamMinutes: null });
-  await renderScreen(TaskScreen, { services, params: { taskId: 'task' }, modules: [timerModule] });
+  await renderScreen(TaskScreen, {
+    services,
+    params: { taskId: 'task' },
+    modules: [timerModule],
+    otherRoutes: ['Colleague'],
+  });
   await screen.findByText('1:35');
   return services.api;
 }
@@ -44,6 +51,14 @@ it('starts the timer on the task', async () => {
 
   await waitFor(() => expect(api.getRequests('POST /timer/start')[0].body.taskId).toBe('task'));
   expect(screen.getByRole('button', { name: 'Stop timer' })).toBeOnTheScreen();
+});
+
+it("opens the assignee's profile", async () => {
+  await renderTask(buildTask({ assignee: buildColleague('omar') }));
+
+  await pressButton(/Omar/);
+
+  expect(getCurrentRoute()).toEqual({ name: 'Colleague', params: { userId: 'omar' } });
 });
 
 it.each([true, false])('offers Edit exactly when canEdit is %s', async canEdit => {
