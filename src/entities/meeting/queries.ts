@@ -4,6 +4,7 @@ import {
   useQuery,
   useQueryClient,
   type InfiniteData,
+  type MutationMeta,
   type UseInfiniteQueryResult,
   type UseMutationResult,
   type UseQueryResult,
@@ -60,6 +61,7 @@ export function useRoomOccupants(): (meeting: MeetingDetails) => string[] {
 /** For any request that changes a meeting and returns it. */
 export function useMeetingMutation<Variables = void>(
   sendRequest: (variables: Variables) => Promise<{ data: MeetingDetails }>,
+  meta?: MutationMeta,
 ): UseMutationResult<MeetingDetails, Error, Variables> {
   const queryClient = useQueryClient();
   return useMutation({
@@ -68,5 +70,6 @@ export function useMeetingMutation<Variables = void>(
       queryClient.setQueryData(buildDetailKey(meeting.id), meeting);
       void queryClient.invalidateQueries({ queryKey: LIST_QUERY_KEY });
     },
+    meta,
   });
 }

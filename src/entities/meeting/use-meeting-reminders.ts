@@ -4,10 +4,9 @@ import { useAccount } from '@/entities/account';
 import { useNotifier } from '@/entities/notification';
 import { getPageItems } from '@/shared/api';
 import { useFormatters } from '@/shared/i18n';
+import { MINUTE_MS } from '@/shared/lib';
 import { useMeetings } from './queries';
 import { getResponse } from './status';
-
-const MINUTE_MS = 60_000;
 
 /** Keeps the phone's reminders equal to the meeting list, which refetches at launch and on each change. */
 export function useMeetingReminders(): void {

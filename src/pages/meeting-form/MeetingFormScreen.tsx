@@ -6,13 +6,14 @@ import { v4 as createUuid } from 'uuid';
 import { useProfile } from '@/entities/account';
 import { useMeetingMutation } from '@/entities/meeting';
 import { createMeeting, updateMeeting, type MeetingInput } from '@/shared/api';
-import { useFormatters } from '@/shared/i18n';
+import { translateError, useFormatters } from '@/shared/i18n';
 import { isolateText } from '@/shared/lib';
 import { useDiscardGuard, type ScreenProps } from '@/shared/navigation';
 import {
   Button,
   createFormResolver,
   DateField,
+  ErrorMessage,
   FormField,
   Screen,
   ScreenHeader,
@@ -44,13 +45,15 @@ export function MeetingFormScreen({ route, navigation }: ScreenProps<'MeetingFor
     'invitees',
   ]);
   const slot = buildSlot({ day, time, durationMin, invitees }, timeZone);
-  const markSaved = useDiscardGuard(formState.isDirty);
+  const allowLeaving = useDiscardGuard(formState.isDirty);
   // A retry after a lost response must not invite everyone to a second meeting.
   const [clientId] = useState(() => createUuid());
-  const saving = useMeetingMutation((body: MeetingInput) =>
-    meeting
-      ? updateMeeting({ path: { meeting_id: meeting.id }, body })
-      : createMeeting({ body: { ...body, clientId } }),
+  const saving = useMeetingMutation(
+    (body: MeetingInput) =>
+      meeting
+        ? updateMeeting({ path: { meeting_id: meeting.id }, body })
+        : createMeeting({ body: { ...body, clientId } }),
+    { showsOwnError: true },
   );
 
   useEffect(() => {
@@ -64,7 +67,7 @@ export function MeetingFormScreen({ route, navigation }: ScreenProps<'MeetingFor
       { ...slot, title, agenda, reminderMin },
       {
         onSuccess({ id }) {
-          markSaved();
+          allowLeaving();
           navigation.popTo('Meeting', { meetingId: id });
         },
       },
@@ -113,6 +116,7 @@ export function MeetingFormScreen({ route, navigation }: ScreenProps<'MeetingFor
         onChange={value => setValue('reminderMin', value, MARK_DIRTY)}
       />
       <FormField control={control} name="agenda" label={t('meetings.agenda')} multiline />
+      {saving.error && <ErrorMessage message={translateError(saving.error)} />}
       <Button
         label={t(meeting ? 'common.save' : 'meetings.form.schedule')}
         isBusy={saving.isPending}

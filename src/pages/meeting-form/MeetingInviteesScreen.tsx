@@ -9,10 +9,10 @@ import { PeoplePicker } from '@/widgets/people-picker';
 export function MeetingInviteesScreen({ route, navigation }: ScreenProps<'MeetingInvitees'>): ReactElement {
   const { t } = useTranslation();
   const [invitees, setInvitees] = useState(route.params.invitees);
-  const markSaved = useDiscardGuard(invitees !== route.params.invitees);
+  const allowLeaving = useDiscardGuard(invitees !== route.params.invitees);
 
   function returnInvitees(): void {
-    markSaved();
+    allowLeaving();
     navigation.popTo('MeetingForm', { invitees }, { merge: true });
   }
 

@@ -6,14 +6,11 @@ import { useProfile } from '@/entities/account';
 import { checkAvailability, unwrapData, type UserSummary } from '@/shared/api';
 import { useLanguage } from '@/shared/appearance';
 import { useFormatters } from '@/shared/i18n';
-import { isolateText } from '@/shared/lib';
+import { isolateText, isWeekend } from '@/shared/lib';
 import { createThemedStyles, RADIUS } from '@/shared/theme';
 import { Icon, Text, type IconName } from '@/shared/ui';
 import type { Slot } from './form-values';
 import { listOverlappingPrayers } from './prayer-times';
-import { getWeekday } from './zoned-time';
-
-const WORKING_DAY_COUNT = 5;
 
 type SlotWarningsProps = { slot: Slot; invitees: UserSummary[]; meetingId?: string };
 
@@ -43,7 +40,6 @@ export function SlotWarnings({ slot, invitees, meetingId }: SlotWarningsProps): 
     meta: { isTransient: true },
   });
 
-  const dayOfWeek = (getWeekday(getCalendarDay(slot.startAt)) - organization.weekStart + 7) % 7;
   const prayers = listOverlappingPrayers(Date.parse(slot.startAt), Date.parse(slot.endAt), organization);
   const busyNames = invitees
     .filter(({ id }) => data?.busyUserIds.includes(id))
@@ -51,7 +47,9 @@ export function SlotWarnings({ slot, invitees, meetingId }: SlotWarningsProps): 
 
   return (
     <View aria-live="polite" style={styles.notes}>
-      {dayOfWeek >= WORKING_DAY_COUNT && <Note icon="calendar-alert" text={t('meetings.warnings.weekend')} />}
+      {isWeekend(getCalendarDay(slot.startAt), organization.weekStart) && (
+        <Note icon="calendar-alert" text={t('meetings.warnings.weekend')} />
+      )}
       {prayers.map(({ name, timeMs }) => (
         <Note
           key={timeMs}

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { zMeetingInput, type MeetingDetails, type UserSummary } from '@/shared/api';
-import { convertToInstant, convertToWallTime, MINUTE_MS } from './zoned-time';
+import { MINUTE_MS } from '@/shared/lib';
+import { convertToInstant, convertToWallTime } from './zoned-time';
 
 const SLOT_MS = 30 * MINUTE_MS;
 

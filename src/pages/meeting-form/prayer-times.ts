@@ -1,7 +1,8 @@
 import { CalculationMethod, Coordinates, PrayerTimes } from 'adhan';
 import type { OrganizationSettings } from '@/shared/api';
 import { convertToHijri } from '@/shared/i18n';
-import { convertToWallTime, getWeekday, MINUTE_MS } from './zoned-time';
+import { getWeekday, MINUTE_MS } from '@/shared/lib';
+import { convertToWallTime } from './zoned-time';
 
 export type Prayer = { name: 'fajr' | 'dhuhr' | 'jumuah' | 'asr' | 'maghrib' | 'isha'; timeMs: number };
 

@@ -1,8 +1,6 @@
 /** A date and time of day on the clocks of a time zone: `YYYY-MM-DD` and `HH:mm`. */
 export type WallTime = { day: string; time: string };
 
-export const MINUTE_MS = 60_000;
-
 export function convertToWallTime(timeMs: number, timeZone: string): WallTime {
   const format = (options: Intl.DateTimeFormatOptions): string =>
     new Intl.DateTimeFormat('en-GB', { ...options, timeZone }).format(timeMs);
@@ -21,9 +19,4 @@ export function convertToInstant(wallTime: WallTime, timeZone: string): number {
     timeMs + parseAsUtc(wallTime) - parseAsUtc(convertToWallTime(timeMs, timeZone));
   // The first correction can cross a daylight saving change.
   return correctEstimate(correctEstimate(parseAsUtc(wallTime)));
-}
-
-/** 0 is Sunday. */
-export function getWeekday(day: string): number {
-  return new Date(day).getUTCDay();
 }

@@ -5,7 +5,7 @@ import { useMeetings, useRoomOccupants } from '@/entities/meeting';
 import { NotificationPermissionNotice } from '@/features/allow-notifications';
 import { getPageItems, type MeetingDetails } from '@/shared/api';
 import { useFormatters } from '@/shared/i18n';
-import { useNow } from '@/shared/lib';
+import { MINUTE_MS, useNow } from '@/shared/lib';
 import { useAppNavigation } from '@/shared/navigation';
 import { EmptyState, FLOATING_BUTTON_CLEARANCE, FloatingButton, QueryList, SectionLabel } from '@/shared/ui';
 import { MeetingRow } from './MeetingRow';
@@ -16,7 +16,7 @@ export function MeetingList(): ReactElement {
   const navigation = useAppNavigation();
   const query = useMeetings();
   const getOccupantIds = useRoomOccupants();
-  const today = getCalendarDay(useNow(60_000));
+  const today = getCalendarDay(useNow(MINUTE_MS));
 
   // A list that was saved on an earlier day still has that day's meetings.
   const meetings = getPageItems(query.data).filter(meeting => getCalendarDay(meeting.endAt) >= today);

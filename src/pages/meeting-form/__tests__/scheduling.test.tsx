@@ -4,9 +4,10 @@ import { createFakeServices } from '@test/fakes';
 import { getCurrentRoute, renderScreen } from '@test/render';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import fc from 'fast-check';
+import { MINUTE_MS } from '@/shared/lib';
 import { MeetingFormScreen } from '../MeetingFormScreen';
 import { listOverlappingPrayers, listPrayers } from '../prayer-times';
-import { convertToInstant, convertToWallTime, MINUTE_MS } from '../zoned-time';
+import { convertToInstant, convertToWallTime } from '../zoned-time';
 
 const { organization } = buildProfile();
 
@@ -97,14 +98,14 @@ describe('the form', () => {
     ]);
   });
 
-  it('keeps the input when the server refuses', async () => {
+  it('shows a refusal in the form, which keeps its input', async () => {
     const { api } = await renderForm();
     api.refuse('POST /meetings', 422, 'meeting_in_past');
     fireEvent.changeText(screen.getByLabelText('Title'), 'Retrospective');
 
     fireEvent.press(screen.getByRole('button', { name: 'Schedule' }));
 
-    expect(await screen.findByText(/^That time has passed/)).toBeOnTheScreen();
+    expect(await screen.findByRole('alert')).toHaveTextContent(/^That time has passed/);
     expect(screen.getByLabelText('Title')).toHaveDisplayValue('Retrospective');
   });
 });

@@ -6,9 +6,8 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { useMeetingReminders } from '@/entities/meeting';
 import { notificationModule } from '@/entities/notification';
 import { settingsModule } from '@/entities/settings';
+import { MINUTE_MS } from '@/shared/lib';
 import { MeetingScreen } from '../MeetingScreen';
-
-const MINUTE_MS = 60_000;
 
 beforeEach(() => jest.useFakeTimers());
 
