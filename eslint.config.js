@@ -42,6 +42,15 @@ const GLOBALS_MISSING_ON_HERMES = [
   'window',
 ];
 
+const PROPERTIES_MISSING_ON_HERMES = [
+  ...['any', 'timeout'].map(property => ({ object: 'AbortSignal', property })),
+  ...['DisplayNames', 'DurationFormat', 'ListFormat', 'Locale', 'RelativeTimeFormat', 'Segmenter'].map(
+    property => ({ object: 'Intl', property }),
+  ),
+  ...['canParse', 'parse'].map(property => ({ object: 'URL', property })),
+  ...['formatRange', 'formatToParts', 'throwIfAborted', 'toSorted'].map(property => ({ property })),
+];
+
 function buildLayerPatterns(layer) {
   const forbiddenLayers = LAYERS.slice(0, LAYERS.indexOf(layer));
   if (LAYERS_WITH_ISOLATED_SLICES.includes(layer)) {
@@ -83,7 +92,13 @@ module.exports = [
       '@typescript-eslint/no-explicit-any': 'error',
     },
   },
-  { files: ['src/**'], rules: { 'no-restricted-globals': ['error', ...GLOBALS_MISSING_ON_HERMES] } },
+  {
+    files: ['src/**'],
+    rules: {
+      'no-restricted-globals': ['error', ...GLOBALS_MISSING_ON_HERMES],
+      'no-restricted-properties': ['error', ...PROPERTIES_MISSING_ON_HERMES],
+    },
+  },
   ...LAYERS.map(layer =>
     restrictImports([`src/${layer}/**`], [...buildLayerPatterns(layer), nativeLibraryPattern]),
   ),

@@ -1,8 +1,10 @@
 /** `npm run bundle`: builds both release bundles, compiles them to Hermes bytecode, and checks their content. */
 import { execFileSync } from 'node:child_process';
 import { mkdirSync, readFileSync, statSync } from 'node:fs';
+import type { SourceMapPayload } from 'node:module';
 import path from 'node:path';
 import logins from '../dev/logins.json';
+import { listMissingGlobals } from './missing-globals';
 
 const OUTPUT_DIRECTORY = '.cache/bundles';
 const MAX_BYTECODE_BYTES = 8_000_000;
@@ -12,13 +14,16 @@ const FORBIDDEN_SOURCE =
   /^(dev|test|e2e)\/|^src\/.*__tests__|node_modules\/(react-dom|react-native-web|sql\.js|pdfjs-dist|html-to-image)\//;
 
 function listProblems(bundlePath: string): string[] {
-  const sources: string[] = JSON.parse(readFileSync(`${bundlePath}.map`, 'utf8')).sources;
+  const sourceMap: SourceMapPayload = JSON.parse(readFileSync(`${bundlePath}.map`, 'utf8'));
   const code = readFileSync(bundlePath, 'utf8');
   return [
-    ...sources
+    ...sourceMap.sources
       .map(source => path.relative('.', source))
       .filter(source => FORBIDDEN_SOURCE.test(source))
       .map(source => `includes ${source}`),
+    ...listMissingGlobals(code, sourceMap).map(
+      ({ source, name }) => `${path.relative('.', source)} reads the global ${name}, which Hermes lacks`,
+    ),
     ...logins
       .filter(({ password }) => code.includes(password))
       .map(({ username }) => `includes the password of ${username}`),

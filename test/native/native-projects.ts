@@ -109,6 +109,40 @@ test('Android backups are off', () => {
   assert.deepEqual(listAttributes('application', 'allowBackup'), ['false']);
 });
 
+test('only debug builds allow cleartext', () => {
+  assert.deepEqual(listAttributes('application', 'usesCleartextTraffic'), ['${usesCleartextTraffic}']);
+  assert.deepEqual(infoPlist.NSAppTransportSecurity, { NSAllowsArbitraryLoads: false });
+});
+
+test('an iOS debug build can reach the development server', () => {
+  const scripts = Object.values(xcodeObjects.PBXShellScriptBuildPhase).map(phase => phase.shellScript);
+
+  assert.match(scripts.join('\n'), /= Debug .*NSAppTransportSecurity\.NSAllowsLocalNetworking -bool YES/);
+});
+
+test('the scene manifest names a scene delegate that exists', () => {
+  const [{ UISceneDelegateClassName: qualifiedName }] =
+    infoPlist.UIApplicationSceneManifest.UISceneConfigurations.UIWindowSceneSessionRoleApplication;
+  const className = qualifiedName.replace('$(PRODUCT_MODULE_NAME).', '');
+
+  assert.match(
+    readText(`ios/Sadu/${className}.swift`),
+    new RegExp(`class ${className}:.*UIWindowSceneDelegate`),
+  );
+});
+
+test('no Nitro module has the Swift conversion that Xcode 26 rejects', () => {
+  const bridgeFiles = Object.keys(packageJson.dependencies)
+    .map(name => `node_modules/${name}/nitrogen/generated/ios/swift`)
+    .filter(existsSync)
+    .flatMap(directory => readdirSync(directory).map(file => `${directory}/${file}`));
+
+  assert.deepEqual(
+    bridgeFiles.filter(file => readText(file).includes('Bool(fromCxx:')),
+    [],
+  );
+});
+
 test('both platforms register the URL scheme', () => {
   assert.ok(listAttributes('data', 'scheme').includes('sadu'));
   assert.deepEqual(infoPlist.CFBundleURLTypes[0].CFBundleURLSchemes, ['sadu']);
