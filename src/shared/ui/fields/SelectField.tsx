@@ -68,6 +68,7 @@ const useStyles = createThemedStyles(colors => ({
     alignItems: 'center',
     gap: 8,
     paddingHorizontal: 12,
+    paddingVertical: 6,
   },
   value: { flex: 1 },
 }));

@@ -75,14 +75,12 @@ function ConfirmationDialog(props: Confirmation & { onConfirm: () => void }): Re
     <Overlay onClose={closePrompt}>
       <View style={styles.dialogFrame}>
         <Card>
-          <Text role="heading" variant="heading">
-            {props.title}
-          </Text>
-          {props.message ? (
-            <ScrollView style={styles.message}>
-              <Text color="textSecondary">{props.message}</Text>
-            </ScrollView>
-          ) : null}
+          <ScrollView style={styles.texts} contentContainerStyle={styles.textsContent}>
+            <Text role="heading" variant="heading">
+              {props.title}
+            </Text>
+            {props.message ? <Text color="textSecondary">{props.message}</Text> : null}
+          </ScrollView>
           <View style={styles.buttons}>
             <Button
               isCompact
@@ -114,6 +112,7 @@ export function PromptHost(): ReactNode {
 
 const styles = StyleSheet.create({
   dialogFrame: { flex: 1, justifyContent: 'center', padding: GUTTER, pointerEvents: 'box-none' },
-  message: { maxHeight: 320 },
+  texts: { maxHeight: 380 },
+  textsContent: { gap: 8 },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', gap: 8, marginTop: 8 },
 });
