@@ -1,6 +1,7 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { I18nextProvider } from 'react-i18next';
 import { StatusBar, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
@@ -8,6 +9,7 @@ import { Portal } from 'react-native-paper';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { AccountContext, type Account } from '@/entities/account';
 import { useDirection } from '@/shared/appearance';
+import { i18n } from '@/shared/i18n';
 import { navigationRef } from '@/shared/navigation';
 import { ServicesContext, type Services } from '@/shared/services';
 import { useColors, useThemeName } from '@/shared/theme';
@@ -26,16 +28,18 @@ export function RootProviders({
   const direction = useDirection();
   return (
     <ServicesContext value={services}>
-      <GestureHandlerRootView style={styles.root}>
-        <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-          <KeyboardProvider>
-            <StatusBar barStyle={useThemeName() === 'dark' ? 'light-content' : 'dark-content'} />
-            <View style={[styles.root, { backgroundColor, direction }]}>
-              <PendingTargetProvider>{children}</PendingTargetProvider>
-            </View>
-          </KeyboardProvider>
-        </SafeAreaProvider>
-      </GestureHandlerRootView>
+      <I18nextProvider i18n={i18n}>
+        <GestureHandlerRootView style={styles.root}>
+          <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+            <KeyboardProvider>
+              <StatusBar barStyle={useThemeName() === 'dark' ? 'light-content' : 'dark-content'} />
+              <View style={[styles.root, { backgroundColor, direction }]}>
+                <PendingTargetProvider>{children}</PendingTargetProvider>
+              </View>
+            </KeyboardProvider>
+          </SafeAreaProvider>
+        </GestureHandlerRootView>
+      </I18nextProvider>
     </ServicesContext>
   );
 }

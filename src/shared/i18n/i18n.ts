@@ -1,7 +1,6 @@
 // Hermes has no Intl.PluralRules, and i18next would silently fall back to two plural forms.
 import 'intl-pluralrules';
 import { createInstance } from 'i18next';
-import { initReactI18next } from 'react-i18next';
 import { useAppearanceStore } from '@/shared/appearance';
 import { hasArabicScript, isolateText, toArabicDigits } from '@/shared/lib';
 import { ar } from './ar';
@@ -13,6 +12,7 @@ declare module 'i18next' {
   }
 }
 
+/** Components get it from I18nextProvider: Metro evaluates this module only when `i18n` is first used. */
 export const i18n = createInstance();
 
 /** Numbers take the language's digits, and text that can differ in direction is isolated. */
@@ -24,7 +24,7 @@ function formatInterpolatedValue(value: string): string {
   return isArabic || hasArabicScript(value) ? isolateText(value) : value;
 }
 
-void i18n.use(initReactI18next).init({
+void i18n.init({
   resources: { ar: { translation: ar }, en: { translation: en } },
   lng: useAppearanceStore.getState().language,
   initAsync: false,
