@@ -2,15 +2,15 @@
 
 import uuid
 
-from sqlalchemy import ColumnElement, Select, and_, func, or_, select
+from sqlalchemy import ColumnElement, Select, and_, any_, func, or_, select
 from sqlalchemy.orm import aliased
 
+from sadu.core.database import build_id_array
 from sadu.core.errors import ForbiddenError, NotFoundError
 from sadu.core.runtime import Transaction
 from sadu.documents.models import (
     ApprovalRoute,
     Document,
-    DocumentPage,
     DocumentVersion,
     Folder,
     FolderPermission,
@@ -84,17 +84,27 @@ def select_routed_version_ids(user: User) -> Select[uuid.UUID]:
     )
 
 
+def select_routed_document_ids(user: User) -> Select[uuid.UUID]:
+    return select_routed_version_ids(user).with_only_columns(OwnRoute.document_id).where(OwnRoute.is_current)
+
+
+def build_live_condition(user: User) -> ColumnElement[bool]:
+    return and_(Document.organization_id == user.organization_id, Document.deleted_at.is_(None))
+
+
 def build_read_condition(user: User) -> ColumnElement[bool]:
     """`user` may read a document's folder, or is an approver on its current route."""
-    routed_ids = (
-        select(OwnRoute.document_id)
-        .join(OwnStep, OwnStep.route_id == OwnRoute.id)
-        .where(OwnRoute.is_current, OwnStep.approver_id == user.id, ~OwnStep.is_reassigned)
+    return build_live_condition(user) & or_(
+        Document.folder_id.in_(select_folder_ids(user)), Document.id.in_(select_routed_document_ids(user))
     )
-    return and_(
-        Document.organization_id == user.organization_id,
-        Document.deleted_at.is_(None),
-        or_(Document.folder_id.in_(select_folder_ids(user)), Document.id.in_(routed_ids)),
+
+
+async def load_read_condition(transaction: Transaction, user: User) -> ColumnElement[bool]:
+    """`build_read_condition` for a search: the ids tell PostgreSQL how much of the library `user` sees."""
+    folder_ids = build_id_array(await transaction.session.scalars(select_folder_ids(user)))
+    routed_ids = build_id_array(await transaction.session.scalars(select_routed_document_ids(user)))
+    return build_live_condition(user) & or_(
+        Document.folder_id == any_(folder_ids), Document.id == any_(routed_ids)
     )
 
 
@@ -114,14 +124,6 @@ def select_versions(user: User) -> Select[DocumentVersion]:
                 DocumentVersion.id.in_(select_routed_version_ids(user)),
             )
         )
-    )
-
-
-def select_pages(user: User) -> Select[DocumentPage, Document]:
-    return (
-        select(DocumentPage, Document)
-        .join(Document, Document.id == DocumentPage.document_id)
-        .where(build_read_condition(user))
     )
 
 

@@ -8,7 +8,7 @@ from sqlalchemy.dialects.postgresql import distinct_on
 from sadu.core.database import build_id_array, force_custom_plans
 from sadu.core.pagination import PAGE_SIZE, Page, decode_cursor, split_page
 from sadu.core.runtime import AnyRow, Transaction
-from sadu.core.search import build_search_condition, find_match_ranges
+from sadu.core.search import build_candidate_condition, build_search_condition, find_match_ranges
 from sadu.documents import access
 from sadu.documents.document_queries import load_documents
 from sadu.documents.models import Document, DocumentPage
@@ -18,7 +18,7 @@ from sadu.users.models import User
 SORT_KEY_ADAPTER = TypeAdapter(tuple[bool, AwareDatetime, uuid.UUID])
 WORDS_BEFORE_MATCH = 4
 EXCERPT_WORD_COUNT = 20
-COMMON_WORD_PAGE_COUNT = 300
+COMMON_WORD_PAGE_COUNT = 1000
 
 
 def build_excerpt(text: str, search_query: str) -> str:
@@ -45,20 +45,51 @@ def build_result(
     )
 
 
-async def build_page_condition(
-    transaction: Transaction, search_query: str, is_page_match: ColumnElement[bool]
+async def load_page_condition(
+    transaction: Transaction, is_page_candidate: ColumnElement[bool], is_page_match: ColumnElement[bool]
 ) -> ColumnElement[bool]:
-    """The index lists the documents of a rare word. A common word is tested document by document."""
-    result = await transaction.session.scalars(
-        select(DocumentPage.document_id)
-        .where(build_search_condition(DocumentPage.search_text, search_query))
-        .limit(COMMON_WORD_PAGE_COUNT)
-    )
-    document_ids = result.all()
-    if len(document_ids) < COMMON_WORD_PAGE_COUNT:
-        return Document.id == any_(build_id_array(document_ids))
+    """A document has a matching page. The index lists the candidates, unless the words are common."""
+    # With the limit inside, PostgreSQL would expect an early end and read the table instead of the index.
+    candidates = select(DocumentPage.document_id).where(is_page_candidate).cte().prefix_with("MATERIALIZED")
+    result = await transaction.session.scalars(select(candidates).limit(COMMON_WORD_PAGE_COUNT))
+    candidate_ids = result.all()
+    # Unlike EXISTS, a scalar subquery runs document by document, and stops when the outer query has enough.
     first_match = select(DocumentPage.number).where(DocumentPage.document_id == Document.id, is_page_match)
-    return first_match.limit(1).scalar_subquery().is_not(None)
+    has_matching_page = first_match.limit(1).scalar_subquery().is_not(None)
+    if len(candidate_ids) == COMMON_WORD_PAGE_COUNT:
+        return has_matching_page
+    return (Document.id == any_(build_id_array(candidate_ids))) & has_matching_page
+
+
+async def fetch_sort_keys(
+    transaction: Transaction, user: User, search_query: str, cursor: str | None
+) -> list[AnyRow]:
+    """A statement for each kind of match, so that a common word stops at the first full page."""
+    cursor_key = decode_cursor(cursor, SORT_KEY_ADAPTER) if cursor else None
+    is_readable = await access.load_read_condition(transaction, user)
+
+    async def fetch_matches(is_by_name: bool, condition: ColumnElement[bool], row_count: int) -> list[AnyRow]:
+        sort_key = (literal(is_by_name), Document.updated_at, Document.id)
+        query = (
+            select(*sort_key)
+            .where(is_readable, condition, tuple_(*sort_key) < cursor_key if cursor_key else true())
+            .order_by(Document.updated_at.desc(), Document.id.desc())
+            .limit(row_count)
+        )
+        return list(await transaction.fetch_rows(query))
+
+    rows = await fetch_matches(
+        True, build_search_condition(Document.search_text, search_query), PAGE_SIZE + 1
+    )
+    if len(rows) > PAGE_SIZE:
+        return rows
+    is_name_match = build_search_condition(Document.search_text, search_query, use_index=False)
+    has_matching_page = await load_page_condition(
+        transaction,
+        build_candidate_condition(DocumentPage.search_text, search_query),
+        build_search_condition(DocumentPage.search_text, search_query, use_index=False),
+    )
+    return rows + await fetch_matches(False, ~is_name_match & has_matching_page, PAGE_SIZE + 1 - len(rows))
 
 
 async def search_documents(
@@ -66,25 +97,9 @@ async def search_documents(
 ) -> Page[DocumentSearchResult]:
     """Matches by name, then matches by the text of one page; each from newest to oldest."""
     await force_custom_plans(transaction.session)
-    is_name_match = build_search_condition(Document.search_text, search_query)
     is_page_match = build_search_condition(DocumentPage.search_text, search_query, use_index=False)
-    has_matching_page = await build_page_condition(transaction, search_query, is_page_match)
-    cursor_key = decode_cursor(cursor, SORT_KEY_ADAPTER) if cursor else None
-    matches: list[AnyRow] = []
-    # A statement for each kind of match, so that a common word stops at the first full page.
-    for is_by_name, condition in ((True, is_name_match), (False, ~is_name_match & has_matching_page)):
-        sort_key = (literal(is_by_name), Document.updated_at, Document.id)
-        query = (
-            select(*sort_key)
-            .where(access.build_read_condition(user), condition)
-            .where(tuple_(*sort_key) < cursor_key if cursor_key else true())
-            .order_by(Document.updated_at.desc(), Document.id.desc())
-            .limit(PAGE_SIZE + 1 - len(matches))
-        )
-        matches += await transaction.session.execute(query)
-    rows, next_cursor = split_page(matches, tuple)
+    rows, next_cursor = split_page(await fetch_sort_keys(transaction, user, search_query, cursor), tuple)
     document_ids = [row.id for row in rows]
-
     matching_pages = await transaction.session.scalars(
         select(DocumentPage)
         .where(DocumentPage.document_id.in_(document_ids), is_page_match)

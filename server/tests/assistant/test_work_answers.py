@@ -116,6 +116,22 @@ async def test_message_search_finds_a_sender_message_on_the_topic(sara, omar, no
     assert [(source["id"], source["sequence"]) for source in turn["sources"]] == [(message["id"], 1)]
 
 
+async def test_message_search_lists_messages_with_every_word_before_newer_ones(sara, omar, clock):
+    chat_id = await create_direct_chat(omar, sara)
+    for text in ("Warehouse budget", "Warehouse keys", "Lunch", "Warehouse budget again", "Travel budget"):
+        await send_message(omar, chat_id, text)
+        clock.advance(seconds=1)
+
+    turn = await ask(sara, "find messages about the warehouse budget")
+
+    assert list_titles(turn) == [
+        "Warehouse budget again",
+        "Warehouse budget",
+        "Travel budget",
+        "Warehouse keys",
+    ]
+
+
 async def test_message_search_skips_a_deleted_message(sara, omar):
     message = await send_message(omar, await create_direct_chat(omar, sara), "The budget is approved")
     await request_frame(omar, "message.delete", messageId=message["id"])

@@ -6,7 +6,9 @@ from hypothesis import strategies as st
 from sqlalchemy import literal, select
 
 from sadu.core.search import build_search_condition, find_match_ranges, normalize_text
+from sadu.core.search.lexicon import WORD_FORMS
 from sadu.core.search.normalization import list_source_indexes
+from sadu.core.search.terms import build_term
 
 
 def load_pairs(file_name):
@@ -55,8 +57,43 @@ async def test_special_characters_match_themselves(runtime, query):
     assert await is_match(runtime, query, f"before {query} after")
 
 
+@pytest.mark.parametrize(
+    ("query", "text"),
+    [
+        ("hr", "Ask HR first"),
+        ("hr", "(HRIS)"),
+        ("hr", "راجع الـHR"),
+        ("am", "at 10am"),
+        ("ok", "👍okay"),
+        ("تم", "✅تمام"),
+        ("رد", "وصل الرد"),
+        ("حقوق", "«حق» الموظف"),
+        ("e-id", "Your eID"),
+        ("42", "INV0042"),
+    ],
+)
+async def test_two_letters_are_found_after_any_character_that_the_pattern_allows(runtime, query, text):
+    assert await is_match(runtime, query, text)
+
+
 async def test_query_of_only_diacritics_matches_nothing(runtime):
     assert not await is_match(runtime, "ًّ", "مُهِمٌّ")
+
+
+def test_each_listed_form_contains_an_indexed_substring_of_its_other_forms():
+    unindexed_pairs = [
+        (word, form)
+        for word, forms in WORD_FORMS.items()
+        for form in forms
+        if not any(substring in form for substring in build_term(word).substrings)
+    ]
+
+    assert unindexed_pairs == []
+
+
+@pytest.mark.parametrize("word", ["خطة", "المدة", "ماء"])
+def test_word_with_a_two_letter_base_has_trigrams(word):
+    assert min(map(len, build_term(normalize_text(word)).substrings)) == 3
 
 
 def test_every_matching_pair_has_a_highlight():

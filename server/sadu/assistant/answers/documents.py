@@ -3,12 +3,13 @@
 import uuid
 from collections.abc import Sequence
 
-from sqlalchemy import Select, select
+from sqlalchemy import Select, and_, select
 
 from sadu.assistant.answers.context import MAX_LISTED_ITEMS, AnswerContext, cite_item, shorten_text
 from sadu.assistant.answers.date_ranges import DateRange, format_dates
 from sadu.assistant.answers.matching import (
     STRICT_COVERAGE,
+    build_all_terms_condition,
     build_coverage,
     build_match_condition,
     build_terms,
@@ -16,10 +17,16 @@ from sadu.assistant.answers.matching import (
 from sadu.assistant.answers.wording import Noun, Phrase
 from sadu.assistant.schemas import AssistantAnswer, AssistantListItem
 from sadu.core.formatting import format_minutes, isolate_text
-from sadu.documents.access import IS_CURRENT_ROUTE, select_documents, select_routed_documents
+from sadu.documents.access import (
+    IS_CURRENT_ROUTE,
+    load_read_condition,
+    select_documents,
+    select_routed_documents,
+)
 from sadu.documents.document_queries import load_documents
 from sadu.documents.models import ApprovalRoute, Document, DocumentPage, RouteState, RoutingStep
 from sadu.documents.schemas import LibraryDocument, RouteProgress
+from sadu.documents.search import load_page_condition
 from sadu.timesheets.queries import list_pending_timesheets
 from sadu.users.models import User
 
@@ -168,18 +175,19 @@ async def answer_document_status(context: AnswerContext) -> AssistantAnswer:
 
 async def find_documents(context: AnswerContext) -> list[LibraryDocument]:
     """Documents whose name matches, or else those with every word on one page."""
-    readable = select_documents(context.user)
+    readable = select(Document).where(await load_read_condition(context.transaction, context.user))
     newest = readable.order_by(Document.updated_at.desc())
     if not context.search_words:
         return await fetch_documents(context, newest)
     if documents := await fetch_documents(context, select_by_name(context, readable)):
         return documents
-    conditions = (
-        term.build_condition(DocumentPage.search_text) for term in build_terms(context.search_words)
+    terms = build_terms(context.search_words)
+    has_matching_page = await load_page_condition(
+        context.transaction,
+        and_(*(term.build_candidate_condition(DocumentPage.search_text) for term in terms)),
+        build_all_terms_condition(DocumentPage.search_text, terms, use_index=False),
     )
-    return await fetch_documents(
-        context, newest.where(Document.id.in_(select(DocumentPage.document_id).where(*conditions)))
-    )
+    return await fetch_documents(context, newest.where(has_matching_page))
 
 
 async def answer_document_search(context: AnswerContext) -> AssistantAnswer:

@@ -5,10 +5,10 @@ from collections.abc import Sequence
 from dataclasses import dataclass, field
 from functools import lru_cache
 
-from sqlalchemy import ColumnElement, SQLColumnExpression, and_, case, literal, or_
+from sqlalchemy import ColumnElement, SQLColumnExpression, and_, case, literal, or_, true
 
 from sadu.assistant.understanding.lexicon import find_synonyms, is_generic_word
-from sadu.core.search import build_search_condition
+from sadu.core.search import build_candidate_condition, build_search_condition
 from sadu.core.search.terms import build_term
 
 GENERIC_WEIGHT = 0.3
@@ -29,14 +29,15 @@ class Term:
     typed_word: str = field(compare=False)
 
     def build_condition(self, column: SQLColumnExpression[str]) -> ColumnElement[bool]:
-        return or_(*(build_search_condition(column, word) for word in self.words))
+        """No index serves it. Add `build_candidate_condition` for that."""
+        return or_(*(build_search_condition(column, word, use_index=False) for word in self.words))
 
     def build_candidate_condition(self, column: SQLColumnExpression[str]) -> ColumnElement[bool]:
-        """A cheaper condition that also accepts some text without the word."""
-        return or_(*(column.contains(part, autoescape=True) for part in list_substrings(self.words)))
+        """A cheaper, indexed condition that also accepts some text without the word."""
+        return or_(*(build_candidate_condition(column, word) for word in self.words))
 
     def may_be_in(self, normalized_text: str) -> bool:
-        """The test of `build_candidate_condition`, which is many times faster than the pattern."""
+        """A test that is many times faster than the pattern, and also accepts some text without the word."""
         return any(substring in normalized_text for substring in list_substrings(self.words))
 
     def is_in(self, normalized_text: str) -> bool:
@@ -66,6 +67,13 @@ def build_terms(words: Sequence[str]) -> list[Term]:
         for word in words
     )
     return list(dict.fromkeys(terms))
+
+
+def build_all_terms_condition(
+    column: SQLColumnExpression[str], terms: Sequence[Term], *, use_index: bool = True
+) -> ColumnElement[bool]:
+    candidate_conditions = [term.build_candidate_condition(column) for term in terms] if use_index else []
+    return and_(true(), *candidate_conditions, *(term.build_condition(column) for term in terms))
 
 
 def build_coverage(column: SQLColumnExpression[str], terms: Sequence[Term]) -> ColumnElement[float]:

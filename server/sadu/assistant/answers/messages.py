@@ -1,38 +1,62 @@
+import uuid
+from functools import partial
+
 from sqlalchemy import select
 
 from sadu.assistant.answers.context import MAX_LISTED_ITEMS, AnswerContext, shorten_text
-from sadu.assistant.answers.matching import LOOSE_COVERAGE, build_coverage, build_match_condition, build_terms
+from sadu.assistant.answers.date_ranges import DateRange
+from sadu.assistant.answers.matching import (
+    LOOSE_COVERAGE,
+    build_all_terms_condition,
+    build_coverage,
+    build_match_condition,
+    build_terms,
+)
 from sadu.assistant.answers.meetings import describe_person
 from sadu.assistant.schemas import AssistantAnswer, AssistantListItem, AssistantSource
 from sadu.assistant.understanding.periods import is_calendar_name
 from sadu.attachments.models import Attachment
-from sadu.chat.access import build_visible_condition
 from sadu.chat.models import Conversation, Message
+from sadu.chat.search import fetch_newest_rows, load_scope_condition
 from sadu.core.formatting import isolate_text
 from sadu.users.models import User
 
 
+async def find_message_ids(context: AnswerContext, period: DateRange | None) -> list[uuid.UUID]:
+    """The newest messages with every word, then those with the most words."""
+    transaction = context.transaction
+    query = select(Message.id).where(
+        await load_scope_condition(transaction, context.user), ~Message.deleted, Message.search_text != ""
+    )
+    if context.person:
+        query = query.where(Message.sender_id == context.person.id)
+    if period:
+        query = query.where(period.build_time_condition(Message.sent_at, context.writer.zone))
+    terms = build_terms([word for word in context.search_words if not (period and is_calendar_name(word))])
+    build_condition = partial(build_all_terms_condition, Message.search_text, terms)
+    rows = await fetch_newest_rows(transaction, query, build_condition, transaction.now, MAX_LISTED_ITEMS)
+    message_ids = [row.id for row in rows]
+    if len(terms) > 1 and len(message_ids) < MAX_LISTED_ITEMS:
+        message_ids += await context.session.scalars(
+            query.where(Message.id.not_in(message_ids))
+            .where(build_match_condition(Message.search_text, terms, LOOSE_COVERAGE))
+            .order_by(build_coverage(Message.search_text, terms).desc(), Message.sent_at.desc())
+            .limit(MAX_LISTED_ITEMS - len(message_ids))
+        )
+    return message_ids
+
+
 async def answer_message_search(context: AnswerContext) -> AssistantAnswer:
-    writer = context.writer
-    query = (
+    writer, period = context.writer, context.find_search_period()
+    message_ids = await find_message_ids(context, period)
+    result = await context.session.execute(
         select(Message, User.display_name, Conversation.title, Attachment.name)
         .join_from(Message, User, User.id == Message.sender_id)
         .join(Conversation, Conversation.id == Message.conversation_id)
         .outerjoin(Attachment, Attachment.id == Message.attachment_id)
-        .where(build_visible_condition(context.user), ~Message.deleted, Message.search_text != "")
+        .where(Message.id.in_(message_ids))
     )
-    if context.person:
-        query = query.where(Message.sender_id == context.person.id)
-    period = context.find_search_period()
-    if period:
-        query = query.where(period.build_time_condition(Message.sent_at, writer.zone))
-    search_words = [word for word in context.search_words if not (period and is_calendar_name(word))]
-    if terms := build_terms(search_words):
-        query = query.where(build_match_condition(Message.search_text, terms, LOOSE_COVERAGE))
-        query = query.order_by(build_coverage(Message.search_text, terms).desc())
-    rows = (
-        await context.session.execute(query.order_by(Message.sent_at.desc()).limit(MAX_LISTED_ITEMS))
-    ).all()
+    rows = sorted(result, key=lambda row: message_ids.index(row.Message.id))
     scope = describe_person(context, "from", "من") + context.describe_scope(period)
     if not rows:
         return AssistantAnswer(

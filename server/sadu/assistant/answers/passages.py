@@ -6,7 +6,7 @@ from collections.abc import Iterator, Sequence
 from dataclasses import dataclass
 from itertools import combinations
 
-from sqlalchemy import Subquery, or_, select, tuple_, union
+from sqlalchemy import ColumnElement, Subquery, or_, select, tuple_, union
 
 from sadu.activity.access import select_announcements
 from sadu.activity.models import Announcement
@@ -17,9 +17,8 @@ from sadu.assistant.understanding.words import ARABIC_LETTER
 from sadu.core.formatting import isolate_text
 from sadu.core.schemas import Language
 from sadu.core.search import normalize_text
-from sadu.documents.access import select_documents, select_pages
+from sadu.documents.access import load_read_condition
 from sadu.documents.models import Document, DocumentPage
-from sadu.users.models import User
 
 MAX_CANDIDATES = 15
 MAX_NAMED_DOCUMENTS = 5
@@ -114,14 +113,13 @@ def list_term_combinations(terms: Sequence[Term]) -> list[tuple[Term, ...]]:
     return list(dict.fromkeys([tuple(terms), specific_terms, *subsets]))
 
 
-def select_candidate_pages(user: User, terms: Sequence[Term]) -> Subquery:
+def select_candidate_pages(is_readable: ColumnElement[bool], terms: Sequence[Term]) -> Subquery:
     """Each part stops at its limit, so the work does not grow with the number of pages that have a word."""
-    pages = select_pages(user).with_only_columns(DocumentPage.document_id, DocumentPage.number)
+    pages = select(DocumentPage.document_id, DocumentPage.number).join(Document).where(is_readable)
     matches_by_term = {term: term.build_candidate_condition(DocumentPage.search_text) for term in terms}
     named_ids = (
-        select_documents(user)
-        .with_only_columns(Document.id)
-        .where(or_(*(term.build_candidate_condition(Document.search_text) for term in terms)))
+        select(Document.id)
+        .where(is_readable, or_(*(term.build_candidate_condition(Document.search_text) for term in terms)))
         .order_by(build_candidate_weight(Document.search_text, terms).desc(), Document.updated_at.desc())
         .limit(MAX_NAMED_DOCUMENTS)
     )
@@ -137,7 +135,7 @@ def select_candidate_pages(user: User, terms: Sequence[Term]) -> Subquery:
 
 
 async def load_page_texts(context: AnswerContext, terms: Sequence[Term]) -> list[tuple[AssistantSource, str]]:
-    candidates = select_candidate_pages(context.user, terms)
+    candidates = select_candidate_pages(await load_read_condition(context.transaction, context.user), terms)
     rows = await context.session.execute(
         select(DocumentPage, Document.name)
         .join(Document, Document.id == DocumentPage.document_id)

@@ -14,6 +14,8 @@ PRONOUN = "(?:ها|هما|هم|هن|كما|كم|كن|نا|ه|ك|ي)"
 WORD_START = "(?<![ء-ي])"
 CLITICS = f"{WORD_START}(?:{ARTICLE}|[وف]?[بل]?|عبدال|عبد|ابو)"
 OPTIONAL_ARTICLE = f"{WORD_START}{ARTICLE}?"
+# Before a two-letter word: a digit, a Latin letter or the end of ARTICLE.
+PRECEDING_CHARACTERS = "[0-9a-zل]"
 WORD_END = "(?![ء-ي])"
 ANY_ENDING = f"(?:ه|ا|ون|ت?[اي]ن|(?:ا?ت|[وي])?{PRONOUN}|ات|و)?{WORD_END}"
 FEMININE_ENDING = f"(?:ه|ت[اي]ن|ا?ت{PRONOUN}|ات){WORD_END}"
@@ -55,13 +57,18 @@ def get_prefix_pattern(stem: str) -> str:
     return CLITICS if len(stem) >= MIN_STEM_LENGTH else OPTIONAL_ARTICLE
 
 
-def build_stem_pattern(stem: str) -> tuple[str, str]:
-    """Return the letters that every inflection of `stem` has, and the pattern of those inflections."""
+def build_stem_pattern(stem: str) -> tuple[list[str], str]:
+    """Return substrings of which every inflection of `stem` has one, and the pattern of those inflections."""
     if stem.endswith("ه") and len(stem) >= MIN_STEM_LENGTH:
-        return stem[:-1], stem[:-1] + FEMININE_ENDING
-    if stem.endswith("اء"):
-        return stem[:-1], f"{stem[:-1]}(?:ء{ANY_ENDING}|[يو]{PRONOUN}{WORD_END})"
-    return stem, stem + ANY_ENDING
+        last_letters, ending = "هتا", FEMININE_ENDING
+    elif stem.endswith("اء"):
+        last_letters, ending = "ءيو", f"(?:ء{ANY_ENDING}|[يو]{PRONOUN}{WORD_END})"
+    else:
+        return [stem], stem + ANY_ENDING
+    base = stem[:-1]
+    # A base of two letters has no trigram without the letter that follows it.
+    substrings = [base] if len(base) >= MIN_STEM_LENGTH else [base + letter for letter in last_letters]
+    return substrings, base + ending
 
 
 def list_patterns(word: str) -> list[tuple[str, str]]:
@@ -75,10 +82,10 @@ def list_patterns(word: str) -> list[tuple[str, str]]:
         for stem in sorted(list_stems(word[1:])):
             if len(stem) >= MIN_AMBIGUOUS_STEM_LENGTH or stem in WORD_FORMS:
                 prefixes_by_stem.setdefault(stem, OPTIONAL_ARTICLE)
-    patterns = []
+    patterns: list[tuple[str, str]] = []
     for stem, prefix in prefixes_by_stem.items():
-        substring, pattern = build_stem_pattern(stem)
-        patterns.append((substring, prefix + pattern))
+        substrings, pattern = build_stem_pattern(stem)
+        patterns.extend((substring, prefix + pattern) for substring in substrings)
     if word.startswith("ابو") and len(name := word.removeprefix("ابو")) >= MIN_STEM_LENGTH:
         patterns.append((name, f"{WORD_START}ابو {name}{WORD_END}"))
     # The last alternative finds a word that is still being typed.

@@ -1,6 +1,8 @@
-from sqlalchemy import ColumnElement, Index, SQLColumnExpression, and_, case, false, func, or_
+from collections.abc import Sequence
 
-from sadu.core.search.terms import parse_query
+from sqlalchemy import ColumnElement, Index, SQLColumnExpression, and_, case, false, or_
+
+from sadu.core.search.terms import TRIGRAM_LENGTH, SearchTerm, parse_query
 
 
 def build_search_index(table_name: str, column_name: str = "search_text") -> Index:
@@ -23,19 +25,38 @@ def build_search_condition(
     terms = parse_query(query)
     if not terms:
         return false()
-    # LIKE finds candidates through the trigram index. The patterns are too complex for the index, so they
-    # use a function and not the `~` operator. CASE runs them on candidates only, and is never indexed.
-    is_candidate = and_(
-        *(
-            or_(*(column.contains(substring, autoescape=True) for substring in term.substrings))
-            for term in terms
-        )
-    )
-    has_words = and_(
-        *(func.regexp_match(column, replace_lookarounds(term.pattern)).is_not(None) for term in terms)
-    )
-    is_match = case((is_candidate, has_words), else_=false())
-    return and_(is_candidate, is_match) if use_index else is_match
+    # CASE runs the patterns only after the cheaper test. It also hides both from the index, for which the
+    # patterns are too complex.
+    has_substrings = and_(*(build_substring_condition(column, term.substrings) for term in terms))
+    has_words = and_(*(column.regexp_match(replace_lookarounds(term.pattern)) for term in terms))
+    is_match = case((has_substrings, has_words), else_=false())
+    return and_(build_candidate_condition(column, query), is_match) if use_index else is_match
+
+
+def build_candidate_condition(column: SQLColumnExpression[str], query: str) -> ColumnElement[bool]:
+    """The part of `build_search_condition` that the index serves. It also accepts some other text."""
+    terms = parse_query(query)
+    return and_(*(build_trigram_condition(column, term) for term in terms)) if terms else false()
+
+
+def build_substring_condition(
+    column: SQLColumnExpression[str], substrings: Sequence[str]
+) -> ColumnElement[bool]:
+    return or_(*(column.contains(substring, autoescape=True) for substring in substrings))
+
+
+def build_trigram_condition(column: SQLColumnExpression[str], term: SearchTerm) -> ColumnElement[bool]:
+    conditions = []
+    for substring in term.substrings:
+        if len(substring) == TRIGRAM_LENGTH - 1 and term.preceding_characters:
+            # Two letters form a trigram with the character before them, and pg_trgm pads a word with spaces.
+            conditions.append(column.regexp_match(f"(?:^| |{term.preceding_characters}){substring}"))
+            # Slower, for a word after punctuation or an emoji. It has two of the substring's three padded
+            # trigrams, which is above the default pg_trgm.word_similarity_threshold.
+            conditions.append(column.bool_op("%>")(substring))
+        else:
+            conditions.append(column.contains(substring, autoescape=True))
+    return or_(*conditions)
 
 
 def replace_lookarounds(pattern: str) -> str:

@@ -6,6 +6,8 @@ from sadu.core.search.lexicon import WORD_FORMS
 
 WORD = re.compile("[a-z]+")
 HYPHENATED_WORD = re.compile("[a-z]+(?:-[a-z]+)+")
+# Before a two-letter word: a digit or an Arabic letter, as in 10am and الـHR.
+PRECEDING_CHARACTERS = "[0-9ء-ي]"
 # A word this long is rarely part of an unrelated one, so it also matches inside "AnnualReport".
 MIN_INFIX_LENGTH = 6
 

@@ -5,6 +5,7 @@ from functools import lru_cache
 from sadu.core.search import arabic, english
 from sadu.core.search.normalization import normalize_text
 
+TRIGRAM_LENGTH = 3
 # Punctuation that a pasted sentence brings along. Quotes are absent because they match literally.
 TRAILING_PUNCTUATION = ".,:;!?،؛؟"
 ARTICLE_BEFORE_LATIN = re.compile(f"^{arabic.ARTICLE}(?=[a-z])")
@@ -16,6 +17,9 @@ class SearchTerm:
 
     substrings: list[str]
     pattern: str
+    # A character class of the letters and digits that can directly precede a two-letter substring.
+    # None allows any.
+    preceding_characters: str | None
 
 
 @lru_cache(maxsize=256)
@@ -31,17 +35,24 @@ def trim_word(word: str) -> str:
 
 def build_term(word: str) -> SearchTerm:
     if arabic.WORD.fullmatch(word):
-        alternatives = arabic.list_patterns(word)
-    elif english.WORD.fullmatch(word):
-        alternatives = english.list_patterns(word)
-    elif english.HYPHENATED_WORD.fullmatch(word):
-        alternatives = english.list_hyphenated_patterns(word)
-    else:
-        alternatives = [(word, re.escape(word))]
+        return combine_alternatives(arabic.list_patterns(word), arabic.PRECEDING_CHARACTERS)
+    if english.WORD.fullmatch(word):
+        return combine_alternatives(english.list_patterns(word), english.PRECEDING_CHARACTERS)
+    if english.HYPHENATED_WORD.fullmatch(word):
+        return combine_alternatives(english.list_hyphenated_patterns(word))
+    return combine_alternatives([(word, re.escape(word))])
+
+
+def combine_alternatives(
+    alternatives: list[tuple[str, str]], preceding_characters: str | None = None
+) -> SearchTerm:
     substrings = {substring for substring, _ in alternatives}
+    # A shorter substring is found only near the start of a word, so it cannot stand for one that contains it.
+    long_substrings = {substring for substring in substrings if len(substring) >= TRIGRAM_LENGTH}
     minimal_substrings = [
         substring
         for substring in sorted(substrings)
-        if not any(other in substring for other in substrings - {substring})
+        if not any(other in substring for other in long_substrings - {substring})
     ]
-    return SearchTerm(minimal_substrings, "|".join(pattern for _, pattern in alternatives))
+    pattern = "|".join(dict.fromkeys(pattern for _, pattern in alternatives))
+    return SearchTerm(minimal_substrings, pattern, preceding_characters)
