@@ -10,6 +10,7 @@ from sqlalchemy import Select, UnaryExpression, func, select, tuple_
 from sqlalchemy.orm import InstrumentedAttribute
 
 from sadu.admin.context import AdministratorContext
+from sadu.core.database import force_custom_plans
 from sadu.core.pagination import PAGE_SIZE, decode_cursor, split_page
 from sadu.core.runtime import Transaction
 from sadu.core.schemas import Title, constrain_text
@@ -45,6 +46,7 @@ class SortOrder:
 
 async def load_listing(context: AdministratorContext, query: AnySelect, order: SortOrder) -> Listing:
     """Load the page of `query` that the request's cursor names."""
+    await force_custom_plans(context.transaction.session)
     if cursor := context.parse_query(ListQuery).cursor:
         sort_key, last_key = tuple_(*order.columns), decode_cursor(cursor, order.key_adapter)
         query = query.where(sort_key < last_key if order.is_descending else sort_key > last_key)

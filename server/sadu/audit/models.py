@@ -6,6 +6,7 @@ from sqlalchemy import BigInteger, ForeignKey, Identity, Index
 from sqlalchemy.orm import Mapped, mapped_column
 
 from sadu.core.database import Base
+from sadu.core.search import build_search_index
 
 
 class AuditEntry(Base):
@@ -13,6 +14,7 @@ class AuditEntry(Base):
     __table_args__ = (
         Index(None, "organization_id", "created_at", "id"),
         Index(None, "actor_id", "created_at"),
+        build_search_index("audit_entries", "subject"),
     )
 
     id: Mapped[int] = mapped_column(BigInteger, Identity(), primary_key=True)

@@ -12,9 +12,8 @@ from sadu.chat.serialization import load_messages
 from sadu.core.database import build_id_array
 from sadu.core.errors import NotFoundError
 from sadu.core.runtime import Transaction
-from sadu.directory.service import build_colleague
 from sadu.realtime.presence import find_online_user_ids
-from sadu.users.models import Department, User
+from sadu.users.models import Department, User, build_avatar_url
 
 OtherMember = aliased(Member)
 OTHERS = (
@@ -74,6 +73,24 @@ CONVERSATION_ROWS = (
     .outerjoin(User, and_(Conversation.type == "direct", User.id == PEER_ID))
     .order_by(Conversation.last_message_at.desc(), Conversation.id)
 )
+# Columns, because loading 1,000 User objects takes several times as long.
+MEMBER_ROWS = (
+    select(
+        User.id,
+        User.display_name,
+        User.title,
+        User.avatar_key,
+        User.username,
+        User.email,
+        User.is_disabled,
+        Department.name.label("department"),
+        Member.delivered_sequence,
+        Member.read_sequence,
+    )
+    .join_from(User, Member, Member.user_id == User.id)
+    .outerjoin(Department, Department.id == User.department_id)
+    .order_by(User.display_name, User.id)
+)
 
 
 async def list_versions(transaction: Transaction, user: User) -> list[schemas.ConversationVersion]:
@@ -115,20 +132,13 @@ async def list_members(
     online_ids = await find_online_user_ids(
         transaction.runtime, user.organization_id, conversation.member_ids
     )
-    rows = await transaction.session.execute(
-        select(User, Department.name, Member.delivered_sequence, Member.read_sequence)
-        .join(Member, Member.user_id == User.id)
-        .outerjoin(Department, Department.id == User.department_id)
-        .where(Member.conversation_id == conversation_id)
-        .order_by(User.display_name, User.id)
-    )
+    rows = await transaction.session.execute(MEMBER_ROWS.where(Member.conversation_id == conversation_id))
     return [
         schemas.ConversationMember(
-            **dict(build_colleague(member, department_name)),
-            delivered_sequence=delivered_sequence,
-            read_sequence=read_sequence,
-            is_online=member.id in online_ids,
-            is_owner=member.id == conversation.owner_id,
+            **row,
+            avatar_url=build_avatar_url(row["id"], row["avatar_key"]),
+            is_online=row["id"] in online_ids,
+            is_owner=row["id"] == conversation.owner_id,
         )
-        for member, department_name, delivered_sequence, read_sequence in rows
+        for row in rows.mappings()
     ]

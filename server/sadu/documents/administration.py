@@ -38,7 +38,7 @@ def select_pending_steps(administrator: User) -> Select[RoutingStep, ApprovalRou
         .join(Document, Document.id == ApprovalRoute.document_id)
         .join(User, User.id == RoutingStep.approver_id)
         .where(Document.organization_id == administrator.organization_id, Document.deleted_at.is_(None))
-        .where(RoutingStep.state == "pending")
+        .where(ApprovalRoute.state == "pending", RoutingStep.state == "pending")
     )
 
 

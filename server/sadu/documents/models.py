@@ -114,6 +114,7 @@ class ApprovalRoute(Base):
     __table_args__ = (
         Index("uq_approval_routes_current", "document_id", unique=True, postgresql_where=text("is_current")),
         Index(None, "submitter_id", "created_at", "id"),
+        Index("ix_approval_routes_pending", "created_at", "id", postgresql_where=text("state = 'pending'")),
     )
 
     id: Mapped[UuidPrimaryKey]

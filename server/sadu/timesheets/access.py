@@ -1,6 +1,6 @@
 import uuid
 
-from sqlalchemy import ColumnElement, Select, SQLColumnExpression, and_, exists, literal, or_, select
+from sqlalchemy import Select, and_, any_, func, literal, or_, select, true
 from sqlalchemy.orm import aliased
 
 from sadu.core.errors import NotFoundError
@@ -9,6 +9,9 @@ from sadu.projects.access import select_led_project_ids
 from sadu.projects.models import Project, ProjectMember
 from sadu.timesheets.models import TimeConflict, TimeEntry, TimerRun, Timesheet, TimesheetReview
 from sadu.users.models import User
+
+Lead = aliased(User)
+IS_PENDING = and_(Timesheet.state == "submitted", TimesheetReview.state == "pending")
 
 
 def select_own_time_entries(user: User) -> Select[TimeEntry]:
@@ -42,53 +45,49 @@ def select_running_timer(user: User) -> Select[TimerRun]:
     return select(TimerRun).where(TimerRun.user_id == user.id, TimerRun.stopped_at.is_(None))
 
 
-def build_lead_condition(user_id: SQLColumnExpression[uuid.UUID]) -> ColumnElement[bool]:
-    return (
-        exists()
-        .where(ProjectMember.project_id == TimesheetReview.project_id)
-        .where(ProjectMember.user_id == user_id, ProjectMember.is_lead)
-        .correlate_except(ProjectMember)
-    )
-
-
 def select_review_assignments() -> Select[TimesheetReview, User]:
     """Each review with each user who may decide it: its project's other leads, else the administrators.
 
     The reviewers are derived, not stored, so that a week never waits for someone who has left.
     """
-    other_lead = aliased(User)
-    has_other_lead = (
-        exists()
+    other_leads = (
+        select(func.array_agg(Lead.id).label("ids"))
+        .join_from(ProjectMember, Lead, Lead.id == ProjectMember.user_id)
         .where(ProjectMember.project_id == TimesheetReview.project_id, ProjectMember.is_lead)
-        .where(other_lead.id == ProjectMember.user_id, other_lead.id != Timesheet.user_id)
-        .where(~other_lead.is_disabled)
-        .correlate_except(ProjectMember, other_lead)
+        .where(Lead.id != Timesheet.user_id, ~Lead.is_disabled)
+        .correlate(TimesheetReview, Timesheet)
+        .lateral()
     )
     return (
         select(TimesheetReview, User)
         .select_from(TimesheetReview)
         .join(Timesheet, Timesheet.id == TimesheetReview.timesheet_id)
         .join(Project, Project.id == TimesheetReview.project_id)
+        .join(other_leads, true())
         .join(User, User.organization_id == Project.organization_id)
         .where(User.id != Timesheet.user_id, ~User.is_disabled)
-        .where(or_(build_lead_condition(User.id), and_(User.is_administrator, ~has_other_lead)))
+        .where(or_(User.id == any_(other_leads.c.ids), User.is_administrator & other_leads.c.ids.is_(None)))
     )
 
 
 def select_pending_review_assignments() -> Select[TimesheetReview, User]:
-    return select_review_assignments().where(
-        Timesheet.state == "submitted", TimesheetReview.state == "pending"
-    )
+    return select_review_assignments().where(IS_PENDING)
 
 
 def select_reviews(reviewer: User) -> Select[TimesheetReview]:
-    return select_review_assignments().where(User.id == reviewer.id).with_only_columns(TimesheetReview)
+    """The reviews that `reviewer` may decide, joined to Timesheet and Project."""
+    query = select_review_assignments().where(User.id == reviewer.id).with_only_columns(TimesheetReview)
+    if reviewer.is_administrator:
+        return query
+    # The same rows, without testing the reviews of every other project.
+    led_project_ids = select(ProjectMember.project_id).where(
+        ProjectMember.user_id == reviewer.id, ProjectMember.is_lead
+    )
+    return query.where(TimesheetReview.project_id.in_(led_project_ids))
 
 
 def select_pending_reviews(reviewer: User) -> Select[TimesheetReview]:
-    """The reviews that wait for `reviewer`, joined to Timesheet and Project."""
-    query = select_pending_review_assignments().where(User.id == reviewer.id)
-    return query.with_only_columns(TimesheetReview)
+    return select_reviews(reviewer).where(IS_PENDING)
 
 
 async def get_timesheet(transaction: Transaction, user: User, timesheet_id: uuid.UUID) -> Timesheet:

@@ -69,4 +69,8 @@ class User(Base):
 
     @property
     def avatar_url(self) -> str | None:
-        return f"/users/{self.id}/avatar?key={self.avatar_key}" if self.avatar_key else None
+        return build_avatar_url(self.id, self.avatar_key)
+
+
+def build_avatar_url(user_id: uuid.UUID, avatar_key: str | None) -> str | None:
+    return f"/users/{user_id}/avatar?key={avatar_key}" if avatar_key else None

@@ -14,7 +14,7 @@ from sadu.audit.service import record_audit_entry
 from sadu.projects.models import Project, Task
 from sadu.projects.schemas import CalendarDate
 from sadu.timesheets.access import select_approved_time_entries
-from sadu.timesheets.models import TimeEntry
+from sadu.timesheets.models import TimeEntry, Timesheet
 from sadu.users.models import Department, User
 
 EXPORT_COLUMNS = [
@@ -47,8 +47,12 @@ def get_period(context: CurrentContext) -> tuple[date, date]:
 
 
 def select_entries(context: CurrentContext) -> AnySelect:
+    first_day, last_day = get_period(context)
     query = select_approved_time_entries(context.administrator).where(
-        TimeEntry.date.between(*get_period(context))
+        TimeEntry.date.between(first_day, last_day),
+        # Implied by the entries' dates, but PostgreSQL would otherwise read every week.
+        Timesheet.week_end >= first_day,
+        Timesheet.week_start <= last_day,
     )
     project_id = context.parse_query(HoursQuery).project_id
     return query.where(Project.id == project_id) if project_id else query
