@@ -166,13 +166,13 @@ test('long names', async ({ openApp, server }) => {
   await captureScreen(page, 'long-chats');
 
   await openChat(page, 'Steering committee');
+  await pressMessage(page, 'The minutes', { isLong: true });
+  await getButton(page, 'Star').click();
   await pressMessage(page, 'The minutes');
   await getButton(page, 'Reply').click();
   await sendFiles(page, 'File', [buildFile(LONG_FILE_NAME)]);
   await expect(getMessage(page, LONG_FILE_NAME)).toBeVisible();
-  await pressMessage(page, 'The minutes', { isLong: true });
-  await getButton(page, 'Star').click();
-  await pressMessage(page, 'The minutes');
+  await pressMessage(page, 'Thanks');
   await getButton(page, 'Reply').click();
   await captureScreen(page, 'long-conversation');
 

@@ -82,6 +82,6 @@ export function SeekBar({ levels, positionMs, durationMs, onSeek, onLongPress }:
 }
 
 const styles = StyleSheet.create({
-  frame: { flex: 1 },
+  frame: { flex: 1, minWidth: TOUCH_TARGET },
   track: { height: TOUCH_TARGET, justifyContent: 'center' },
 });

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image, type StyleProp, type ViewStyle } from 'react-native';
 import { useFileUri } from '@/entities/file';
@@ -20,6 +20,7 @@ export function Thumbnail({ attachment, label, style, onLongPress }: ThumbnailPr
   const styles = useStyles();
   const navigation = useAppNavigation();
   const { data: uri, isLoadingError, refetch } = useFileUri(getThumbnailFile(attachment));
+  const [undecodableUri, setUndecodableUri] = useState<string>();
 
   function handlePress(): void {
     if (isLoadingError) {
@@ -37,8 +38,14 @@ export function Thumbnail({ attachment, label, style, onLongPress }: ThumbnailPr
       onLongPress={onLongPress}
       style={[styles.frame, style]}
     >
-      {uri ? (
-        <Image key={uri} source={{ uri }} alt="" style={styles.image} />
+      {uri && uri !== undecodableUri ? (
+        <Image
+          key={uri}
+          source={{ uri }}
+          alt=""
+          onError={() => setUndecodableUri(uri)}
+          style={styles.image}
+        />
       ) : (
         <Icon name={isLoadingError ? 'reload' : 'image'} color="textSecondary" />
       )}

@@ -65,7 +65,7 @@ export function VoiceNoteView({ attachment, onLongPress }: VoiceNoteViewProps): 
 }
 
 const useStyles = createThemedStyles(colors => ({
-  row: { flexDirection: 'row', alignItems: 'center', gap: 6, maxWidth: 300 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6, maxWidth: 300 },
   target: { width: TOUCH_TARGET, height: TOUCH_TARGET, justifyContent: 'center' },
   button: {
     width: 38,

@@ -56,7 +56,7 @@ export function MessageResultRow({
               <Icon name={ATTACHMENT_ICONS[attachment.kind]} size={18} />
               <HighlightedText
                 numberOfLines={2}
-                style={styles.shrink}
+                style={styles.fileName}
                 text={getMessagePreview({ kind: message.kind, attachment })}
                 ranges={message.fileNameMatches}
               />
@@ -91,5 +91,5 @@ const styles = StyleSheet.create({
   trailing: { marginEnd: 10 },
   texts: { flex: 1 },
   line: { flexDirection: 'row', alignItems: 'center', gap: 6 },
-  shrink: { flexShrink: 1 },
+  fileName: { flex: 1, minWidth: 0 },
 });

@@ -32,7 +32,7 @@ export function MissingConversation({ conversationId, onClose }: MissingConversa
         illustration="interface-essential-message"
         title={t('chat.missing.title')}
         message={t('chat.missing.message')}
-        action={{ label: t('chat.missing.action'), onPress: onClose }}
+        action={{ label: t('media.backToChats'), onPress: onClose }}
       />
     ) : (
       <ErrorState error={error} onRetry={refetch} />

@@ -55,7 +55,7 @@ export function NewChatScreen({ navigation }: ScreenProps<'NewChat'>): ReactElem
         <View style={styles.footer}>
           {isGroup && (
             <TextField
-              label={t('chat.new.groupName')}
+              label={t('media.group.name')}
               value={title}
               maxLength={MAX_TITLE_LENGTH}
               onChangeText={setTitle}

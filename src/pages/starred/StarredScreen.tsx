@@ -9,13 +9,13 @@ import { EmptyState, IconButton, QueryList, Screen, ScreenHeader } from '@/share
 function StarredRow({ message }: { message: StarredMessage }): ReactElement {
   const { t } = useTranslation();
   const conversation = useConversation(message.conversationId);
+  // Such a row already has the chat's title as its sender.
+  const isFromPeer = conversation?.peer?.id === message.senderId;
   const starMutation = useStarMutation();
   return (
     <MessageResultRow
       message={message}
-      caption={
-        conversation && t(`media.starred.${conversation.type}`, { title: getConversationTitle(conversation) })
-      }
+      caption={conversation && !isFromPeer ? getConversationTitle(conversation) : undefined}
       leading={conversation && <ConversationAvatar conversation={conversation} />}
       trailing={
         <IconButton

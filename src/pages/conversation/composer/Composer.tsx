@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useAccount } from '@/entities/account';
 import { useChat, type MessageContent } from '@/entities/chat';
 import {
   AttachButtons,
@@ -11,7 +12,6 @@ import {
 import { VoiceNoteButton } from '@/features/record-voice-note';
 import type { Message, MessageQuote } from '@/shared/api';
 import { useDiscardGuard } from '@/shared/navigation';
-import { useServices } from '@/shared/services';
 import { createThemedStyles, GUTTER } from '@/shared/theme';
 import { IconButton } from '@/shared/ui';
 import { Quote } from '../message/Quote';
@@ -74,7 +74,7 @@ function EditPrompt({ message }: { message: Message }): ReactElement {
 
 function DraftPrompt({ conversationId }: { conversationId: string }): ReactElement {
   const { t } = useTranslation();
-  const { haptics } = useServices();
+  const { userId, services } = useAccount();
   const chat = useChat();
   const viewStore = useViewStore();
   const replyTarget = useViewState(state => state.replyTarget);
@@ -85,7 +85,7 @@ function DraftPrompt({ conversationId }: { conversationId: string }): ReactEleme
   function sendContent(content: Omit<MessageContent, 'replyTo'>): void {
     chat.sendContent(conversationId, { ...content, replyTo: replyTarget && buildQuote(replyTarget) });
     viewStore.setState({ replyTarget: undefined });
-    haptics.trigger('light');
+    services.haptics.trigger('light');
   }
 
   function sendDraft(): void {
@@ -105,7 +105,11 @@ function DraftPrompt({ conversationId }: { conversationId: string }): ReactEleme
       {replyTarget && (
         <TargetBar
           message={replyTarget}
-          label={t('chat.composer.replyingTo', { name: replyTarget.sender.displayName })}
+          label={
+            replyTarget.senderId === userId
+              ? t('chat.composer.replyingToSelf')
+              : t('chat.composer.replyingTo', { name: replyTarget.sender.displayName })
+          }
         />
       )}
       <AttachmentTray conversationId={conversationId} />

@@ -5,8 +5,8 @@ import { useStore } from 'zustand';
 import { AttachmentView } from '@/entities/attachment';
 import { MessageText, useChat, type OutboxItem } from '@/entities/chat';
 import { ApiError } from '@/shared/api';
-import { translateError, useFormatters } from '@/shared/i18n';
-import { Button, confirmAction } from '@/shared/ui';
+import { translateError } from '@/shared/i18n';
+import { Button, confirmAction, IconButton, Text } from '@/shared/ui';
 import { LogLine } from './LogLine';
 import { Quote } from './Quote';
 import { StatusLabel } from './StatusLabel';
@@ -15,7 +15,6 @@ type OutboxRowProps = { item: OutboxItem; showsSender: boolean };
 
 export const OutboxRow = memo(function OutboxRowContent({ item, showsSender }: OutboxRowProps): ReactElement {
   const { t } = useTranslation();
-  const { joinParts } = useFormatters();
   const { outbox } = useChat();
   const progress = useStore(outbox.uploadProgress, progressById => progressById[item.id]);
   const isUploading = item.status === 'sending' && !item.attachmentId;
@@ -45,12 +44,12 @@ export const OutboxRow = memo(function OutboxRowContent({ item, showsSender }: O
         />
       )}
       {item.text ? <MessageText text={item.text} /> : null}
-      <StatusLabel
-        status={item.status}
-        label={
-          item.errorCode && joinParts(t('chat.status.failed'), translateError(new ApiError(item.errorCode)))
-        }
-      />
+      <StatusLabel status={item.status} />
+      {item.errorCode && (
+        <Text variant="secondary" color="danger">
+          {translateError(new ApiError(item.errorCode))}
+        </Text>
+      )}
       {item.status === 'failed' && (
         <View style={styles.actions}>
           <Button
@@ -60,7 +59,12 @@ export const OutboxRow = memo(function OutboxRowContent({ item, showsSender }: O
             label={t('common.retry')}
             onPress={() => outbox.retryItem(item.id)}
           />
-          <Button isCompact variant="plain" label={t('common.discard.confirm')} onPress={discardMessage} />
+          <IconButton
+            variant="outline"
+            icon="trash"
+            label={t('common.discard.confirm')}
+            onPress={discardMessage}
+          />
         </View>
       )}
     </LogLine>
@@ -68,5 +72,5 @@ export const OutboxRow = memo(function OutboxRowContent({ item, showsSender }: O
 });
 
 const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: 4, paddingVertical: 4 },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: 6, paddingVertical: 4 },
 });

@@ -50,6 +50,11 @@ function getItemType(item: TimelineItem): string {
   return item.type === 'message' ? item.message.kind : item.type;
 }
 
+/** None while a marker of the list is near the top, where the two would overlap. */
+function getStickyDay(visibleItems: TimelineItem[]): string | undefined {
+  return visibleItems.slice(0, 2).some(({ type }) => type === 'day') ? undefined : visibleItems[0]?.day;
+}
+
 export function TimelineList({
   conversationId,
   messageWindow,
@@ -79,7 +84,7 @@ export function TimelineList({
     ({ viewableItems }: { viewableItems: ViewToken<TimelineItem>[] }) => {
       const visibleItems = viewableItems.flatMap(({ item }) => item ?? []);
       reportViewableItems(visibleItems);
-      setStickyDay(visibleItems[0]?.type === 'day' ? undefined : visibleItems[0]?.day);
+      setStickyDay(getStickyDay(visibleItems));
     },
     [reportViewableItems],
   );

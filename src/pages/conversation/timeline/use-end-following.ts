@@ -5,6 +5,8 @@ import type { TimelineItem } from './timeline-items';
 
 const END_DISTANCE = 48;
 
+type ScrollMetrics = { offset: number; contentHeight: number; listHeight: number };
+
 type EndFollowingOptions = {
   listRef: RefObject<FlashListRef<TimelineItem> | null>;
   /** False while newer pages can load, because following would skip through all of them. */
@@ -23,6 +25,13 @@ type EndFollowing = {
   handleContentSizeChange: (width: number, height: number) => void;
 };
 
+/** Shorter content or a taller list also pulls the offset back, by at most that change. */
+function hasScrolledUp(previous: ScrollMetrics, current: ScrollMetrics): boolean {
+  const contentShrinkage = Math.max(previous.contentHeight - current.contentHeight, 0);
+  const listGrowth = Math.max(current.listHeight - previous.listHeight, 0);
+  return previous.offset - current.offset > contentShrinkage + listGrowth;
+}
+
 /**
  * Keeps the end of the list on screen until the user scrolls up. FlashList's `autoscrollToBottomThreshold`
  * goes by distance alone, so it loses the end when messages arrive faster than it scrolls.
@@ -36,7 +45,7 @@ export function useEndFollowing({
   const [isFollowing, setIsFollowing] = useState(startsAtEnd && isAtLatest);
   const [listHeight, setListHeight] = useState(0);
   const [contentHeight, setContentHeight] = useState(Infinity);
-  const lastScroll = useRef({ offset: 0, contentHeight: 0 });
+  const lastScroll = useRef<ScrollMetrics>({ offset: 0, contentHeight: 0, listHeight: 0 });
   const isContentShort = contentHeight <= listHeight + 1;
 
   // Short content has no scroll events to report that its end is on screen.
@@ -60,14 +69,17 @@ export function useEndFollowing({
       void listRef.current?.scrollToEnd({ animated: false });
     },
     handleScroll({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) {
-      // Content that shrinks pulls the offset back, which is not the user scrolling up.
-      const shrinkage = Math.max(lastScroll.current.contentHeight - contentSize.height, 0);
-      if (contentSize.height - contentOffset.y - layoutMeasurement.height <= END_DISTANCE) {
+      const scroll = {
+        offset: contentOffset.y,
+        contentHeight: contentSize.height,
+        listHeight: layoutMeasurement.height,
+      };
+      if (scroll.contentHeight - scroll.offset - scroll.listHeight <= END_DISTANCE) {
         setIsFollowing(isAtLatest);
-      } else if (contentOffset.y < lastScroll.current.offset - shrinkage) {
+      } else if (hasScrolledUp(lastScroll.current, scroll)) {
         setIsFollowing(false);
       }
-      lastScroll.current = { offset: contentOffset.y, contentHeight: contentSize.height };
+      lastScroll.current = scroll;
     },
     handleLayout: event => setListHeight(event.nativeEvent.layout.height),
     handleContentSizeChange: (_width, height) => setContentHeight(height),
