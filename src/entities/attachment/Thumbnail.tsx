@@ -45,6 +45,7 @@ export function Thumbnail({ attachment, label, style, onLongPress }: ThumbnailPr
           alt=""
           onError={() => setUndecodableUri(uri)}
           style={styles.image}
+          testID="thumbnail"
         />
       ) : (
         <Icon name={isLoadingError ? 'reload' : 'image'} color="textSecondary" />

@@ -147,3 +147,11 @@ describe('a photo', () => {
     await waitFor(() => expect(services.files.contents.size).toBe(1));
   });
 });
+
+it('shows the placeholder for a photo that cannot be decoded', async () => {
+  await renderAttachments([PHOTO]);
+
+  fireEvent(await screen.findByTestId('thumbnail'), 'error');
+
+  expect(screen.queryByTestId('thumbnail')).not.toBeOnTheScreen();
+});

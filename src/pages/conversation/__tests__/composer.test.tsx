@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { buildAttachment } from '@test/factories/attachments';
 import { createFakeServices } from '@test/fakes';
 import { FakeChatServer } from '@test/fakes/chat-server';
+import { pressButton } from '@test/press';
 import { getChat } from '@/entities/chat';
 import { navigationRef } from '@/shared/navigation';
 import { renderConversation } from './render-conversation';
@@ -19,20 +20,16 @@ function typeText(text) {
   fireEvent.changeText(screen.getByTestId('composer'), text);
 }
 
-function pressButton(name) {
-  fireEvent.press(screen.getByRole('button', { name }));
-}
-
-function startReply() {
-  pressButton(/^Message actions/);
-  pressButton('Reply');
+async function startReply() {
+  await pressButton(/^Message actions/);
+  await pressButton('Reply');
 }
 
 it('keeps a message that is over the limit in the composer', async () => {
   await renderConversation(services);
 
   typeText('x'.repeat(10_001));
-  pressButton('Send');
+  await pressButton('Send');
 
   expect(screen.getByTestId('composer').props.value).toHaveLength(10_001);
   expect(screen.getByText('Use at most 10000 characters.')).toBeOnTheScreen();
@@ -86,7 +83,7 @@ it('quotes a file by its name in the reply bar', async () => {
   team.addMessage({ kind: 'file', text: null, attachment: buildAttachment('plan', { name: 'Plan.pdf' }) });
   await renderConversation(services);
 
-  startReply();
+  await startReply();
 
   expect(screen.getAllByText('Plan.pdf')).toHaveLength(2);
 });
@@ -94,7 +91,7 @@ it('quotes a file by its name in the reply bar', async () => {
 it('closes the reply bar when its message is deleted', async () => {
   team.addMessage();
   await renderConversation(services);
-  startReply();
+  await startReply();
 
   await act(async () => services.socketServer.emit(team.changeMessage(1, { deleted: true, text: null })));
 
@@ -105,7 +102,7 @@ it('asks before going back discards an edit', async () => {
   team.addMessage({ senderId: 'sara' });
   await renderConversation(services);
   fireEvent(screen.getByText('Message 1'), 'longPress');
-  await act(async () => pressButton('Edit'));
+  await pressButton('Edit');
   typeText('Message 1, corrected');
 
   await act(async () => navigationRef.goBack());

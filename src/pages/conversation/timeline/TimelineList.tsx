@@ -17,7 +17,8 @@ import { useReadReporting } from './use-read-reporting';
 import { useRevealSelection } from './use-reveal-selection';
 
 const ANCHOR_OFFSET = { viewOffset: -96 };
-const VIEWABILITY = { minimumViewTime: 50, itemVisiblePercentThreshold: 1 };
+/** A partly visible row counts from about one line of text, so that its padding alone does not mark it read. */
+const VIEWABILITY = { minimumViewTime: 50, viewAreaCoveragePercentThreshold: 3 };
 /** In screens. Less than the half page above an anchor, so that opening at one prepends nothing. */
 const START_THRESHOLD = 0.5;
 const CONTENT_POSITION = { startRenderingFromBottom: true };
