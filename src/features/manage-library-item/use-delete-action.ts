@@ -12,8 +12,7 @@ export function useDeleteAction(onDeleted?: () => void): (deletion: Deletion) =>
     mutationFn: ({ sendRequest }: Deletion) => sendRequest(),
     onSuccess(_response, { name }) {
       showToast(t('documents.item.deleted', { name }));
-      onDeleted?.();
-      return refetchLibrary();
+      void refetchLibrary();
     },
   });
   return deletion => ({
@@ -28,7 +27,7 @@ export function useDeleteAction(onDeleted?: () => void): (deletion: Deletion) =>
         isDestructive: true,
       });
       if (isConfirmed) {
-        mutation.mutate(deletion);
+        mutation.mutate(deletion, { onSuccess: () => onDeleted?.() });
       }
     },
   });

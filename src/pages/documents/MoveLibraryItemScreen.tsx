@@ -22,8 +22,7 @@ export function MoveLibraryItemScreen({ navigation, route }: ScreenProps<'MoveLi
     },
     onSuccess(_response, destination) {
       showToast(t('documents.item.moved', { name: destination.name }));
-      navigation.goBack();
-      return refetchLibrary();
+      void refetchLibrary();
     },
   });
 
@@ -34,7 +33,7 @@ export function MoveLibraryItemScreen({ navigation, route }: ScreenProps<'MoveLi
     } else if (destination.id === folderId) {
       navigation.goBack();
     } else if (!mutation.isPending) {
-      mutation.mutate(destination);
+      mutation.mutate(destination, { onSuccess: () => navigation.goBack() });
     }
   }
 

@@ -30,16 +30,20 @@ export function NameLibraryItemScreen({ navigation, route }: ScreenProps<'NameLi
     meta: { showsOwnError: true },
     mutationFn: (name: string) => saveName(route.params, name),
     onError: error => form.setError('name', { message: translateError(error) }),
-    onSuccess() {
-      allowLeaving();
-      navigation.goBack();
-      return refetchLibrary();
-    },
+    onSuccess: () => void refetchLibrary(),
   });
-  const submit = form.handleSubmit(({ name }) => !mutation.isPending && mutation.mutate(name));
+
+  function closeScreen(): void {
+    allowLeaving();
+    navigation.goBack();
+  }
+
+  const submit = form.handleSubmit(
+    ({ name }) => !mutation.isPending && mutation.mutate(name, { onSuccess: closeScreen }),
+  );
   const title = t(route.params.kind === 'newFolder' ? 'documents.folder.create' : 'documents.item.rename');
   return (
-    <Screen layout="form" header={<ScreenHeader title={title} />}>
+    <Screen layout="form" offlineMessage={t('common.offlineForm')} header={<ScreenHeader title={title} />}>
       <FormField
         control={form.control}
         name="name"

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { useSettingsStore } from '@/entities/settings';
+import { navigationRef } from '@/shared/navigation';
 import { buildDocument, buildRouteProgress, SHA256 } from '@test/factories/documents';
 import { buildColleague } from '@test/factories/users';
 import { createFakeServices } from '@test/fakes';
@@ -73,6 +74,22 @@ describe('viewer', () => {
 
     expect(await screen.findByText('This is no longer available.')).toBeOnTheScreen();
     expect(services.files.contents.size).toBe(0);
+  });
+
+  it('closes no other screen when a deletion completes after the user has moved on', async () => {
+    const services = createViewerServices({ canWrite: true });
+    let sendReply;
+    services.api.on('DELETE /documents/contract', () => new Promise(resolve => (sendReply = resolve)));
+    await renderViewer(services);
+    await pressButton('More actions');
+    await pressButton('Delete');
+    await pressButton('Delete');
+    await act(async () => navigationRef.goBack());
+    await act(async () => navigationRef.navigate('DocumentDecision'));
+
+    await act(async () => sendReply(null));
+
+    expect(getCurrentRoute().name).toBe('DocumentDecision');
   });
 
   it("offers no decision during another approver's turn", async () => {

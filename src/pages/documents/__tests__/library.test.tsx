@@ -1,4 +1,5 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { navigationRef } from '@/shared/navigation';
 import { buildDocument, buildFolder, buildPage, buildRouteProgress } from '@test/factories/documents';
 import { buildColleague } from '@test/factories/users';
 import { createFakeServices } from '@test/fakes';
@@ -126,6 +127,39 @@ it('shows a taken name beside the field and keeps what was typed', async () => {
 
   expect(await screen.findByText(/already has something with that name/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('Plan');
+});
+
+describe('a reply that arrives after the user has moved on', () => {
+  /** Holds `route` while `submit` runs and the user opens a document, then answers it. */
+  async function answerAfterLeaving(Component, params, route, submit) {
+    const services = createLibraryServices();
+    let sendReply;
+    services.api.on(route, () => new Promise(resolve => (sendReply = resolve)));
+    await renderScreen(Component, { services, params, otherRoutes: ['Document'] });
+    await submit();
+    await waitFor(() => expect(sendReply).toBeDefined());
+    await act(async () => navigationRef.goBack());
+    await act(async () => navigationRef.navigate('Document', { documentId: 'contract' }));
+    await act(async () => sendReply(null));
+  }
+
+  const params = { kind: 'document', id: 'contract', name: 'Contract' };
+
+  it('closes no screen after a rename', async () => {
+    await answerAfterLeaving(NameLibraryItemScreen, params, 'PUT /documents/contract/name', () =>
+      pressButton('Save'),
+    );
+
+    expect(getCurrentRoute().name).toBe('Document');
+  });
+
+  it('closes no screen after a move', async () => {
+    await answerAfterLeaving(MoveLibraryItemScreen, params, 'PUT /documents/contract/location', async () =>
+      fireEvent.press(await screen.findByRole('radio')),
+    );
+
+    expect(getCurrentRoute().name).toBe('Document');
+  });
 });
 
 it('offers neither a folder nor its subfolders as its own destination', async () => {
