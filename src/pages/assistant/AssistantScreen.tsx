@@ -70,11 +70,7 @@ export function AssistantScreen(): ReactElement {
           </QueryView>
         </ScrollView>
       )}
-      <QuestionComposer
-        suggestions={turns[0]?.suggestions ?? []}
-        canAsk={canAsk}
-        onAsk={question => ask({ question })}
-      />
+      <QuestionComposer canAsk={canAsk} onAsk={question => ask({ question })} />
     </TabScreen>
   );
 }

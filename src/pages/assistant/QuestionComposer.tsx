@@ -1,19 +1,18 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { useDirection } from '@/shared/appearance';
 import { useIsOnline } from '@/shared/lib';
-import { GUTTER, TOUCH_TARGET } from '@/shared/theme';
+import { GUTTER } from '@/shared/theme';
 import { BareInput, ErrorMessage, IconButton, Text } from '@/shared/ui';
-import { QuestionButton } from './QuestionButton';
 import { Prompt } from './QuestionRow';
 
 const MAX_QUESTION_LENGTH = 2000;
 const COUNTER_MIN_LENGTH = 1800;
 
-type QuestionComposerProps = { suggestions: string[]; canAsk: boolean; onAsk: (question: string) => void };
+type QuestionComposerProps = { canAsk: boolean; onAsk: (question: string) => void };
 
-export function QuestionComposer({ suggestions, canAsk, onAsk }: QuestionComposerProps): ReactElement {
+export function QuestionComposer({ canAsk, onAsk }: QuestionComposerProps): ReactElement {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const isRtl = useDirection() === 'rtl';
@@ -34,24 +33,6 @@ export function QuestionComposer({ suggestions, canAsk, onAsk }: QuestionCompose
 
   return (
     <View style={styles.composer}>
-      {isOnline && question === '' && suggestions.length > 0 && (
-        <ScrollView
-          key={suggestions.join()}
-          horizontal
-          keyboardShouldPersistTaps="handled"
-          showsHorizontalScrollIndicator={false}
-          contentContainerStyle={styles.suggestions}
-        >
-          {suggestions.map(suggestion => (
-            <QuestionButton
-              key={suggestion}
-              label={suggestion}
-              isDisabled={!canAsk}
-              onPress={() => onAsk(suggestion)}
-            />
-          ))}
-        </ScrollView>
-      )}
       {lengths.length >= COUNTER_MIN_LENGTH && (
         <View style={styles.length}>
           {isTooLong ? (
@@ -96,10 +77,9 @@ export function QuestionComposer({ suggestions, canAsk, onAsk }: QuestionCompose
 
 const styles = StyleSheet.create({
   composer: { gap: 6, paddingVertical: 6 },
-  suggestions: { gap: 8, paddingHorizontal: GUTTER },
   length: { paddingHorizontal: GUTTER },
   row: { flexDirection: 'row', alignItems: 'flex-end', gap: 10, paddingHorizontal: GUTTER },
-  prompt: { height: TOUCH_TARGET, justifyContent: 'center' },
-  input: { maxHeight: 116, lineHeight: 24 },
+  prompt: { alignSelf: 'flex-start', paddingTop: 11 },
+  input: { maxHeight: 116, paddingTop: 12 },
   disabled: { opacity: 0.4 },
 });

@@ -4,6 +4,7 @@ import { ScrollView, StyleSheet, View, type LayoutChangeEvent } from 'react-nati
 import type { AssistantQuestion, AssistantTurn } from '@/shared/api';
 import { Button } from '@/shared/ui';
 import type { useTurns } from './queries';
+import { Suggestions } from './Suggestions';
 import { TurnView } from './TurnView';
 
 const TURNS_PER_STEP = 10;
@@ -48,6 +49,7 @@ export function TurnList({ query, turns, pendingTurn, canAsk, onAsk }: TurnListP
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       style={styles.list}
+      contentContainerStyle={styles.content}
     >
       {(turns.length > visibleCount || query.hasNextPage) && (
         <Button
@@ -68,10 +70,12 @@ export function TurnList({ query, turns, pendingTurn, canAsk, onAsk }: TurnListP
           </View>
         ))}
       {pendingTurn && <View onLayout={scrollToRow}>{pendingTurn}</View>}
+      {!pendingTurn && turns[0] && <Suggestions turn={turns[0]} canAsk={canAsk} onAsk={onAsk} />}
     </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
   list: { flex: 1 },
+  content: { flexGrow: 1 },
 });

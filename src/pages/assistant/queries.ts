@@ -24,7 +24,7 @@ type TurnPages = InfiniteData<PageAssistantTurn>;
 
 const NO_TURNS: TurnPages = { pages: [{ items: [], nextCursor: null }], pageParams: [undefined] };
 
-export type AskMutation = UseMutationResult<AssistantTurn, Error, AssistantQuestion>;
+type AskMutation = UseMutationResult<AssistantTurn, Error, AssistantQuestion>;
 
 /** Newest first. */
 export function useTurns(): UseInfiniteQueryResult<TurnPages> {

@@ -14,7 +14,13 @@ export function BarChart({ chart, layout }: ChartProps): ReactElement {
       {chart.series.map(({ label, value, valueText }, index) => (
         <View key={index} style={styles.bar}>
           <View style={[layout.row, styles.labels]}>
-            <Text variant="secondary" color="foreground" align={layout.align} style={styles.label}>
+            <Text
+              variant="secondary"
+              color="foreground"
+              align={layout.align}
+              numberOfLines={3}
+              style={styles.label}
+            >
               {label}
             </Text>
             <Text variant="label" color="foreground">
@@ -41,6 +47,6 @@ export function BarChart({ chart, layout }: ChartProps): ReactElement {
 const styles = StyleSheet.create({
   bars: { gap: 8 },
   bar: { gap: 3 },
-  labels: { alignItems: 'center', gap: 8 },
+  labels: { alignItems: 'flex-end', gap: 8 },
   label: { flex: 1 },
 });

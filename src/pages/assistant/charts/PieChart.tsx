@@ -54,7 +54,13 @@ export function PieChart({ chart: { series }, layout }: ChartProps): ReactElemen
           <Svg width={SWATCH_SIZE} height={SWATCH_SIZE}>
             <Slice cells={SWATCH_CELLS} index={index} />
           </Svg>
-          <Text variant="secondary" color="foreground" align={layout.align} style={styles.label}>
+          <Text
+            variant="secondary"
+            color="foreground"
+            align={layout.align}
+            numberOfLines={3}
+            style={styles.label}
+          >
             {label}
           </Text>
           <Text variant="label" color="foreground">
