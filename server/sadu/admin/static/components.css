@@ -22,6 +22,7 @@ dialog::backdrop {
   background: rgb(7 20 15 / 60%);
 }
 dialog .row {
+  flex-wrap: wrap;
   justify-content: end;
 }
 

@@ -14,6 +14,7 @@ textarea {
   justify-content: center;
   gap: 8px;
   min-width: 44px;
+  max-width: 100%;
   min-height: 44px;
   padding: 0 16px;
   border: 2px solid var(--foreground);
@@ -252,7 +253,7 @@ form:not(:has([value='person']:checked)) .person-grantee {
   z-index: 2;
   top: calc(100% + 4px);
   inset-inline-start: 0;
-  width: max(100%, 280px);
+  width: max(100%, 232px);
   max-height: 340px;
   padding: 4px;
   overflow-y: auto;

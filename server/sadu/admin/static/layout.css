@@ -31,6 +31,36 @@
   font-size: 1.375rem;
   line-height: 1.3;
 }
+/* The menu is a popover only in a narrow window. */
+@media (width >= 800px) {
+  #menu:not(:popover-open) {
+    display: contents;
+    color: inherit;
+  }
+  [popovertarget='menu'].button {
+    display: none;
+  }
+}
+#menu:popover-open {
+  display: flex;
+  flex-direction: column;
+  gap: 16px;
+  width: min(280px, 100% - 48px);
+  height: 100dvh;
+  margin-inline-start: auto;
+  padding: 16px 16px 12px;
+  border: 0;
+  border-inline-start: 2px solid;
+  background: var(--background);
+  color: inherit;
+}
+#menu::backdrop {
+  background: rgb(7 20 15 / 60%);
+}
+/* A tap outside the menu closes it, and must not press what is under the backdrop. */
+.shell:has(:popover-open) :is(main, .brand) {
+  pointer-events: none;
+}
 .sidebar nav {
   display: flex;
   flex: 1;
@@ -70,6 +100,9 @@
   align-items: center;
   justify-content: space-between;
   gap: 16px;
+}
+.page-header > :empty {
+  display: none;
 }
 .page-header > :first-child {
   display: grid;
@@ -131,6 +164,9 @@
   flex: 1;
   min-width: 0;
 }
+.row.wrap > .grow {
+  flex-basis: 160px;
+}
 .columns {
   display: grid;
   grid-template-columns: minmax(0, 3fr) minmax(0, 2fr);
@@ -155,30 +191,5 @@
 @media (width < 1100px) {
   .columns {
     grid-template-columns: minmax(0, 1fr);
-  }
-}
-@media (width < 800px) {
-  .shell {
-    grid-template: auto 1fr / minmax(0, 1fr);
-  }
-  .sidebar {
-    position: static;
-    height: auto;
-    gap: 8px;
-    padding-block: 12px;
-  }
-  .sidebar nav {
-    flex-direction: row;
-    overflow-x: auto;
-    white-space: nowrap;
-  }
-  .sidebar nav a {
-    flex: none;
-  }
-  .sidebar nav .section-label {
-    display: none;
-  }
-  .shell main {
-    padding: 20px;
   }
 }

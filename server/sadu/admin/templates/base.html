@@ -9,6 +9,7 @@
     <link rel="stylesheet" href="/admin/static/layout.css">
     <link rel="stylesheet" href="/admin/static/controls.css">
     <link rel="stylesheet" href="/admin/static/components.css">
+    <link rel="stylesheet" href="/admin/static/narrow.css">
     <script type="module" src="/admin/static/forms.js"></script>
     <script type="module" src="/admin/static/people-picker.js"></script>
   </head>

@@ -17,28 +17,31 @@
         <span class="secondary">{{ context.organization.name|text }}</span>
       </span>
     </a>
-    <nav aria-label="{{ _('Sections') }}">
-      {{ link("", "home", _("Overview")) }}
-      {{ link("staff", "users", _("Staff")) }}
-      {{ link("announcements", "megaphone", _("Announcements")) }}
-      <span class="section-label">{{ _("Documents") }}</span>
-      {{ link("folders", "folder", _("Library")) }}
-      {{ link("routes", "checklist", _("Routes in progress")) }}
-      {{ link("documents/deleted", "trash", _("Deleted documents")) }}
-      <span class="section-label">{{ _("Work") }}</span>
-      {{ link("projects", "briefcase", _("Projects")) }}
-      {{ link("hours", "clock", _("Approved hours")) }}
-      <span class="section-label">{{ _("Organization") }}</span>
-      {{ link("audit", "script-text", _("Audit log")) }}
-      {{ link("settings", "settings-cog", _("Settings")) }}
-    </nav>
-    <div>
-      {% include "components/preferences.html" %}
-      <form class="row" method="post" action="/admin/sign-out">
-        {{ fields.csrf_token() }}
-        <div class="grow">{{ ui.person(context.administrator, context.administrator.username) }}</div>
-        {{ ui.icon_button("logout", _("Sign out"), is_directional=true) }}
-      </form>
+    {{ ui.icon_button("menu", _("Menu"), {"popovertarget": "menu"}) }}
+    <div id="menu" popover>
+      <nav aria-label="{{ _('Sections') }}">
+        {{ link("", "home", _("Overview")) }}
+        {{ link("staff", "users", _("Staff")) }}
+        {{ link("announcements", "megaphone", _("Announcements")) }}
+        <span class="section-label">{{ _("Documents") }}</span>
+        {{ link("folders", "folder", _("Library")) }}
+        {{ link("routes", "checklist", _("Routes in progress")) }}
+        {{ link("documents/deleted", "trash", _("Deleted documents")) }}
+        <span class="section-label">{{ _("Work") }}</span>
+        {{ link("projects", "briefcase", _("Projects")) }}
+        {{ link("hours", "clock", _("Approved hours")) }}
+        <span class="section-label">{{ _("Organization") }}</span>
+        {{ link("audit", "script-text", _("Audit log")) }}
+        {{ link("settings", "settings-cog", _("Settings")) }}
+      </nav>
+      <div>
+        {% include "components/preferences.html" %}
+        <form class="row" method="post" action="/admin/sign-out">
+          {{ fields.csrf_token() }}
+          <div class="grow">{{ ui.person(context.administrator, context.administrator.username) }}</div>
+          {{ ui.icon_button("logout", _("Sign out"), is_directional=true) }}
+        </form>
+      </div>
     </div>
   </header>
   <main id="content">

@@ -50,6 +50,7 @@
 {{ empty("search", _("Nothing matches"), _("Check the spelling, or remove a filter.")) }}
 {% endmacro %}
 
+{# A narrow window stacks the cells of a row and hides the headers. A cell that needs its header has `data-label`. #}
 {% macro table(label, headers) %}
 <div class="table" role="region" aria-label="{{ label }}" tabindex="0">
   <table>

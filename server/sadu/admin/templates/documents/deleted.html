@@ -9,7 +9,7 @@
   {% for document, folder_name, user in listing.rows %}
   <tr>
     <td>{{ ui.item("file-text", document.name|text, folder_name|text) }}</td>
-    <td>{{ ui.person(user) }}</td>
+    <td data-label="{{ _('Deleted by') }}">{{ ui.person(user) }}</td>
     <td class="secondary">{{ ui.time(document.deleted_at) }}</td>
     <td class="end">{{ fields.action("documents/%s/restore" % document.id, "undo", _("Restore")) }}</td>
   </tr>

@@ -16,9 +16,11 @@
         {% for step, approver in steps %}
         <li>
           <div class="row"><strong>{{ step.order|number }}</strong>{{ ui.person(approver, step.comment) }}</div>
-          {% if step.acted_at %}<span class="secondary">{{ ui.time(step.acted_at) }}</span>{% endif %}
-          {% if approver.is_disabled %}<span class="tag danger">{{ _("Disabled") }}</span>{% endif %}
-          {% if step.is_reassigned %}<span class="tag">{{ _("Reassigned") }}</span>{% else %}{{ library.state(step.state) }}{% endif %}
+          <div class="row wrap">
+            {% if step.acted_at %}<span class="secondary">{{ ui.time(step.acted_at) }}</span>{% endif %}
+            {% if approver.is_disabled %}<span class="tag danger">{{ _("Disabled") }}</span>{% endif %}
+            {% if step.is_reassigned %}<span class="tag">{{ _("Reassigned") }}</span>{% else %}{{ library.state(step.state) }}{% endif %}
+          </div>
         </li>
         {% endfor %}
       </ol>

@@ -10,7 +10,7 @@
   {% for step, route, document, approver in listing.rows %}
   <tr>
     <td>{{ ui.item("file-text", document.name|text, ui.time(route.created_at), "documents/%s" % document.id) }}</td>
-    <td>{{ ui.person(approver) }}</td>
+    <td data-label="{{ _('Waiting for') }}">{{ ui.person(approver) }}</td>
     <td>{{ library.route_state(route) }}{% if approver.is_disabled %}<span class="tag danger">{{ _("Disabled") }}</span>{% endif %}</td>
     <td class="end"><a class="button" href="/admin/documents/{{ document.id }}#step_id">{{ _("Reassign") }}</a></td>
   </tr>

@@ -18,8 +18,8 @@
   {% for project_name, user_count, minutes in totals %}
   <tr>
     <td>{{ ui.item("briefcase", project_name|text) }}</td>
-    <td>{{ user_count|number }}</td>
-    <td><strong>{{ minutes|duration }}</strong></td>
+    <td data-label="{{ _('People') }}">{{ user_count|number }}</td>
+    <td data-label="{{ _('Hours') }}"><strong>{{ minutes|duration }}</strong></td>
     <td class="bar"><progress value="{{ minutes }}" max="{{ totals[0][2] }}" aria-hidden="true"></progress></td>
   </tr>
   {% endfor %}

@@ -11,9 +11,9 @@
   {% for project, lead_names, member_count, done_count, task_count in listing.rows %}
   <tr>
     <td>{{ ui.item("briefcase", project.name|text, project.description|truncate(50)|text, "projects/%s" % project.id) }}</td>
-    <td>{{ ui.names((lead_names or [])|sort) }}</td>
-    <td>{{ member_count|number }}</td>
-    <td>
+    <td data-label="{{ _('Leads') }}">{{ ui.names((lead_names or [])|sort) }}</td>
+    <td data-label="{{ _('Members') }}">{{ member_count|number }}</td>
+    <td data-label="{{ _('Tasks done') }}">
       <progress value="{{ done_count }}" max="{{ task_count or 1 }}" aria-hidden="true"></progress>
       <div class="secondary">{{ _("%(count)s of %(total)s", count=done_count|number, total=task_count|number) }}</div>
     </td>

@@ -6,11 +6,11 @@
 {% block content %}
 <div class="columns">
   {% if rows %}
-  <ul class="items">
+  <ul class="items departments">
     {% for department, user_count in rows %}
     <li>
       {% call fields.form("staff/departments/%s" % department.id, "row") %}
-        <input class="input" name="new_name" value="{{ department.name }}" aria-label="{{ _('Name of %(name)s', name=department.name) }}" required maxlength="200">
+        <input class="input" name="new_name" value="{{ department.name }}" aria-label="{{ _('Name of %(name)s', name=department.name) }}" required pattern=".*\S.*" maxlength="200">
         <button class="button quiet">{{ _("Rename") }}</button>
       {% endcall %}
       {% if user_count %}

@@ -18,9 +18,9 @@
 {% call ui.table(_("Errors"), [_("Row"), _("Column"), _("Value"), _("Problem")]) %}
   {% for error in plan.errors[:max_shown_rows] %}
   <tr>
-    <td><strong>{{ error.row_number|number }}</strong></td>
-    <td>{{ error.column_title|translate if error.column_title }}</td>
-    <td class="details">{{ error.value|truncate(80)|text }}</td>
+    <td data-label="{{ _('Row') }}"><strong>{{ error.row_number|number }}</strong></td>
+    <td data-label="{{ _('Column') }}">{{ error.column_title|translate if error.column_title }}</td>
+    <td data-label="{{ _('Value') }}" class="details">{{ error.value|truncate(80)|text }}</td>
     <td>{{ error.message|translate }}</td>
   </tr>
   {% endfor %}
@@ -34,11 +34,11 @@
 {% call ui.table(_("Staff"), [_("Row"), _("Person"), _("Sign-in names"), _("Department"), _("Language"), _("Result")]) %}
   {% for row in changed_rows[:max_shown_rows] %}
   <tr>
-    <td>{{ row.row_number|number }}</td>
+    <td data-label="{{ _('Row') }}">{{ row.row_number|number }}</td>
     <td><strong>{{ row.fields.display_name|text }}</strong><div class="secondary">{{ row.fields.title|text }}</div></td>
     <td>{{ row.fields.username|text }}<div class="secondary">{{ row.fields.email|text }}</div></td>
-    <td>{{ row.fields.department|text }}</td>
-    <td>{{ ("العربية" if row.fields.locale == "ar" else "English")|text }}</td>
+    <td data-label="{{ _('Department') }}">{{ row.fields.department|text }}</td>
+    <td data-label="{{ _('Language') }}">{{ ("العربية" if row.fields.locale == "ar" else "English")|text }}</td>
     <td><span class="tag{{ ' inverted' if row.user }}">{{ _("Updated") if row.user else _("New") }}</span></td>
   </tr>
   {% endfor %}
