@@ -52,7 +52,14 @@ export function PdfView({ uri, initialPageNumber, zoom, onPageChange, onError }:
   }
 
   return (
-    <div ref={scroller} tabIndex={0} style={SCROLLER_STYLE} onScroll={reportVisiblePage}>
+    <div
+      ref={scroller}
+      role="document"
+      aria-label="PDF"
+      tabIndex={0}
+      style={SCROLLER_STYLE}
+      onScroll={reportVisiblePage}
+    >
       {pageUris.map((pageUri, index) => (
         <img
           key={index}

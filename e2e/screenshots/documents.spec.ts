@@ -3,6 +3,13 @@ import { chooseFiles, fillScanForm, openDocumentsTab, openRow, scanThreePages } 
 import { expect, getButton, getText, test } from '../support/fixtures';
 
 const LIBRARY_REQUESTS = /:\d+\/(folders|documents|writable-folders)/;
+const LONG_NAMES = {
+  person: 'Abdulrahman Mohammed Abdulaziz Al-Abdulkarim Al-Shammari Jr.',
+  arabicPerson: 'ليلى بنت عبدالرحمن بن عبدالعزيز بن محمد آل عبداللطيف القحطاني',
+  folder: 'Regulatory Correspondence and Central Bank Submissions 2027',
+  arabicFolder: 'محاضر اجتماعات اللجنة التنفيذية لبرنامج التحول الرقمي والتقارير الربعية',
+  file: 'Cloud_hosting_agreement_final_signed_countersigned_2027_01_v12',
+};
 
 async function captureWith(page, text, name) {
   await expect(getText(page, text).first()).toBeVisible();
@@ -110,6 +117,66 @@ test('viewer', async ({ openApp }) => {
   await getButton(page, 'Finance').click();
   await openRow(page, 'Expense Guide');
   await captureWith(page, 'Opens in another app', 'viewer-other');
+});
+
+test('folder and viewer states', async ({ openApp }) => {
+  const page = await openApp('omar');
+  await openDocumentsTab(page);
+  await expect(getText(page, 'Recent')).toBeVisible();
+  const heldRoutes = [];
+  let handleRoute = route => heldRoutes.push(route);
+  await page.route(LIBRARY_REQUESTS, route => handleRoute(route));
+  await openRow(page, 'Technology');
+  await captureScreen(page, 'documents-folder-loading');
+  await goBack(page);
+  await openRow(page, 'Leave Policy');
+  await captureScreen(page, 'documents-viewer-loading');
+
+  handleRoute = route => route.abort();
+  await Promise.all(heldRoutes.map(handleRoute));
+  await goBack(page);
+  await openRow(page, 'Technology');
+  await captureWith(page, "Couldn't load this", 'folder-error');
+  await goBack(page);
+  await page.getByRole('textbox', { name: 'Search documents' }).fill('leave');
+  await captureWith(page, "Couldn't load this", 'search-error');
+
+  await page.unrouteAll();
+  await getButton(page, 'Retry').click();
+  await openRow(page, 'Leave Policy');
+  await expect(getText(page, /Page \d of 2/)).toBeVisible();
+  await page.context().setOffline(true);
+  await captureWith(page, 'Offline', 'viewer-offline');
+});
+
+test('long names', async ({ openApp, server }) => {
+  await server.renameUser('khalid', LONG_NAMES.person);
+  await server.renameUser('layla', LONG_NAMES.arabicPerson);
+  const callApi = await server.signIn('khalid');
+  const { items: folders } = await callApi('GET', '/writable-folders');
+  const folderId = folders.find(({ name }) => name === 'Mobile Banking').id;
+  await callApi('PUT', `/folders/${folderId}/name`, { name: LONG_NAMES.folder });
+  await callApi('POST', '/folders', { parentId: folderId, name: LONG_NAMES.arabicFolder });
+  const { items: documents } = await callApi('GET', '/documents/sent');
+  await callApi('PUT', `/documents/${documents[0].id}/name`, { name: LONG_NAMES.file });
+  await callApi('PUT', `/documents/${documents[0].id}/location`, { folderId });
+
+  const page = await openApp('sara');
+  await openDocumentsTab(page);
+  await captureWith(page, 'Step 2 of 3', 'long-library');
+  await getButton(page, 'Review').click();
+  await captureWith(page, 'Page 1 of 3', 'long-viewer');
+  await openRow(page, 'Waiting for you');
+  await captureWith(page, 'Deciding now', 'long-timeline');
+  await getButton(page, LONG_NAMES.folder).scrollIntoViewIfNeeded();
+  await captureWith(page, 'Location', 'long-location');
+  await getButton(page, LONG_NAMES.folder).click();
+  await captureWith(page, LONG_NAMES.arabicFolder, 'long-folder');
+  await getButton(page, 'More actions').click();
+  await getButton(page, 'Move').click();
+  await captureWith(page, 'Invoices', 'long-move');
+  await page.getByRole('textbox', { name: 'Search folders' }).fill('zebra');
+  await captureWith(page, 'No folder with that name', 'move-empty');
 });
 
 test('writer', async ({ openApp }) => {

@@ -2,21 +2,17 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { getDocumentTitle } from '@/entities/document';
-import { ApiError, isTransientError } from '@/shared/api';
-import { translateError } from '@/shared/i18n';
-import { useAppNavigation } from '@/shared/navigation';
 import { GUTTER } from '@/shared/theme';
-import { Button, confirmAction, ErrorMessage, IconButton, ProgressBar, Text, Tile } from '@/shared/ui';
+import { confirmAction, IconButton, ProgressBar, Text, Tile } from '@/shared/ui';
 import { useUploadQueue, useUploads } from './hooks';
 import type { Upload, UploadTarget } from './upload-queue';
+import { UploadFailure } from './UploadFailure';
 
 function UploadRow({ upload }: { upload: Upload }): ReactElement {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
   const queue = useUploadQueue();
-  const { id, progress, errorCode } = upload;
+  const { progress, errorCode } = upload;
   const name = getDocumentTitle(upload.file.name);
-  const error = errorCode ? new ApiError(errorCode) : null;
   const progressLabel = t('documents.upload.progress', { percent: Math.round(progress * 100) });
 
   async function discardUpload(): Promise<void> {
@@ -32,43 +28,23 @@ function UploadRow({ upload }: { upload: Upload }): ReactElement {
   }
 
   return (
-    <View style={styles.row}>
-      <Tile icon="upload" />
-      <View style={styles.texts}>
-        <Text variant="title" numberOfLines={1}>
-          {name}
-        </Text>
-        {error ? (
-          <>
-            <ErrorMessage
-              message={errorCode === 'offline' ? t('documents.upload.offline') : translateError(error)}
-            />
-            <View style={styles.buttons}>
-              <Button
-                isCompact
-                variant="outline"
-                icon="reload"
-                label={t('common.retry')}
-                onPress={() => queue.retry(id)}
-              />
-              {!isTransientError(error) && (
-                <Button
-                  isCompact
-                  variant="outline"
-                  label={t('documents.item.move')}
-                  onPress={() => navigation.navigate('MoveLibraryItem', { kind: 'upload', id, name })}
-                />
-              )}
-            </View>
-          </>
-        ) : (
-          <>
-            <ProgressBar progress={progress} label={progressLabel} />
-            <Text variant="secondary">{progressLabel}</Text>
-          </>
-        )}
+    <View style={styles.upload}>
+      <View style={styles.row}>
+        <Tile icon="upload" />
+        <View style={styles.texts}>
+          <Text variant="title" numberOfLines={2}>
+            {name}
+          </Text>
+          {errorCode === null && (
+            <>
+              <ProgressBar progress={progress} label={progressLabel} />
+              <Text variant="secondary">{progressLabel}</Text>
+            </>
+          )}
+        </View>
+        <IconButton icon="close" label={t('documents.upload.discard', { name })} onPress={discardUpload} />
       </View>
-      <IconButton icon="close" label={t('documents.upload.discard', { name })} onPress={discardUpload} />
+      {errorCode !== null && <UploadFailure id={upload.id} name={name} errorCode={errorCode} />}
     </View>
   );
 }
@@ -78,7 +54,7 @@ export function UploadRows(filter: Partial<UploadTarget>): ReactElement[] {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: 12, paddingStart: GUTTER, paddingEnd: GUTTER / 2, paddingVertical: 10 },
+  upload: { gap: 8, paddingVertical: 10 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: 12, paddingStart: GUTTER, paddingEnd: GUTTER / 2 },
   texts: { flex: 1, gap: 4 },
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: 8, marginTop: 4 },
 });

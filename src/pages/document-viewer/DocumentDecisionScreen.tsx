@@ -55,7 +55,11 @@ export function DocumentDecisionScreen({ navigation, route }: ScreenProps<'Docum
   });
 
   return (
-    <Screen layout="form" header={<ScreenHeader title={t(`documents.approval.${decision}Title`)} />}>
+    <Screen
+      layout="form"
+      offlineMessage={t('common.offlineForm')}
+      header={<ScreenHeader title={t(`documents.approval.${decision}Title`)} />}
+    >
       <Card>
         <Text variant="title">{name}</Text>
         <Text variant="secondary">{t('documents.viewer.version', { number: version })}</Text>

@@ -29,9 +29,9 @@ function DocumentDetails({ document }: { document: LibraryDocumentDetail }): Rea
           key={number}
           title={t('documents.viewer.version', { number })}
           subtitle={joinParts(
-            isolateText(uploader.displayName),
             formatDate(createdAt),
             formatFileSize(sizeBytes),
+            isolateText(uploader.displayName),
           )}
           leading={<Tile icon={getDocumentIcon(mime)} />}
           trailing={

@@ -39,5 +39,5 @@ export function DocumentsScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  search: { marginHorizontal: GUTTER },
+  search: { marginHorizontal: GUTTER, marginBottom: 4 },
 });

@@ -8,7 +8,7 @@ import {
   useSubfolders,
   type DocumentListName,
 } from '@/entities/document';
-import { UploadRows } from '@/entities/document-upload';
+import { UploadRows, useUploads } from '@/entities/document-upload';
 import { useScanDraft } from '@/entities/scan';
 import { getPageItems } from '@/shared/api';
 import { useAppNavigation } from '@/shared/navigation';
@@ -54,18 +54,28 @@ function DocumentSection({ list }: { list: DocumentListName }): ReactElement | n
   );
 }
 
-function ScanDraftRow(): ReactElement | null {
+/** The unfinished scan and the queued uploads. */
+function UnsentSection(): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const pageCount = useScanDraft().pages.length;
-  return pageCount === 0 ? null : (
-    <ListRow
-      title={t('documents.scanner.draft')}
-      subtitle={t('documents.pageCount', { count: pageCount })}
-      leading={<Tile icon="camera" />}
-      onPress={() => navigation.navigate('Scanner')}
-      style={styles.draft}
-    />
+  const uploadCount = useUploads({}).length;
+  if (pageCount === 0 && uploadCount === 0) {
+    return null;
+  }
+  return (
+    <>
+      <SectionLabel>{t('documents.library.unsent')}</SectionLabel>
+      {pageCount > 0 && (
+        <ListRow
+          title={t('documents.scanner.draft')}
+          subtitle={t('documents.pageCount', { count: pageCount })}
+          leading={<Tile icon="camera" />}
+          onPress={() => navigation.navigate('Scanner')}
+        />
+      )}
+      <UploadRows />
+    </>
   );
 }
 
@@ -85,8 +95,7 @@ export function LibraryOverview(): ReactElement {
       ListHeaderComponent={
         <>
           <DocumentSection list="routed" />
-          <ScanDraftRow />
-          <UploadRows />
+          <UnsentSection />
           {folders.length > 0 && <SectionLabel>{t('documents.library.folders')}</SectionLabel>}
         </>
       }
@@ -112,5 +121,4 @@ export function LibraryOverview(): ReactElement {
 const styles = StyleSheet.create({
   list: { paddingBottom: FLOATING_BUTTON_CLEARANCE },
   showAll: { alignSelf: 'center', marginHorizontal: GUTTER },
-  draft: { marginTop: 8 },
 });
