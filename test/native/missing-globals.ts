@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { listMissingGlobals } from '../../scripts/missing-globals';
+import { listMissingGlobals } from '../../scripts/bundle/missing-globals';
 
 /** Checks a bundle of one-line modules, given as code by source path. */
 function checkModules(codeBySource) {

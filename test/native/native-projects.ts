@@ -117,7 +117,10 @@ test('only debug builds allow cleartext', () => {
 test('an iOS debug build can reach the development server', () => {
   const scripts = Object.values(xcodeObjects.PBXShellScriptBuildPhase).map(phase => phase.shellScript);
 
-  assert.match(scripts.join('\n'), /= Debug .*NSAppTransportSecurity\.NSAllowsLocalNetworking -bool YES/);
+  assert.match(
+    scripts.join('\n'),
+    /CONFIGURATION.* = Debug .*NSAppTransportSecurity\.NSAllowsLocalNetworking -bool YES/,
+  );
 });
 
 test('the scene manifest names a scene delegate that exists', () => {

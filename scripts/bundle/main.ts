@@ -1,9 +1,9 @@
-/** `npm run bundle`: builds both release bundles, compiles them to Hermes bytecode, and checks their content. */
-import { execFileSync } from 'node:child_process';
+/** `npm run bundle`: builds both release bundles, compiles them to Hermes bytecode, checks and starts them. */
+import { execFileSync, spawnSync } from 'node:child_process';
 import { mkdirSync, readFileSync, statSync } from 'node:fs';
 import type { SourceMapPayload } from 'node:module';
 import path from 'node:path';
-import logins from '../dev/logins.json';
+import logins from '../../dev/logins.json';
 import { listMissingGlobals } from './missing-globals';
 
 const OUTPUT_DIRECTORY = '.cache/bundles';
@@ -12,6 +12,11 @@ const HERMES_DIRECTORY = process.platform === 'darwin' ? 'osx-bin' : 'linux64-bi
 const HERMES_COMPILER = `node_modules/hermes-compiler/hermesc/${HERMES_DIRECTORY}/hermesc`;
 const FORBIDDEN_SOURCE =
   /^(dev|test|e2e)\/|^src\/.*__tests__|node_modules\/(react-dom|react-native-web|sql\.js|pdfjs-dist|html-to-image)\//;
+
+/** The app leaves timers running, so it starts in a process of its own. */
+function canStart(bundlePath: string): boolean {
+  return spawnSync('tsx', ['scripts/bundle/start-app.ts', bundlePath], { stdio: 'inherit' }).status === 0;
+}
 
 function listProblems(bundlePath: string): string[] {
   const sourceMap: SourceMapPayload = JSON.parse(readFileSync(`${bundlePath}.map`, 'utf8'));
@@ -30,6 +35,7 @@ function listProblems(bundlePath: string): string[] {
     ...(statSync(`${bundlePath}.hbc`).size > MAX_BYTECODE_BYTES
       ? [`bytecode exceeds ${MAX_BYTECODE_BYTES} bytes`]
       : []),
+    ...(canStart(bundlePath) ? [] : ['does not reach the sign-in screen']),
   ];
 }
 
