@@ -2,6 +2,10 @@ import { QueryObserver } from '@tanstack/react-query';
 import { waitFor } from '@testing-library/react-native';
 import { openAccount } from '@test/account';
 
+let observer;
+
+afterEach(() => observer.destroy());
+
 /** The first fetch returns "old" when `finishFirstFetch` is called, and every later one returns "new". */
 async function startFirstFetch() {
   const { account, services } = await openAccount();
@@ -10,14 +14,14 @@ async function startFirstFetch() {
   const queryFn = jest
     .fn(async () => 'new')
     .mockReturnValueOnce(new Promise(resolve => (finishFirstFetch = () => resolve('old'))));
-  const observer = new QueryObserver(account.queryClient, { queryKey: ['projects', 'list'], queryFn });
+  observer = new QueryObserver(account.queryClient, { queryKey: ['projects', 'list'], queryFn, gcTime: 0 });
   observer.subscribe(() => {});
   const emitChange = () => services.socketServer.emit({ type: 'changed', topic: 'projects' });
-  return { observer, queryFn, emitChange, finishFirstFetch };
+  return { queryFn, emitChange, finishFirstFetch };
 }
 
 it('refetches a query that changed during its first fetch', async () => {
-  const { observer, emitChange, finishFirstFetch } = await startFirstFetch();
+  const { emitChange, finishFirstFetch } = await startFirstFetch();
 
   emitChange();
   finishFirstFetch();
@@ -26,7 +30,7 @@ it('refetches a query that changed during its first fetch', async () => {
 });
 
 it('refetches once for several changes during a first fetch', async () => {
-  const { observer, queryFn, emitChange, finishFirstFetch } = await startFirstFetch();
+  const { queryFn, emitChange, finishFirstFetch } = await startFirstFetch();
 
   emitChange();
   emitChange();

@@ -18,7 +18,10 @@ export function CodeField({ value, onChangeText, isInvalid }: CodeFieldProps): R
   const styles = useStyles();
   const [isFocused, setIsFocused] = useState(false);
   return (
-    <View>
+    <View style={styles.field}>
+      <Text aria-hidden variant="label" style={styles.label}>
+        {t('signIn.code.label')}
+      </Text>
       <View aria-hidden style={[styles.cells, useDirection() === 'rtl' && styles.reversed]}>
         {Array.from({ length: CODE_LENGTH }, (_, index) => (
           <View
@@ -52,6 +55,8 @@ export function CodeField({ value, onChangeText, isInvalid }: CodeFieldProps): R
 }
 
 const useStyles = createThemedStyles(colors => ({
+  field: { gap: 6 },
+  label: { textTransform: 'uppercase' },
   cells: { flexDirection: 'row', gap: 8 },
   // Numbers read left to right in both languages.
   reversed: { flexDirection: 'row-reverse' },

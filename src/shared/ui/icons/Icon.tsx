@@ -8,7 +8,7 @@ import { ICON_PATHS, ILLUSTRATION_PATHS } from './paths.gen';
 export type IconName = keyof typeof ICON_PATHS;
 export type IllustrationName = keyof typeof ILLUSTRATION_PATHS;
 
-const DIRECTIONAL_ICON = /-(left|right)$|^(forward|reply|send|logout|megaphone|message-text)$/;
+const DIRECTIONAL_ICON = /-(left|right)$|^(external-link|forward|reply|send|logout|megaphone|message-text)$/;
 
 type ShapeProps = {
   paths: string[];
