@@ -15,6 +15,7 @@ from redis.exceptions import RedisError
 from sqlalchemy import make_url, select
 from sqlalchemy.exc import DBAPIError
 
+from dev.assistant_training import train_model
 from dev.database import create_missing_database, drop_database, prepare_database
 from dev.router import create_dev_router
 from dev.sample import load_sample_organization
@@ -28,7 +29,6 @@ from dev.settings import (
 )
 from dev.stand_ins import AdjustableClock, ConsoleMailer, PrintingSmtpHandler
 from sadu.app import UVICORN_OPTIONS, create_app
-from sadu.assistant.understanding.classifier import start_training
 from sadu.core.clock import SystemClock
 from sadu.core.database import create_engine
 from sadu.migration import build_alembic_config
@@ -81,7 +81,6 @@ def run_api(scratch: Annotated[str, typer.Option(help="Suffix of an empty databa
     clock, mailer = AdjustableClock(), ConsoleMailer(database_url)
     app = create_app(build_settings(database_url), clock, mailer)
     app.include_router(create_dev_router(clock, mailer))
-    start_training()
     uvicorn.run(app, host="127.0.0.1", port=API_PORT, log_level="warning", **UVICORN_OPTIONS)
 
 
@@ -110,6 +109,12 @@ def run_smtp_listener(port: int) -> None:
     """Accept mail on loopback, and print each one as a JSON line."""
     Controller(PrintingSmtpHandler(), hostname="127.0.0.1", port=port, ready_timeout=60).start()
     signal.pause()
+
+
+@cli.command("train-assistant")
+def train_assistant() -> None:
+    """Rewrite the assistant's model after a change of its examples, concepts or features."""
+    train_model()
 
 
 @cli.command("check-migrations")

@@ -7,7 +7,6 @@ from starlette.types import ASGIApp
 from uvicorn.supervisors import Multiprocess
 
 from sadu.app import UVICORN_OPTIONS, create_app
-from sadu.assistant.understanding.classifier import start_training
 from sadu.core.clock import SystemClock
 from sadu.core.mail import SmtpMailer
 from sadu.core.settings import Settings
@@ -29,7 +28,6 @@ def create_production_app() -> ASGIApp:
     # A full collection would scan every imported object and stall all sockets for tens of milliseconds.
     gc.freeze()
     gc.set_threshold(YOUNG_COLLECTION_THRESHOLD)
-    start_training()
     return app
 
 

@@ -6,8 +6,10 @@ from pathlib import Path
 import pytest
 from hypothesis import given, strategies
 
+from dev.assistant_training import compute_training_digest
 from sadu.assistant.accuracy import interpret_questions, print_accuracy
 from sadu.assistant.answers.catalog import HANDLERS
+from sadu.assistant.understanding.classifier import load_classifier
 from sadu.assistant.understanding.examples import load_examples
 from sadu.assistant.understanding.names import Name
 from sadu.assistant.understanding.parser import Directory, parse_question
@@ -207,8 +209,13 @@ def test_accuracy_command_prints_a_row_for_each_variety(capsys):
     assert rows == [["en", "33"], ["mixed", "7"], ["msa", "27"], ["saudi", "33"], ["all", "100"]]
 
 
-def test_importing_the_assistant_does_not_import_scikit_learn():
-    script = "import sys, sadu.assistant.understanding.parser; print('sklearn' in sys.modules)"
+def test_stored_model_matches_the_examples():
+    assert load_classifier().training_digest == compute_training_digest(), "Run python -m dev train-assistant"
+
+
+def test_server_does_not_import_scikit_learn():
+    """Only the development lock file has it."""
+    script = "import sys, sadu.app; print('sklearn' in sys.modules)"
 
     output = subprocess.check_output(
         [sys.executable, "-c", script], cwd=EVALUATION_PATH.parents[1], text=True

@@ -1,49 +1,15 @@
-"""A linear intent classifier, trained from the examples once in each process."""
+"""A linear intent classifier. `python -m dev train-assistant` writes its weights to MODEL_PATH."""
 
-import threading
-from collections.abc import Sequence
 from dataclasses import dataclass
 from functools import cache
-from itertools import combinations, groupby, pairwise
 
-from sadu.assistant.understanding.examples import Example, load_examples
+import numpy
+
+from sadu.assistant.understanding.features import FEATURE_GROUPS
 from sadu.assistant.understanding.interpretation import Intent
-from sadu.assistant.understanding.lexicon import CONCEPTS_BY_ENTRY, find_concepts
-from sadu.assistant.understanding.words import MARKERS, list_word_forms, split_words
+from sadu.assistant.understanding.lexicon import DATA_DIRECTORY
 
-CHARACTER_GRAM_LENGTHS = range(2, 6)
-FEATURE_WEIGHTS = {"characters": 1.0, "words": 0.8, "concepts": 0.5, "concept_pairs": 0.6}
-ERROR_PENALTY = 1.0
-SOLVER_TOLERANCE = 0.03
-
-TRAINING_LOCK = threading.Lock()
-
-
-def list_character_grams(words: list[str]) -> list[str]:
-    padded_words = [f" {word} " for word in words if word not in MARKERS]
-    return [
-        word[start : start + length]
-        for word in padded_words
-        for length in CHARACTER_GRAM_LENGTHS
-        for start in range(len(word) - length + 1)
-    ]
-
-
-def list_word_grams(words: list[str]) -> list[str]:
-    distinct_words = [word for word, _ in groupby(words)]
-    forms = [form for word in distinct_words for form in list_word_forms(word)]
-    return [*forms, *map(" ".join, pairwise(["^", *distinct_words, "$"]))]
-
-
-def list_concepts(words: list[str]) -> list[str]:
-    phrases = (f"{first}_{second}" for first, second in pairwise(words))
-    concepts = {concept for word in words for concept in find_concepts(word)}
-    concepts.update(concept for phrase in phrases for concept in CONCEPTS_BY_ENTRY.get(phrase, ()))
-    return sorted(concepts | (MARKERS & set(words)))
-
-
-def list_concept_pairs(words: list[str]) -> list[str]:
-    return list(map(" ".join, combinations(list_concepts(words), 2)))
+MODEL_PATH = DATA_DIRECTORY / "model.npz"
 
 
 @dataclass(frozen=True)
@@ -54,45 +20,28 @@ class Reading:
 
 
 class IntentClassifier:
-    def __init__(self, examples: Sequence[Example]) -> None:
-        # scikit-learn takes about a second to import, which workers and migrations should not pay.
-        from sklearn.feature_extraction.text import TfidfVectorizer
-        from sklearn.pipeline import FeatureUnion, make_pipeline
-        from sklearn.svm import LinearSVC
-
-        analyzers = {
-            "characters": list_character_grams,
-            "words": list_word_grams,
-            "concepts": list_concepts,
-            "concept_pairs": list_concept_pairs,
-        }
-        features = FeatureUnion(
-            [(name, TfidfVectorizer(analyzer=analyze, binary=True)) for name, analyze in analyzers.items()],
-            transformer_weights=FEATURE_WEIGHTS,
-        )
-        rows = [(question, example.intent) for example in examples for question in example.list_questions()]
-        self.pipeline = make_pipeline(
-            features, LinearSVC(C=ERROR_PENALTY, tol=SOLVER_TOLERANCE, dual=True, random_state=0)
-        )
-        self.pipeline.fit([split_words(question) for question, _ in rows], [intent for _, intent in rows])
+    def __init__(self) -> None:
+        with numpy.load(MODEL_PATH) as model:
+            self.training_digest = str(model["training_digest"])
+            self.intents: list[Intent] = model["intents"].tolist()
+            features = model["features"].tobytes().decode().split("\n")
+            self.inverse_frequencies = model["inverse_frequencies"]
+            # A row for each feature, and a column for each intent.
+            self.weights = model["weights"]
+            self.intercepts = model["intercepts"]
+        self.index_by_feature = {feature: index for index, feature in enumerate(features)}
 
     def rank_intents(self, words: list[str]) -> list[Reading]:
-        scores = self.pipeline.decision_function([words])[0].tolist()
-        readings = map(Reading, self.pipeline.classes_.tolist(), scores)
+        scores = self.intercepts.copy()
+        for group in FEATURE_GROUPS:
+            features = self.index_by_feature.keys() & group.list_features(words)
+            if indexes := sorted(self.index_by_feature[feature] for feature in features):
+                values = self.inverse_frequencies[indexes]
+                scores += group.weight * values @ self.weights[indexes] / numpy.linalg.norm(values)
+        readings = map(Reading, self.intents, scores.tolist())
         return sorted(readings, key=lambda reading: reading.score, reverse=True)
 
 
 @cache
-def train_classifier() -> IntentClassifier:
-    return IntentClassifier(load_examples())
-
-
-def get_classifier() -> IntentClassifier:
-    """The first call trains for a few seconds, so call it off the event loop."""
-    with TRAINING_LOCK:
-        return train_classifier()
-
-
-def start_training() -> None:
-    """Train in a thread, so that the process serves other requests meanwhile."""
-    threading.Thread(target=get_classifier, name="classifier-training", daemon=True).start()
+def load_classifier() -> IntentClassifier:
+    return IntentClassifier()

@@ -5,7 +5,7 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 from itertools import pairwise
 
-from sadu.assistant.understanding.classifier import Reading, get_classifier
+from sadu.assistant.understanding.classifier import Reading, load_classifier
 from sadu.assistant.understanding.compound_periods import extract_period
 from sadu.assistant.understanding.interpretation import ChartKind, Intent, Interpretation
 from sadu.assistant.understanding.language import detect_language
@@ -128,7 +128,7 @@ def parse_question(
         if is_follow_up(slot_words, previous) and (is_awaiting_name(previous) or not is_bare_name):
             return refine_interpretation(previous, language=language, **slots)
 
-    readings = get_classifier().rank_intents(masked_words)
+    readings = load_classifier().rank_intents(masked_words)
     close_intents = list_close_intents(readings)
     interpretation = Interpretation(
         intent=readings[0].intent,
