@@ -42,7 +42,7 @@ METRICS: dict[str, Callable[[LabelledQuestion, Interpretation], bool]] = {
     "period": lambda label, result: result.period == label.period,
     "project": lambda label, result: is_same_name(label.project, result.project_ids),
     "person": lambda label, result: is_same_name(label.person, result.person_ids),
-    "answered": lambda _label, result: not result.is_unsure,
+    "answered": lambda _label, result: not (result.is_unsure or result.names_unknown_person),
 }
 
 

@@ -98,6 +98,26 @@ async def test_unknown_project_is_not_answered_with_all_projects(sara, banking):
     assert (turn["sources"], [choice["label"] for choice in turn["choices"]]) == ([], ["Banking"])
 
 
+@pytest.fixture
+async def unknown_person_turn(sara, banking):
+    await log_time(sara, banking)
+    return await ask(sara, "hours of Zaid")
+
+
+async def test_unknown_person_is_not_answered_with_own_hours(unknown_person_turn):
+    assert unknown_person_turn["answerText"].startswith("I found no colleague")
+
+
+async def test_unknown_person_is_replaced_by_typing_a_colleagues_name(sara, omar, unknown_person_turn):
+    assert (await ask(sara, "Omar"))["intent"] == "team_hours"
+
+
+async def test_choice_after_an_unknown_person_answers_without_the_name(sara, unknown_person_turn):
+    turn = await choose(sara, unknown_person_turn, unknown_person_turn["choices"][0])
+
+    assert turn["answerText"].startswith("You logged")
+
+
 async def test_out_of_scope_question_gets_suggestions(sara):
     turn = await ask(sara, "كيف الجو اليوم")
 

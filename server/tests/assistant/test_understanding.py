@@ -180,6 +180,48 @@ def test_unknown_project_name_is_noticed(question, is_expected):
     assert parse(question).names_unknown_project is is_expected
 
 
+@pytest.mark.parametrize(
+    "question",
+    [
+        "hours of Zaid",
+        "zaid tasks",
+        "how many hours did kwame log last week",
+        "Kwame's timesheet",
+        "meetings with Kwame",
+        "did Zaid call me",
+        "what did Zaid say about the budget",
+        "ما عدد ساعات جيفري هذا الشهر",
+        "المهام المسندة لزيد",
+        "وش عند زيد مهام",
+        "زيد دق علي؟",
+    ],
+)
+def test_unknown_person_name_is_noticed(question):
+    assert parse(question).names_unknown_person
+
+
+@pytest.mark.parametrize(
+    "question",
+    [
+        "hours of Omar",
+        "urgent tasks",
+        "hours for March",
+        "tasks for Mobile Banking",
+        "messages about Zaid",
+        "find Zaid's contract",
+        "مهام عاجلة",
+        "بيّن لي حصة كل مشروع من وقتي",
+    ],
+)
+def test_other_word_is_not_an_unknown_person_name(question):
+    assert not parse(question).names_unknown_person
+
+
+@pytest.mark.parametrize("question", ["can i wfh on thursdays", "أقدر اشتغل من البيت يوم الخميس"])
+def test_rule_about_a_weekday_is_searched_in_the_policies(question):
+    assert parse(question).intent == "passage_search"
+
+
 def test_project_name_answers_the_question_of_which_project():
     assert parse("Mobile Banking", previous="who is on the project").intent == "project_members"
 

@@ -39,6 +39,15 @@ def ask_for_person(people: Sequence[User], writer: Writer) -> AssistantAnswer:
     return AssistantAnswer(summary=summary, choices=choices)
 
 
+def report_unknown_person(intent: Intent, writer: Writer) -> AssistantAnswer:
+    """The choice repeats the question without the name, in case the word was not one."""
+    summary = writer.choose_text(
+        "I found no colleague or project with that name. Check the spelling, or type the full name.",
+        "لم أجد زميلًا أو مشروعًا بهذا الاسم. تحقق من كتابته أو اكتب الاسم كاملًا.",
+    )
+    return AssistantAnswer(summary=summary, choices=list_reading_choices([intent], writer))
+
+
 def ask_for_period(writer: Writer) -> AssistantAnswer:
     """The reply is a follow-up, so it keeps the rest of the question."""
     summary = writer.choose_text(
@@ -64,6 +73,8 @@ async def resolve_and_answer(
             return ask_for_project(summary, own_projects)
         if len(projects) > 1:
             return ask_for_project(writer.choose_text("Which project?", "أي مشروع تقصد؟"), projects)
+    if interpretation.names_unknown_person:
+        return report_unknown_person(interpretation.intent, writer)
     people: Sequence[User] = []
     if handler.uses_person and interpretation.person_ids:
         query = (

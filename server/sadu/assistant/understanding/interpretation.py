@@ -50,4 +50,5 @@ class Interpretation(BaseModel):
     project_ids: list[uuid.UUID] = []
     person_ids: list[uuid.UUID] = []
     names_unknown_project: bool = False
+    names_unknown_person: bool = False
     topic_words: list[str] = []

@@ -41,6 +41,7 @@ SYNONYM_GROUPS = [parse_word_list(group) for group in WORD_LISTS["synonyms"]]
 EXPANSIONS: dict[str, str] = WORD_LISTS["expansions"]
 FILLER_WORDS = parse_word_list(WORD_LISTS["filler_words"])
 GENERIC_WORDS = parse_word_list(WORD_LISTS["generic_words"])
+GIVEN_NAMES = sorted(parse_word_list(WORD_LISTS["given_names"]))
 CONCEPTS_BY_ENTRY = load_concepts_by_entry()
 
 

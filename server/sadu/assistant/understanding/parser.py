@@ -19,6 +19,7 @@ from sadu.assistant.understanding.lexicon import (
 )
 from sadu.assistant.understanding.names import Name, NameMatch, find_name
 from sadu.assistant.understanding.periods import is_calendar_name
+from sadu.assistant.understanding.unknown_names import has_unknown_person_name, has_unknown_project_name
 from sadu.assistant.understanding.vocabulary import correct_spelling, is_known_word
 from sadu.assistant.understanding.words import (
     MARKERS,
@@ -43,12 +44,6 @@ CHART_KIND_WORDS: dict[ChartKind, re.Pattern[str]] = {
     "line": re.compile("line|trend|curve|(?:ال|ب|ك)?(?:خطي|خطيا|خط|منحني)"),
     "bar": re.compile("bars?|columns?|histogram|(?:ال|بال|ب|ك)?(?:اعمده|شريطي|عمودي|بار)"),
 }
-# "on project Zeta", "في مشروع زيتا" or "the Zeta project", but not "which project took longest".
-NAMED_PROJECT = re.compile(
-    r"(?:^|\b(?:on|in|for|of|is|في|علي|عن|وصل|وضع|حاله|تقدم|انجاز|اعضاء|فريق) )"
-    r"(?:project|مشروع) (?P<name>\S+)"
-    r"|\bthe (?P<attribute>\S+) project\b"
-)
 # An own-hours question that names a colleague is about that colleague's hours.
 OWN_HOURS_INTENTS = frozenset({"hours_total", "hours_by_project", "hours_by_day"})
 
@@ -79,11 +74,6 @@ def find_names(words: list[str], directory: Directory) -> tuple[NameMatch | None
     return project, person
 
 
-def has_unknown_project_name(words: list[str]) -> bool:
-    match = NAMED_PROJECT.search(" ".join(words))
-    return match is not None and not is_known_word(match["name"] or match["attribute"])
-
-
 def is_follow_up(masked_words: list[str], previous: Interpretation) -> bool:
     other_words = [word for word in masked_words if word not in MARKERS and not find_chart_kind([word])]
     if len(other_words) == len(masked_words) or previous.intent == "out_of_scope":
@@ -94,7 +84,8 @@ def is_follow_up(masked_words: list[str], previous: Interpretation) -> bool:
 def is_awaiting_name(interpretation: Interpretation) -> bool:
     is_ambiguous = len(interpretation.person_ids) > 1 or len(interpretation.project_ids) > 1
     lacks_project = interpretation.intent == "project_members" and not interpretation.project_ids
-    return is_ambiguous or lacks_project or interpretation.names_unknown_project
+    is_unknown = interpretation.names_unknown_project or interpretation.names_unknown_person
+    return is_ambiguous or lacks_project or is_unknown
 
 
 def list_close_intents(readings: list[Reading]) -> list[Intent]:
@@ -121,9 +112,9 @@ def parse_question(
         "person_ids": person.ids if person else [],
     }
     language = detect_language(corrected_words)
+    slot_words = mask_words(masked_words, project.indexes, PROJECT_MARKER) if project else masked_words
 
     if previous:
-        slot_words = mask_words(masked_words, project.indexes, PROJECT_MARKER) if project else masked_words
         is_bare_name = set(slot_words) <= {PERSON_MARKER, PROJECT_MARKER} and not has_connective(words)
         if is_follow_up(slot_words, previous) and (is_awaiting_name(previous) or not is_bare_name):
             return refine_interpretation(previous, language=language, **slots)
@@ -137,6 +128,8 @@ def parse_question(
         is_unsure=len(close_intents) > 1 and readings[0].score < MIN_ANSWER_SCORE,
         is_past_tense=any(is_listed(word, PAST_TENSE_WORDS) for word in words),
         names_unknown_project=project is None and has_unknown_project_name(masked_words),
+        names_unknown_person=person is None
+        and has_unknown_person_name(question, slot_words[:MAX_NAME_SEARCH_WORDS], readings[0].intent),
         topic_words=list_topic_words(words, masked_words),
         **slots,
     )
@@ -173,4 +166,6 @@ def refine_interpretation(previous: Interpretation, **changes: object) -> Interp
     accepted: dict[str, object] = {"readings": [], "is_unsure": False}
     if "project_ids" in changes:
         accepted["names_unknown_project"] = False
+    if changes.keys() & {"intent", "person_ids", "project_ids"}:
+        accepted["names_unknown_person"] = False
     return redirect_intent(previous.model_copy(update=accepted | changes))
