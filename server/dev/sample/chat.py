@@ -60,7 +60,6 @@ async def upload_attachment(transaction: Transaction, sender: User, line: Line) 
             sender,
             chat_files.synthesize_voice_note(line.voice_seconds),
             name="voice-note.wav",
-            duration_sec=line.voice_seconds,
             waveform=chat_files.build_waveform(line.voice_seconds),
         )
     if line.file_name is None:

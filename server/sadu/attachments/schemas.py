@@ -34,7 +34,9 @@ class AttachmentUpload(Schema):
     name: Annotated[str, constrain_text(1000)] | None = Field(
         None, description="Replaces the part's file name, which some HTTP clients percent-encode."
     )
-    duration_sec: Annotated[int, Field(ge=1)] | None = Field(None, description="Required for a voice note.")
+    duration_sec: Annotated[int, Field(ge=1)] | None = Field(
+        None, description="Implies the kind `voice`. The stored length is measured from the file."
+    )
     waveform: list[Annotated[int, Field(ge=0, le=100)]] = Field(
         [], max_length=MAX_WAVEFORM_LENGTH, description="A voice note's levels, evenly spaced in time."
     )

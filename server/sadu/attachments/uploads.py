@@ -7,10 +7,10 @@ from pathlib import PurePosixPath
 
 from fastapi import UploadFile
 
-from sadu.attachments.errors import VoiceNoteTooLongError
 from sadu.attachments.models import Attachment, AttachmentKind
 from sadu.attachments.schemas import AttachmentUpload
 from sadu.attachments.service import add_attachment
+from sadu.attachments.voice import measure_voice_note
 from sadu.core.errors import InvalidRequestError
 from sadu.core.images import resize_image
 from sadu.core.runtime import Transaction
@@ -19,9 +19,6 @@ from sadu.users.models import User
 
 MAX_IMAGE_EDGE = 2048
 MAX_THUMBNAIL_EDGE = 640
-MAX_VOICE_SECONDS = 5 * 60
-# Five minutes of uncompressed 48 kHz mono audio. The duration itself is the client's statement.
-MAX_VOICE_BYTES = 30 * 1024 * 1024
 
 DEFAULT_MIME = "application/octet-stream"
 MIME_PATTERN = re.compile(r"[a-z0-9.+-]{1,30}/[a-z0-9.+_-]{1,100}")
@@ -36,14 +33,13 @@ async def store_upload(storage: FileStorage, upload: AttachmentUpload) -> Attach
     kind = upload.kind or infer_kind(upload, mime)
     if kind == "image":
         return await store_image(storage, upload.file, name)
+    attachment = Attachment(kind=kind, name=name, mime=mime)
     if kind == "voice":
-        check_voice_note(upload, mime)
+        if not mime.startswith("audio/"):
+            raise InvalidRequestError(f"file: a voice note must have a type of audio/*, got {mime}")
+        attachment.duration_sec, attachment.waveform = await measure_voice_note(upload.file), upload.waveform
     stored_file = await storage.save_upload(upload.file)
-    attachment = Attachment(
-        kind=kind, name=name, mime=mime, size_bytes=stored_file.size_bytes, storage_key=stored_file.key
-    )
-    if kind == "voice":
-        attachment.duration_sec, attachment.waveform = upload.duration_sec, upload.waveform
+    attachment.size_bytes, attachment.storage_key = stored_file.size_bytes, stored_file.key
     return attachment
 
 
@@ -53,12 +49,11 @@ async def create_attachment_from_bytes(
     content: bytes,
     *,
     name: str,
-    duration_sec: int | None = None,
     waveform: list[int] | None = None,
 ) -> Attachment:
-    """Return an unclaimed attachment. The extension of `name` and `duration_sec` decide its kind."""
+    """Return an unclaimed attachment. With a `waveform` it is a voice note; otherwise `name` decides."""
     file = UploadFile(io.BytesIO(content), size=len(content), filename=name)
-    upload = AttachmentUpload(file=file, duration_sec=duration_sec, waveform=waveform or [])
+    upload = AttachmentUpload(file=file, kind="voice" if waveform else None, waveform=waveform or [])
     return await add_attachment(transaction, user, await store_upload(transaction.runtime.storage, upload))
 
 
@@ -73,15 +68,6 @@ def infer_kind(upload: AttachmentUpload, mime: str) -> AttachmentKind:
     if upload.duration_sec is not None:
         return "voice"
     return "image" if mime in PHOTO_MIME_TYPES else "file"
-
-
-def check_voice_note(upload: AttachmentUpload, mime: str) -> None:
-    if upload.duration_sec is None or not mime.startswith("audio/"):
-        raise InvalidRequestError("A voice note needs durationSec and a file of type audio/*")
-    if upload.duration_sec > MAX_VOICE_SECONDS or (upload.file.size or 0) > MAX_VOICE_BYTES:
-        raise VoiceNoteTooLongError(
-            f"Voice note exceeds {MAX_VOICE_SECONDS} seconds or {MAX_VOICE_BYTES} bytes"
-        )
 
 
 async def store_image(storage: FileStorage, file: UploadFile, name: str) -> Attachment:

@@ -1,8 +1,11 @@
 import io
 
+import av
 from PIL import Image
 
 from sadu.attachments.models import Attachment
+
+SAMPLE_RATE = 8000
 
 
 async def upload_file(client, content=b"content", name="notes.txt", mime="text/plain", **fields):
@@ -12,6 +15,19 @@ async def upload_file(client, content=b"content", name="notes.txt", mime="text/p
 def encode_image(image, image_format="JPEG", **options):
     output = io.BytesIO()
     image.save(output, image_format, **options)
+    return output.getvalue()
+
+
+def encode_silence(seconds, container_format="mp4", codec="aac", **container_options):
+    output = io.BytesIO()
+    with av.open(output, "w", container_format, container_options=container_options) as container:
+        stream = container.add_stream(codec, rate=SAMPLE_RATE, layout="mono")
+        for _ in range(seconds):
+            frame = av.AudioFrame("s16", "mono", SAMPLE_RATE)
+            frame.sample_rate = SAMPLE_RATE
+            frame.planes[0].update(bytes(frame.planes[0].buffer_size))
+            container.mux(stream.encode(frame))
+        container.mux(stream.encode(None))
     return output.getvalue()
 
 
