@@ -36,6 +36,9 @@ class ConsoleMailer:
         async with aiofiles.open(self.mailbox_path, "a") as mailbox:
             await mailbox.write(json.dumps(asdict(mail)) + "\n")
 
+    async def check_connection(self) -> None:
+        """The console is always available."""
+
     def read_mails(self) -> list[Mail]:
         return [Mail(**json.loads(line)) for line in self.mailbox_path.read_text().splitlines()]
 

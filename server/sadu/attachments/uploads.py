@@ -72,14 +72,20 @@ def infer_kind(upload: AttachmentUpload, mime: str) -> AttachmentKind:
 
 async def store_image(storage: FileStorage, file: UploadFile, name: str) -> Attachment:
     image, thumbnail = await resize_image(file.file, [MAX_IMAGE_EDGE, MAX_THUMBNAIL_EDGE])
+    image_key = (await storage.save_bytes(image.content)).key
+    try:
+        thumbnail_key = (await storage.save_bytes(thumbnail.content)).key
+    except OSError:
+        await storage.delete_file(image_key)
+        raise
     has_matching_extension = mimetypes.guess_type(name)[0] == image.mime
     return Attachment(
         kind="image",
         name=name if has_matching_extension else PurePosixPath(name).stem + image.extension,
         mime=image.mime,
         size_bytes=len(image.content),
-        storage_key=(await storage.save_bytes(image.content)).key,
-        thumbnail_key=(await storage.save_bytes(thumbnail.content)).key,
+        storage_key=image_key,
+        thumbnail_key=thumbnail_key,
         width=image.width,
         height=image.height,
     )

@@ -7,12 +7,13 @@ from collections.abc import Collection
 from datetime import timedelta
 
 import pyotp
-from sqlalchemy import delete, select
+from sqlalchemy import delete, select, update
 
 from sadu.auth.errors import CodeExpiredError, InvalidCodeError
+from sadu.auth.logins import lock_password
 from sadu.auth.models import CodeChallenge
 from sadu.auth.schemas import Challenge
-from sadu.core.mail import Mail
+from sadu.core.mail import Mail, MailUnavailableError
 from sadu.core.rate_limit import RateLimit
 from sadu.core.runtime import Runtime, Transaction
 from sadu.core.search import normalize_text
@@ -36,25 +37,46 @@ def build_generator(runtime: Runtime, challenge: CodeChallenge) -> pyotp.HOTP:
     return pyotp.HOTP(base64.b32encode(hmac.digest(secret_key, challenge.id.bytes, "sha256")).decode())
 
 
-async def start_challenge(transaction: Transaction, user: User, purpose: str) -> Challenge:
+async def start_challenge(runtime: Runtime, user: User, purpose: str) -> Challenge:
     challenge = CodeChallenge(id=uuid.uuid4(), user_id=user.id, purpose=purpose, counter=0)
-    transaction.session.add(challenge)
-    return await send_next_code(transaction, challenge, user)
+    await send_next_code(runtime, challenge, user)
+    async with runtime.begin() as transaction:
+        await lock_password(transaction, user)
+        transaction.session.add(challenge)
+    return describe_challenge(challenge, user)
 
 
-async def resend_code(transaction: Transaction, challenge_id: uuid.UUID, purpose: str) -> Challenge:
-    challenge, user = await lock_challenge(transaction, challenge_id, purpose)
-    return await send_next_code(transaction, challenge, user)
+async def resend_code(runtime: Runtime, challenge_id: uuid.UUID, purpose: str) -> Challenge:
+    async with runtime.begin() as transaction:
+        challenge, user = await lock_challenge(transaction, challenge_id, purpose)
+    await send_next_code(runtime, challenge, user)
+    async with runtime.begin() as transaction:
+        await transaction.session.execute(
+            update(CodeChallenge)
+            .where(CodeChallenge.id == challenge_id)
+            .values(counter=challenge.counter, expires_at=challenge.expires_at)
+        )
+    return describe_challenge(challenge, user)
 
 
-async def send_next_code(transaction: Transaction, challenge: CodeChallenge, user: User) -> Challenge:
-    runtime = transaction.runtime
+async def send_next_code(runtime: Runtime, challenge: CodeChallenge, user: User) -> None:
+    """Advance `challenge`, which the caller then saves.
+
+    Call it outside a transaction, or an SMTP server that hangs would occupy every database connection.
+    """
     await CODE_MAILS.consume(runtime, user.id)
     challenge.counter += 1
-    challenge.expires_at = transaction.now + CODE_LIFETIME
+    challenge.expires_at = runtime.clock.now() + CODE_LIFETIME
     code = build_generator(runtime, challenge).at(challenge.counter)
     body = CODE_BODIES[user.locale].format(code=code)
-    await runtime.mailer.send_mail(Mail(user.email, CODE_SUBJECTS[user.locale], body))
+    try:
+        await runtime.mailer.send_mail(Mail(user.email, CODE_SUBJECTS[user.locale], body))
+    except MailUnavailableError:
+        await CODE_MAILS.refund(runtime, user.id)
+        raise
+
+
+def describe_challenge(challenge: CodeChallenge, user: User) -> Challenge:
     local_part, _, domain = user.email.partition("@")
     masked_email = f"{local_part[0]}•••@{domain}"
     return Challenge(challenge_id=challenge.id, masked_email=masked_email, expires_at=challenge.expires_at)

@@ -50,15 +50,18 @@ async def verify_credentials(runtime: Runtime, login_name: str, password: str, c
 async def verify_sign_in_code(
     runtime: Runtime, challenge_id: uuid.UUID, purpose: str, code: str, client_address: str
 ) -> User:
+    await FAILURES_PER_ADDRESS.consume(runtime, client_address)
     try:
         async with runtime.begin() as transaction:
-            return await redeem_code(transaction, challenge_id, purpose, code)
+            verified_user = await redeem_code(transaction, challenge_id, purpose, code)
     except InvalidCodeError:
         async with runtime.begin() as transaction:
             query = select(User).join(CodeChallenge).where(CodeChallenge.id == challenge_id)
             user = await transaction.session.scalar(query)
         await record_failed_sign_in(runtime, user, "login.wrong_code", client_address)
         raise
+    await FAILURES_PER_ADDRESS.refund(runtime, client_address)
+    return verified_user
 
 
 async def record_failed_sign_in(

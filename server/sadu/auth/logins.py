@@ -9,6 +9,7 @@ from sqlalchemy import ColumnElement, bindparam, select, update
 from sadu.audit.service import record_audit_entry
 from sadu.auth.errors import (
     AccountDisabledError,
+    InvalidCredentialsError,
     InvalidTokenError,
     LoginRevokedError,
     PasswordChangeRequiredError,
@@ -45,6 +46,16 @@ async def start_login(transaction: Transaction, user: User, device_name: str) ->
     await transaction.session.flush()
     record_audit_entry(transaction, user, "login.start", device_name)
     return issue_session(transaction, login)
+
+
+async def lock_password(transaction: Transaction, user: User) -> None:
+    """Refuse if the password changed after `user` was read, and make a later change wait for the commit.
+
+    A change ends every login and code, so it must not miss one that the old password is about to create.
+    """
+    query = select(User.password_hash).where(User.id == user.id).with_for_update(read=True)
+    if await transaction.session.scalar(query) != user.password_hash:
+        raise InvalidCredentialsError(f"The password of user {user.id} changed during the request")
 
 
 def check_user_enabled(user: User) -> None:

@@ -15,8 +15,8 @@ from sadu.auth.errors import CodeExpiredError, InvalidCodeError
 from sadu.auth.models import CodeChallenge
 from sadu.auth.password_change import queue_change_notice, set_password
 from sadu.auth.schemas import PasswordReset
-from sadu.core.errors import RateLimitedError
-from sadu.core.mail import Mail, MailUnavailableError
+from sadu.core.errors import ApiError, RateLimitedError
+from sadu.core.mail import Mail
 from sadu.core.mail_queue import queue_mail
 from sadu.core.rate_limit import RateLimit
 from sadu.core.runtime import Runtime, Transaction
@@ -48,25 +48,33 @@ def queue_invitation_mail(transaction: Transaction, user: User) -> None:
     queue_mail(transaction, Mail(user.email, INVITATION_SUBJECTS[user.locale], body))
 
 
-async def count_reset_request(runtime: Runtime, login_name: str, client_address: str) -> None:
+async def check_reset_request(runtime: Runtime, login_name: str, client_address: str) -> None:
     await CALLS_PER_ADDRESS.consume(runtime, client_address)
+    # The code is sent after the response, so this is the only chance to report a stopped SMTP server.
+    await runtime.mailer.check_connection()
     await REQUESTS_PER_LOGIN_NAME.consume(runtime, login_name.lower())
 
 
 async def send_reset_code(runtime: Runtime, login_name: str) -> None:
+    async with runtime.begin() as transaction:
+        user = await find_user_by_login_name(transaction, login_name)
+    if user is None or user.is_disabled:
+        return
     try:
-        async with runtime.begin() as transaction:
-            user = await find_user_by_login_name(transaction, login_name)
-            if user is None or user.is_disabled:
-                return
-            await transaction.session.execute(
-                delete(CodeChallenge).where(
-                    CodeChallenge.user_id == user.id, CodeChallenge.purpose == RESET_PURPOSE
-                )
-            )
-            await start_challenge(transaction, user, RESET_PURPOSE)
-    except (MailUnavailableError, RateLimitedError) as error:
+        challenge = await start_challenge(runtime, user, RESET_PURPOSE)
+    except ApiError as error:
         logger.warning("reset_code_not_sent", reason=str(error))
+        return
+    async with runtime.begin() as transaction:
+        await transaction.session.execute(
+            delete(CodeChallenge).where(
+                CodeChallenge.user_id == user.id,
+                CodeChallenge.purpose == RESET_PURPOSE,
+                CodeChallenge.id != challenge.challenge_id,
+                # Of two concurrent requests, the later code stays.
+                CodeChallenge.expires_at <= challenge.expires_at,
+            )
+        )
 
 
 async def reset_password(transaction: Transaction, reset: PasswordReset, client_address: str) -> None:

@@ -28,13 +28,15 @@ router = APIRouter(prefix="/auth", tags=["auth"])
 
 @router.post("/login")
 async def sign_in(
-    body: LoginRequest, transaction: CurrentTransaction, client_address: ClientAddress
+    body: LoginRequest, runtime: CurrentRuntime, client_address: ClientAddress
 ) -> Session | Challenge:
-    user = await verify_credentials(transaction.runtime, body.username, body.password, client_address)
-    organization = await get_organization(transaction, user)
-    if user.requires_one_time_code or organization.requires_one_time_code:
-        return await codes.start_challenge(transaction, user, SIGN_IN_PURPOSE)
-    return await logins.start_login(transaction, user, body.device_name)
+    user = await verify_credentials(runtime, body.username, body.password, client_address)
+    async with runtime.begin() as transaction:
+        organization = await get_organization(transaction, user)
+        if not (user.requires_one_time_code or organization.requires_one_time_code):
+            await logins.lock_password(transaction, user)
+            return await logins.start_login(transaction, user, body.device_name)
+    return await codes.start_challenge(runtime, user, SIGN_IN_PURPOSE)
 
 
 @router.post("/otp")
@@ -45,12 +47,13 @@ async def verify_code(
         transaction.runtime, body.challenge_id, SIGN_IN_PURPOSE, body.code, client_address
     )
     logins.check_user_enabled(user)
+    await logins.lock_password(transaction, user)
     return await logins.start_login(transaction, user, body.device_name)
 
 
 @router.post("/otp/resend")
-async def resend_code(body: ResendCodeRequest, transaction: CurrentTransaction) -> Challenge:
-    return await codes.resend_code(transaction, body.challenge_id, SIGN_IN_PURPOSE)
+async def resend_code(body: ResendCodeRequest, runtime: CurrentRuntime) -> Challenge:
+    return await codes.resend_code(runtime, body.challenge_id, SIGN_IN_PURPOSE)
 
 
 @router.post("/refresh")
@@ -77,7 +80,7 @@ async def request_password_reset(
     client_address: ClientAddress,
     background_tasks: BackgroundTasks,
 ) -> None:
-    await password_reset.count_reset_request(runtime, body.username, client_address)
+    await password_reset.check_reset_request(runtime, body.username, client_address)
     # The account is looked up after the response, so that timing does not reveal whether it exists.
     background_tasks.add_task(password_reset.send_reset_code, runtime, body.username)
 

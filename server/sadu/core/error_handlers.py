@@ -1,3 +1,5 @@
+import errno
+
 import asyncpg
 import structlog
 from fastapi import FastAPI, Request
@@ -16,6 +18,7 @@ from sadu.core.errors import (
     MethodNotAllowedError,
     NotFoundError,
     ServiceUnavailableError,
+    StorageFullError,
 )
 
 logger = structlog.get_logger()
@@ -32,6 +35,15 @@ CONNECTION_ERRORS = (
     asyncpg.TooManyConnectionsError,
 )
 ERROR_CLASS_BY_STATUS_CODE: dict[int, type[ApiError]] = {404: NotFoundError, 405: MethodNotAllowedError}
+# EFBIG is a quota per file, such as RLIMIT_FSIZE.
+DISK_FULL_ERRNOS = (errno.ENOSPC, errno.EDQUOT, errno.EFBIG)
+
+
+def is_disk_full(exception: BaseException) -> bool:
+    if isinstance(exception, OSError):
+        return exception.errno in DISK_FULL_ERRNOS
+    driver_error = exception.orig if isinstance(exception, DBAPIError) else exception
+    return bool(getattr(driver_error, "sqlstate", None) == asyncpg.DiskFullError.sqlstate)
 
 
 def convert_exception(exception: BaseException) -> ApiError:
@@ -43,11 +55,13 @@ def convert_exception(exception: BaseException) -> ApiError:
         location = ".".join(ascii(part).strip("'") for part in first_error["loc"])
         return InvalidRequestError(f"{location}: {first_error['msg']}")
     if isinstance(exception, HTTPException):
-        # FastAPI wraps errors that are raised while it reads the body, such as the size limit.
-        if isinstance(exception.__cause__, ApiError):
-            return exception.__cause__
+        # FastAPI wraps errors that are raised while it reads the body: the size limit, or a full TMPDIR.
+        if isinstance(exception.__cause__, ApiError | OSError):
+            return convert_exception(exception.__cause__)
         return ERROR_CLASS_BY_STATUS_CODE.get(exception.status_code, InvalidRequestError)(exception.detail)
     logger.error("unhandled_exception", exc_info=exception)
+    if is_disk_full(exception):
+        return StorageFullError("STORAGE_DIRECTORY, TMPDIR or the database has no free space")
     is_disconnected = isinstance(exception, DBAPIError) and exception.connection_invalidated
     if is_disconnected or isinstance(exception, CONNECTION_ERRORS):
         return ServiceUnavailableError("PostgreSQL or Redis is unavailable")
@@ -72,6 +86,7 @@ def add_error_handlers(app: FastAPI) -> None:
         HTTPException,
         DBAPIError,
         asyncpg.PostgresError,
+        OSError,
         Exception,
     )
     for exception_class in (*handled_classes, *CONNECTION_ERRORS):

@@ -52,5 +52,10 @@ class ServiceUnavailableError(ApiError):
     status_code = 503
 
 
+class StorageFullError(ApiError):
+    code = "storage_full"
+    status_code = 507
+
+
 def list_error_codes() -> list[str]:
     return sorted(error_class.code for error_class in ApiError.__subclasses__())

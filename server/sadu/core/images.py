@@ -10,6 +10,7 @@ from typing import BinaryIO
 from PIL import Image, ImageOps
 from pillow_heif import register_heif_opener
 
+from sadu.core.error_handlers import is_disk_full
 from sadu.core.errors import ApiError
 
 MAX_IMAGE_PIXELS = 100_000_000
@@ -55,6 +56,9 @@ def encode_versions(source: BinaryIO, max_edges: Sequence[int]) -> list[EncodedI
     except Image.DecompressionBombError as error:
         raise ImageTooLargeError(f"Image exceeds {MAX_IMAGE_PIXELS} pixels") from error
     except Exception as error:  # Decoders raise OSError, ValueError, SyntaxError, EOFError and others.
+        # Pillow makes an upload that is held in memory move to TMPDIR.
+        if isinstance(error, MemoryError) or is_disk_full(error):
+            raise
         raise ImageInvalidError(f"File is not an intact {', '.join(ACCEPTED_FORMATS)} image") from error
     versions = []
     for max_edge in max_edges:

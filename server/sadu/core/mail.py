@@ -1,8 +1,11 @@
 import io
+from collections.abc import Iterator
+from contextlib import contextmanager
 from dataclasses import dataclass
 from typing import Protocol
 
 from fastapi_mail import ConnectionConfig, FastMail, MessageSchema, MessageType
+from fastapi_mail.connection import Connection
 from starlette.datastructures import Headers, UploadFile
 
 from sadu.core.errors import ApiError
@@ -31,6 +34,9 @@ class Mailer(Protocol):
     async def send_mail(self, mail: Mail) -> None:
         """Raise MailUnavailableError if the mail was not accepted."""
 
+    async def check_connection(self) -> None:
+        """Raise MailUnavailableError if no mail could be sent now."""
+
 
 class SmtpMailer:
     def __init__(self, settings: Settings) -> None:
@@ -50,10 +56,21 @@ class SmtpMailer:
         )
 
     async def send_mail(self, mail: Mail) -> None:
-        try:
+        with convert_smtp_errors():
             await self.client.send_message(build_message(mail))
-        except Exception as error:  # fastapi-mail, aiosmtplib and pydantic share no base class.
-            raise MailUnavailableError(f"SMTP delivery failed with {type(error).__name__}") from error
+
+    async def check_connection(self) -> None:
+        with convert_smtp_errors():
+            async with Connection(self.client.config):
+                pass
+
+
+@contextmanager
+def convert_smtp_errors() -> Iterator[None]:
+    try:
+        yield
+    except Exception as error:  # fastapi-mail, aiosmtplib and pydantic share no base class.
+        raise MailUnavailableError(f"SMTP delivery failed with {type(error).__name__}") from error
 
 
 def build_message(mail: Mail) -> MessageSchema:

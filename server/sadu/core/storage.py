@@ -1,5 +1,4 @@
 import asyncio
-import errno
 import hashlib
 import os
 import unicodedata
@@ -29,11 +28,6 @@ class FileTooLargeError(ApiError):
 class FileEmptyError(ApiError):
     code = "file_empty"
     status_code = 422
-
-
-class StorageFullError(ApiError):
-    code = "storage_full"
-    status_code = 507
 
 
 @dataclass(frozen=True)
@@ -69,10 +63,8 @@ class FileStorage:
         key = uuid.uuid4().hex
         try:
             return await self.write_file(key, chunks)
-        except BaseException as error:
+        except BaseException:
             await self.delete_file(key)
-            if isinstance(error, OSError) and error.errno in (errno.ENOSPC, errno.EDQUOT):
-                raise StorageFullError("STORAGE_DIRECTORY has no free space") from error
             raise
 
     async def write_file(self, key: str, chunks: AsyncIterable[bytes]) -> StoredFile:

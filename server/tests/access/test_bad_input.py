@@ -3,12 +3,16 @@
 import asyncio
 import json
 import os
+from urllib.parse import unquote_to_bytes, urlencode
 
+import pytest
 import schemathesis
 from hypothesis import HealthCheck, Phase, given
 from hypothesis import settings as hypothesis_settings
 from schemathesis.specs.openapi.checks import response_schema_conformance
 
+from sadu.attachments.schemas import AttachmentUpload
+from sadu.documents.schemas import DocumentUpload
 from sadu.openapi import build_openapi
 from tests.support.chat import get_socket
 from tests.support.operations import FRAMES, ROUTES
@@ -27,18 +31,46 @@ BAD_JSON_VALUES = [
     "[" * 5000 + "]" * 5000,
 ]
 BAD_URL_VALUES = ["a%00b", "%ED%A0%80", "9" * 30, "-1", "9999-12-31", "WyJcdTAwMDAiLDFd"]
+FORM_FIELD_NAMES = sorted(
+    {field.alias for form in (AttachmentUpload, DocumentUpload) for field in form.model_fields.values()}
+)
+
+
+def list_variants(value):
+    """`value` with one part at a time, at any depth, replaced by PLACEHOLDER."""
+    variants = [PLACEHOLDER]
+    if isinstance(value, dict):
+        variants += [value | {name: variant} for name in value for variant in list_variants(value[name])]
+    elif isinstance(value, list):
+        variants += [[variant, *value[1:]] for variant in list_variants(value[0])]
+    return variants
 
 
 def list_bad_bodies(body):
-    """`body` with one field at a time replaced by each bad value."""
     return [
-        json.dumps(body | {name: PLACEHOLDER}).replace(json.dumps(PLACEHOLDER), value)
-        for name in body
+        json.dumps(variant).replace(json.dumps(PLACEHOLDER), value)
+        for variant in list_variants(body)
         for value in BAD_JSON_VALUES
     ]
 
 
-async def test_bad_json_values_cause_no_server_error(private_rows, sara):
+@pytest.fixture(scope="module")
+def schema():
+    return schemathesis.openapi.from_dict(build_openapi())
+
+
+def get_operation(schema, route):
+    method, path = route.name.split()
+    return schema[path][method]
+
+
+def is_conforming(operation, response):
+    # Schemathesis reads the request's body, which httpx streams if it is multipart.
+    response.request.read()
+    return not response.is_server_error and operation.is_valid_response(response)
+
+
+async def test_bad_json_values_get_responses_within_the_schema(private_rows, sara, schema):
     failures = []
     for route in (route for route in ROUTES if route.body):
         request = route.build_request(private_rows)
@@ -46,21 +78,35 @@ async def test_bad_json_values_cause_no_server_error(private_rows, sara):
             response = await sara.request(
                 **request, content=content, headers={"Content-Type": "application/json"}
             )
-            if response.is_server_error:
+            if not is_conforming(get_operation(schema, route), response):
                 failures.append((route.name, content[:300]))
     assert failures == []
 
 
-async def test_bad_url_values_cause_no_server_error(private_rows, sara):
-    failures, paths = [], build_openapi()["paths"]
-    for route in (route for route in ROUTES if route.name.startswith("GET")):
-        path = route.name.removeprefix("GET ")
-        valid_query = "&".join(f"{name}={value}" for name, value in route.query.items())
-        for parameter in paths[path]["get"].get("parameters", []):
+async def test_bad_url_values_get_responses_within_the_schema(private_rows, sara, schema):
+    failures = []
+    for route in ROUTES:
+        operation, request = get_operation(schema, route), route.build_request(private_rows)
+        valid_query = urlencode(request.pop("params"))
+        for parameter in operation.definition.raw.get("parameters", []):
             for value in BAD_URL_VALUES:
-                url = f"{path.format(**private_rows | {parameter['name']: value})}?{valid_query}"
-                if (await sara.get(f"{url}&{parameter['name']}={value}")).is_server_error:
-                    failures.append((path, parameter["name"], value))
+                path = operation.path.format(**private_rows | {parameter["name"]: value})
+                url = f"{path}?{valid_query}&{parameter['name']}={value}"
+                if not is_conforming(operation, await sara.request(**request | {"url": url})):
+                    failures.append((route.name, parameter["name"], value))
+    assert failures == []
+
+
+async def test_bad_form_values_get_responses_within_the_schema(private_rows, sara, schema):
+    failures = []
+    for route in (route for route in ROUTES if route.has_file):
+        request = route.build_request(private_rows)
+        for name in FORM_FIELD_NAMES:
+            for value in map(unquote_to_bytes, BAD_URL_VALUES):
+                if not is_conforming(
+                    get_operation(schema, route), await sara.request(**request, data={name: value})
+                ):
+                    failures.append((route.name, name, value))
     assert failures == []
 
 
@@ -94,11 +140,9 @@ def check_generated_requests(operation, rows, server_url, access_token):
     check_case()
 
 
-async def test_generated_requests_get_responses_within_the_schema(private_rows, sara, server_url):
-    schema = schemathesis.openapi.from_dict(build_openapi())
+async def test_generated_requests_get_responses_within_the_schema(private_rows, sara, server_url, schema):
     access_token = await sara.get_access_token()
     for route in ROUTES:
-        method, path = route.name.split()
         await asyncio.to_thread(
-            check_generated_requests, schema[path][method], private_rows, server_url, access_token
+            check_generated_requests, get_operation(schema, route), private_rows, server_url, access_token
         )

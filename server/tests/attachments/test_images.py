@@ -1,6 +1,10 @@
+import errno
+from unittest.mock import AsyncMock
+
 import pytest
 from PIL import ExifTags, Image
 
+from sadu.core.storage import FileStorage
 from tests.support.uploads import encode_image, open_stored_image, read_stored_bytes, upload_file
 
 
@@ -72,6 +76,19 @@ async def test_other_colour_modes_keep_their_tone(sara, runtime, mode, color, im
     response = await upload_photo(sara, encode_image(Image.new(mode, (8, 8), color), image_format))
 
     assert (await open_stored_image(runtime, response)).getpixel((0, 0)) == pytest.approx((128,) * 3, abs=3)
+
+
+async def test_photo_is_deleted_if_its_thumbnail_does_not_fit(
+    sara, runtime, rotated_photo, monkeypatch, tmp_path
+):
+    storage = FileStorage(tmp_path)
+    monkeypatch.setattr(runtime, "storage", storage)
+    stored_photo = await storage.save_bytes(rotated_photo)
+    storage.save_bytes = AsyncMock(side_effect=[stored_photo, OSError(errno.ENOSPC, "No space left")])
+
+    response = await upload_photo(sara, rotated_photo)
+
+    assert (response.json()["code"], list(tmp_path.glob("*/*"))) == ("storage_full", [])
 
 
 async def test_truncated_image_is_refused(sara, rotated_photo):

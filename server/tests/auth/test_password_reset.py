@@ -88,8 +88,9 @@ async def test_disabled_account_gets_no_code(runtime, mailer, create_user):
     assert mailer.mails == []
 
 
-async def test_requests_reveal_nothing_even_when_mail_is_down(anonymous, user, mailer):
-    mailer.is_available = False
+@pytest.mark.parametrize("is_mail_available", [True, False])
+async def test_requests_reveal_nothing_up_to_the_limit(anonymous, user, mailer, is_mail_available):
+    mailer.is_available = is_mail_available
 
     async def list_answers(username):
         responses = [

@@ -1,5 +1,8 @@
 import pytest
 
+from sadu.auth import credentials
+from sadu.auth.password_change import set_password
+
 PASSWORD = "correct horse"
 
 
@@ -66,5 +69,17 @@ async def test_successful_sign_ins_are_not_throttled(create_user, post_login):
     assert {(await post_login("sara")).status_code for _ in range(12)} == {200}
 
 
-async def test_json_body_past_the_limit_is_refused(post_login):
-    assert (await post_login("x" * 1024 * 1024)).json()["code"] == "request_too_large"
+@pytest.mark.parametrize("requires_code", [False, True])
+async def test_password_that_is_replaced_during_its_check_is_refused(
+    runtime, create_user, post_login, monkeypatch, requires_code
+):
+    user = await create_user("sara", password=PASSWORD, requires_one_time_code=requires_code)
+
+    async def replace_and_accept_password(*_arguments):
+        async with runtime.begin() as transaction:
+            await set_password(transaction, await transaction.session.merge(user), "new desert road")
+        return True
+
+    monkeypatch.setattr(credentials, "verify_password", replace_and_accept_password)
+
+    assert (await post_login("sara")).json()["code"] == "invalid_credentials"

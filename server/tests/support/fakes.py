@@ -23,9 +23,12 @@ class FakeMailer:
         self.mails = []
         self.is_available = True
 
-    async def send_mail(self, mail):
+    async def check_connection(self):
         if not self.is_available:
             raise MailUnavailableError("The fake SMTP server is stopped")
+
+    async def send_mail(self, mail):
+        await self.check_connection()
         self.mails.append(mail)
 
     def get_last_code(self):

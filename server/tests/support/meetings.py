@@ -5,9 +5,8 @@ from tests.support.fakes import START_TIME
 MEDIA_STATE = {"isMuted": False, "isCameraOn": True}
 
 
-def build_meeting_input(*invitees, start_min=60, duration_min=30, **fields):
-    """`start_min` counts from the fake clock's initial time."""
-    start_at = START_TIME + timedelta(minutes=start_min)
+def build_meeting_input(*invitees, start_min=60, duration_min=30, now=START_TIME, **fields):
+    start_at = now + timedelta(minutes=start_min)
     return {
         "title": "Sprint review",
         "startAt": start_at.isoformat(),

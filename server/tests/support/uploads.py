@@ -6,10 +6,24 @@ from PIL import Image
 from sadu.attachments.models import Attachment
 
 SAMPLE_RATE = 8000
+MEBIBYTE = 1024 * 1024
+MULTIPART_HEADERS = {"Content-Type": "multipart/form-data; boundary=boundary"}
+PART_HEADER = b'--boundary\r\nContent-Disposition: form-data; name="file"; filename="data.bin"\r\n\r\n'
+FINAL_BOUNDARY = b"\r\n--boundary--\r\n"
 
 
 async def upload_file(client, content=b"content", name="notes.txt", mime="text/plain", **fields):
     return await client.post("/attachments", files={"file": (name, content, mime)}, data=fields)
+
+
+async def upload_stream(client, size_bytes, path="/attachments"):
+    async def generate_body():
+        yield PART_HEADER
+        for offset in range(0, size_bytes, MEBIBYTE):
+            yield bytes(min(MEBIBYTE, size_bytes - offset))
+        yield FINAL_BOUNDARY
+
+    return await client.post(path, content=generate_body(), headers=MULTIPART_HEADERS)
 
 
 def encode_image(image, image_format="JPEG", **options):

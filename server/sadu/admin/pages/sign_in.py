@@ -57,7 +57,7 @@ async def submit_credentials(
         form = context.parse_form(CredentialsForm)
         user = await verify_credentials(context.runtime, form.login_name, form.password, client_address)
         check_console_access(user)
-        challenge = await codes.start_challenge(transaction, user, CONSOLE_PURPOSE)
+        challenge = await codes.start_challenge(transaction.runtime, user, CONSOLE_PURPOSE)
         return context.render(
             "sign_in/code.html", challenge_id=challenge.challenge_id, masked_email=challenge.masked_email
         )
@@ -91,7 +91,9 @@ async def submit_code(
 @router.post("/sign-in/resend")
 async def resend_code(context: AnonymousContext, transaction: CurrentTransaction) -> Response:
     async with context.capture_refusal(transaction):
-        await codes.resend_code(transaction, context.parse_form(ChallengeForm).challenge_id, CONSOLE_PURPOSE)
+        await codes.resend_code(
+            transaction.runtime, context.parse_form(ChallengeForm).challenge_id, CONSOLE_PURPOSE
+        )
         context.notice = Message("A new code is on its way.").translate(context.language)
     return render_code_form(context)
 
