@@ -6,10 +6,9 @@ from sqlalchemy import ColumnElement, select, tuple_
 
 from sadu.activity import schemas
 from sadu.activity.access import select_announcements
-from sadu.activity.feed import SORT_KEY_ADAPTER
 from sadu.activity.models import ActivityItem, Announcement
 from sadu.core.errors import NotFoundError
-from sadu.core.pagination import PAGE_SIZE, Page, decode_cursor, split_page
+from sadu.core.pagination import PAGE_SIZE, TIME_KEY_ADAPTER, Page, decode_cursor, split_page
 from sadu.core.runtime import Transaction
 from sadu.core.schemas import Language
 from sadu.core.search import build_search_condition
@@ -70,7 +69,7 @@ async def list_announcements(
         conditions.append(build_unread_condition(user))
     if cursor:
         sort_key = tuple_(Announcement.published_at, Announcement.id)
-        conditions.append(sort_key < decode_cursor(cursor, SORT_KEY_ADAPTER))
+        conditions.append(sort_key < decode_cursor(cursor, TIME_KEY_ADAPTER))
     rows = await load_announcements(transaction, user, language, *conditions)
     items, next_cursor = split_page(rows, lambda announcement: (announcement.published_at, announcement.id))
     return Page(items=list(items), next_cursor=next_cursor)

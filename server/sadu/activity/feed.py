@@ -1,20 +1,15 @@
 """A user's Activity items: lists, counts and read states."""
 
-import uuid
-
-from pydantic import AwareDatetime, TypeAdapter
 from sqlalchemy import ColumnElement, func, tuple_, update
 
 from sadu.activity import schemas
 from sadu.activity.access import select_activity_items
 from sadu.activity.content import ActivityType
 from sadu.activity.models import ActivityItem
-from sadu.core.pagination import PAGE_SIZE, Page, decode_cursor, split_page
+from sadu.core.pagination import PAGE_SIZE, TIME_KEY_ADAPTER, Page, decode_cursor, split_page
 from sadu.core.runtime import Transaction
 from sadu.core.schemas import Language
 from sadu.users.models import User
-
-SORT_KEY_ADAPTER = TypeAdapter(tuple[AwareDatetime, uuid.UUID])
 
 
 def render_item(item: ActivityItem, language: Language) -> schemas.ActivityItem:
@@ -45,7 +40,7 @@ async def list_items(
     )
     if cursor:
         sort_key = tuple_(ActivityItem.created_at, ActivityItem.id)
-        query = query.where(sort_key < decode_cursor(cursor, SORT_KEY_ADAPTER))
+        query = query.where(sort_key < decode_cursor(cursor, TIME_KEY_ADAPTER))
     rows = list(await transaction.session.scalars(query))
     items, next_cursor = split_page(rows, lambda item: (item.created_at, item.id))
     return Page(items=[render_item(item, language) for item in items], next_cursor=next_cursor)

@@ -5,7 +5,7 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 from typing import Annotated, Any
 
-from pydantic import AwareDatetime, BaseModel, TypeAdapter
+from pydantic import BaseModel, TypeAdapter
 from sqlalchemy import Select, UnaryExpression, func, select, tuple_
 from sqlalchemy.orm import InstrumentedAttribute
 
@@ -18,7 +18,6 @@ from sadu.core.schemas import Title, constrain_text
 AnySelect = Select[*tuple[Any, ...]]
 
 NAME_AND_ID_ADAPTER = TypeAdapter(tuple[Title, uuid.UUID])
-TIME_AND_ID_ADAPTER = TypeAdapter(tuple[AwareDatetime, uuid.UUID])
 
 
 class ListQuery(BaseModel):

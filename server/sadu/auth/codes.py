@@ -10,7 +10,7 @@ import pyotp
 from sqlalchemy import delete, select, update
 
 from sadu.auth.errors import CodeExpiredError, InvalidCodeError
-from sadu.auth.logins import lock_password
+from sadu.auth.logins import lock_credentials
 from sadu.auth.models import CodeChallenge
 from sadu.auth.schemas import Challenge
 from sadu.core.mail import Mail, MailUnavailableError
@@ -41,7 +41,7 @@ async def start_challenge(runtime: Runtime, user: User, purpose: str) -> Challen
     challenge = CodeChallenge(id=uuid.uuid4(), user_id=user.id, purpose=purpose, counter=0)
     await send_next_code(runtime, challenge, user)
     async with runtime.begin() as transaction:
-        await lock_password(transaction, user)
+        await lock_credentials(transaction, user)
         transaction.session.add(challenge)
     return describe_challenge(challenge, user)
 

@@ -48,14 +48,14 @@ async def start_login(transaction: Transaction, user: User, device_name: str) ->
     return issue_session(transaction, login)
 
 
-async def lock_password(transaction: Transaction, user: User) -> None:
-    """Refuse if the password changed after `user` was read, and make a later change wait for the commit.
+async def lock_credentials(transaction: Transaction, user: User) -> None:
+    """Refuse if the password or email changed after `user` was read, and make a later change wait.
 
-    A change ends every login and code, so it must not miss one that the old password is about to create.
+    A change ends logins and codes, so it must not miss one that is about to be created.
     """
-    query = select(User.password_hash).where(User.id == user.id).with_for_update(read=True)
-    if await transaction.session.scalar(query) != user.password_hash:
-        raise InvalidCredentialsError(f"The password of user {user.id} changed during the request")
+    query = select(User.password_hash, User.email).where(User.id == user.id).with_for_update(read=True)
+    if (await transaction.session.execute(query)).one() != (user.password_hash, user.email):
+        raise InvalidCredentialsError(f"The credentials of user {user.id} changed during the request")
 
 
 def check_user_enabled(user: User) -> None:

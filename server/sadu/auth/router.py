@@ -34,7 +34,7 @@ async def sign_in(
     async with runtime.begin() as transaction:
         organization = await get_organization(transaction, user)
         if not (user.requires_one_time_code or organization.requires_one_time_code):
-            await logins.lock_password(transaction, user)
+            await logins.lock_credentials(transaction, user)
             return await logins.start_login(transaction, user, body.device_name)
     return await codes.start_challenge(runtime, user, SIGN_IN_PURPOSE)
 
@@ -47,7 +47,7 @@ async def verify_code(
         transaction.runtime, body.challenge_id, SIGN_IN_PURPOSE, body.code, client_address
     )
     logins.check_user_enabled(user)
-    await logins.lock_password(transaction, user)
+    await logins.lock_credentials(transaction, user)
     return await logins.start_login(transaction, user, body.device_name)
 
 

@@ -20,6 +20,7 @@ from sadu.calls.queries import list_room_participants, load_call_details, load_r
 from sadu.chat.models import CallOutcome
 from sadu.chat.schemas import MessageCall
 from sadu.chat.sending import add_call_message
+from sadu.core.locks import acquire_lock
 from sadu.core.runtime import Transaction
 from sadu.meetings.models import Meeting, MeetingParticipant
 from sadu.users.models import User
@@ -40,8 +41,7 @@ async def lock_and_expire(transaction: Transaction, organization_id: uuid.UUID) 
     One change can involve two users, their previous calls and several rooms. A single lock cannot
     deadlock, and signalling and unchanged heartbeats do not take it.
     """
-    lock_key = func.hashtextextended(f"calls:{organization_id}", 0)
-    await transaction.session.execute(select(func.pg_advisory_xact_lock(lock_key)))
+    await acquire_lock(transaction, f"calls:{organization_id}")
     await expire_participants(transaction, organization_id)
     await remove_uninvited_participants(transaction, organization_id)
     await expire_calls(transaction, organization_id)

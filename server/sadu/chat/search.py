@@ -1,9 +1,8 @@
 import uuid
-from datetime import UTC, datetime, timedelta
+from datetime import datetime, timedelta
 from functools import partial
-from typing import Annotated, Any, Protocol
+from typing import Any, Protocol
 
-from pydantic import AwareDatetime, Field, TypeAdapter
 from sqlalchemy import ColumnElement, Select, any_, true, tuple_
 
 from sadu.chat import access, schemas
@@ -11,16 +10,11 @@ from sadu.chat.models import Message
 from sadu.chat.rows import MESSAGE_ROWS
 from sadu.chat.serialization import MessageJson, render_messages
 from sadu.core.database import build_id_array, force_custom_plans
-from sadu.core.pagination import PAGE_SIZE, Page, decode_cursor, split_page
+from sadu.core.pagination import PAGE_SIZE, TIME_KEY_ADAPTER, Page, decode_cursor, split_page
 from sadu.core.runtime import AnyRow, Transaction
 from sadu.core.search import build_search_condition, find_match_ranges
 from sadu.users.models import User
 
-# The bounds keep the date arithmetic in range for any cursor.
-CursorTime = Annotated[
-    AwareDatetime, Field(gt=datetime(2000, 1, 1, tzinfo=UTC), lt=datetime(3000, 1, 1, tzinfo=UTC))
-]
-TIME_KEY_ADAPTER = TypeAdapter(tuple[CursorTime, uuid.UUID])
 # The length of each period, and whether the trigram index may serve it.
 PERIODS = ((timedelta(days=14), False), (timedelta(days=90), True), (None, True))
 

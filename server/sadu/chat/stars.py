@@ -6,9 +6,8 @@ from sqlalchemy.dialects.postgresql import insert
 from sadu.chat import access, schemas
 from sadu.chat.editing import check_not_deleted
 from sadu.chat.models import Message, Star
-from sadu.chat.search import TIME_KEY_ADAPTER
 from sadu.chat.serialization import render_messages
-from sadu.core.pagination import PAGE_SIZE, Page, decode_cursor, split_page
+from sadu.core.pagination import PAGE_SIZE, TIME_KEY_ADAPTER, Page, decode_cursor, split_page
 from sadu.core.runtime import Transaction
 from sadu.users.models import User
 

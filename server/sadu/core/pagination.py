@@ -1,9 +1,11 @@
 import base64
+import uuid
 from collections.abc import Callable, Sequence
+from datetime import UTC, datetime
 from typing import Annotated, Any, Generic, TypeVar
 
 from fastapi import Query
-from pydantic import TypeAdapter
+from pydantic import AwareDatetime, Field, TypeAdapter
 from pydantic_core import to_json
 
 from sadu.core.errors import InvalidRequestError
@@ -16,6 +18,11 @@ Row = TypeVar("Row")
 Key = TypeVar("Key")
 
 Cursor = Annotated[str | None, Query(max_length=2000)]
+# The bounds keep date arithmetic and the conversion to UTC in range for any cursor.
+CursorTime = Annotated[
+    AwareDatetime, Field(gt=datetime(2000, 1, 1, tzinfo=UTC), lt=datetime(3000, 1, 1, tzinfo=UTC))
+]
+TIME_KEY_ADAPTER = TypeAdapter(tuple[CursorTime, uuid.UUID])
 
 
 class Page(Schema, Generic[Item]):

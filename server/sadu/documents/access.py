@@ -2,11 +2,12 @@
 
 import uuid
 
-from sqlalchemy import ColumnElement, Select, and_, any_, func, or_, select
+from sqlalchemy import ColumnElement, Select, and_, any_, or_, select
 from sqlalchemy.orm import aliased
 
 from sadu.core.database import build_id_array
 from sadu.core.errors import ForbiddenError, NotFoundError
+from sadu.core.locks import acquire_lock
 from sadu.core.runtime import Transaction
 from sadu.documents.models import (
     ApprovalRoute,
@@ -39,8 +40,7 @@ async def lock_library(transaction: Transaction, organization_id: uuid.UUID) -> 
     Names, the folder tree, versions and decisions constrain one another across rows, and each change takes
     milliseconds. Store a file before locking, and read the rows to change after.
     """
-    lock_key = func.hashtextextended(f"library:{organization_id}", 0)
-    await transaction.session.execute(select(func.pg_advisory_xact_lock(lock_key)))
+    await acquire_lock(transaction, f"library:{organization_id}")
 
 
 def build_grantee_condition(user: User) -> ColumnElement[bool]:

@@ -4,11 +4,10 @@ import uuid
 from collections.abc import Sequence
 from typing import Any
 
-from pydantic import AwareDatetime, TypeAdapter
 from sqlalchemy import Select, SQLColumnExpression, select, tuple_
 from sqlalchemy.orm import aliased
 
-from sadu.core.pagination import PAGE_SIZE, Page, decode_cursor, split_page
+from sadu.core.pagination import PAGE_SIZE, TIME_KEY_ADAPTER, Page, decode_cursor, split_page
 from sadu.core.runtime import Transaction
 from sadu.documents import access
 from sadu.documents.folder_queries import SORT_KEY_ADAPTER, list_readable_links
@@ -26,7 +25,6 @@ from sadu.documents.schemas import (
 from sadu.users.models import User
 from sadu.users.schemas import UserSummary
 
-TIME_KEY_ADAPTER = TypeAdapter(tuple[AwareDatetime, uuid.UUID])
 Submitter = aliased(User)
 NextApprover = aliased(User)
 

@@ -2,9 +2,10 @@ import uuid
 from collections.abc import Collection
 from datetime import timedelta
 
-from sqlalchemy import delete, func, select, update
+from sqlalchemy import delete, update
 
 from sadu.core.errors import ForbiddenError
+from sadu.core.locks import acquire_lock
 from sadu.core.runtime import Transaction
 from sadu.meetings import access
 from sadu.meetings.activity import MeetingCancelled, MeetingInvitation, MeetingMoved, MeetingUpdated
@@ -49,7 +50,7 @@ async def create_meeting(
 ) -> Meeting:
     meeting_id = uuid.uuid5(user.id, str(meeting_input.client_id))
     # Serializes this request with its own retry.
-    await transaction.session.execute(select(func.pg_advisory_xact_lock(func.hashtext(str(meeting_id)))))
+    await acquire_lock(transaction, f"meeting:{meeting_id}")
     if await transaction.session.get(Meeting, meeting_id):
         return await update_meeting(transaction, user, meeting_id, meeting_input)
     require_future(transaction, meeting_input, is_new_start=True)

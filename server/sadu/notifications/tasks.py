@@ -2,10 +2,12 @@ import uuid
 from collections import defaultdict
 from datetime import datetime
 
-from sqlalchemy import ARRAY, Uuid, any_, func, literal, select
+from sqlalchemy import any_, literal, select
 from sqlalchemy.dialects.postgresql import insert
 
 from sadu.activity.models import ActivityItem
+from sadu.core.database import build_id_array
+from sadu.core.locks import try_acquire_lock
 from sadu.core.mail_queue import queue_mail
 from sadu.core.runtime import Runtime, Transaction
 from sadu.notifications.digest import build_digest
@@ -17,14 +19,12 @@ from sadu.users.models import User
 async def mail_unseen_items(runtime: Runtime) -> None:
     """Queue one mail per user. The watermarks move in the same transaction, so nothing is listed twice."""
     async with runtime.begin() as transaction:
-        job_lock = func.pg_try_advisory_xact_lock(func.hashtext(MailWatermark.__tablename__))
-        if not await transaction.session.scalar(select(job_lock)):
+        if not await try_acquire_lock(transaction, "unseen_mail"):
             return
         cutoff = transaction.now - UNSEEN_DELAY
         message_counts = await load_message_counts(transaction, cutoff)
         items = await load_items(transaction, cutoff)
-        user_ids = list(message_counts.keys() | items.keys())
-        is_recipient = User.id == any_(literal(user_ids, ARRAY(Uuid)))
+        is_recipient = User.id == any_(build_id_array(message_counts.keys() | items.keys()))
         for user in await transaction.session.scalars(select(User).where(is_recipient)):
             queue_mail(transaction, build_digest(user, message_counts[user.id], items[user.id]))
         await transaction.session.execute(

@@ -4,8 +4,9 @@ import uuid
 from collections.abc import Collection
 from datetime import date
 
-from sqlalchemy import func, select
+from sqlalchemy import select
 
+from sadu.core.locks import acquire_lock
 from sadu.core.runtime import Transaction
 from sadu.timesheets.calendar import Week, get_calendar_week, resolve_week
 from sadu.timesheets.models import Timesheet
@@ -15,8 +16,7 @@ from sadu.users.models import User
 
 async def lock_user_time(transaction: Transaction, user: User) -> None:
     """Hold until commit. Take it before reading day totals, week states or the running timer."""
-    lock_key = func.hashtextextended(f"time:{user.id}", 0)
-    await transaction.session.execute(select(func.pg_advisory_xact_lock(lock_key)))
+    await acquire_lock(transaction, f"time:{user.id}")
 
 
 async def list_timesheets(

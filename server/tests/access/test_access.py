@@ -3,11 +3,11 @@
 import json
 
 import pytest
-import websockets
 
 from sadu.auth.logins import disable_user
 from sadu.openapi import build_openapi
 from tests.support.chat import request_frame
+from tests.support.clients import open_websocket
 from tests.support.operations import FRAMES, MARKER, ROUTES
 
 REFUSAL_CODES = {"not_found", "forbidden", "not_in_room"}
@@ -104,14 +104,14 @@ async def test_disabled_owner_is_refused(private_rows, sara, runtime):
 
 async def test_frame_before_authentication_closes_the_socket(private_rows, server_url):
     for frame in FRAMES:
-        async with websockets.connect(f"{server_url.replace('http', 'ws')}/ws", proxy=None) as socket:
+        async with open_websocket(server_url) as socket:
             await socket.send(json.dumps({"type": frame.name, **frame.build_body(private_rows)}))
             assert [json.loads(event)["type"] async for event in socket] == ["error"], frame.name
 
 
 async def test_disabled_user_cannot_open_a_socket(create_user, sign_in, server_url):
     client = await sign_in(await create_user(is_disabled=True))
-    async with websockets.connect(f"{server_url.replace('http', 'ws')}/ws", proxy=None) as socket:
+    async with open_websocket(server_url) as socket:
         await socket.send(json.dumps({"type": "auth", "accessToken": await client.get_access_token()}))
         assert [json.loads(event)["code"] async for event in socket] == ["account_disabled"]
 

@@ -12,10 +12,11 @@ from hypothesis import settings as hypothesis_settings
 from schemathesis.specs.openapi.checks import response_schema_conformance
 
 from sadu.attachments.schemas import AttachmentUpload
+from sadu.core.pagination import encode_cursor
 from sadu.documents.schemas import DocumentUpload
 from sadu.openapi import build_openapi
 from tests.support.chat import get_socket
-from tests.support.operations import FRAMES, ROUTES
+from tests.support.operations import FRAMES, NEW_ID, ROUTES
 
 EXAMPLE_COUNT = int(os.environ.get("SCHEMATHESIS_EXAMPLES", "4"))
 PLACEHOLDER = "<bad value>"
@@ -30,7 +31,10 @@ BAD_JSON_VALUES = [
     "null",
     "[" * 5000 + "]" * 5000,
 ]
-BAD_URL_VALUES = ["a%00b", "%ED%A0%80", "9" * 30, "-1", "9999-12-31", "WyJcdTAwMDAiLDFd"]
+BAD_CURSORS = [
+    encode_cursor(sort_key) for sort_key in [("\0", NEW_ID), ("0001-01-01T00:00:00+14:00", NEW_ID), (10**30,)]
+]
+BAD_URL_VALUES = ["a%00b", "%ED%A0%80", "9" * 30, "-1", "9999-12-31", *BAD_CURSORS]
 FORM_FIELD_NAMES = sorted(
     {field.alias for form in (AttachmentUpload, DocumentUpload) for field in form.model_fields.values()}
 )

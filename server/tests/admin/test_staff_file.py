@@ -5,7 +5,12 @@ import pytest
 from openpyxl import Workbook
 
 from sadu.admin.forms import FormError
-from sadu.admin.staff_import.reader import MAX_RECORD_COUNT, MAX_UNPACKED_BYTES, read_staff_file
+from sadu.admin.staff_import.reader import (
+    MAX_FILE_BYTES,
+    MAX_RECORD_COUNT,
+    MAX_UNPACKED_BYTES,
+    read_staff_file,
+)
 
 EXPECTED_VALUES = {"display_name": "نورة القحطاني", "email": "noura@example.com"}
 
@@ -64,6 +69,7 @@ def test_unknown_columns_are_reported():
         ("staff.csv", b"Name,Email,Mail\nA,a@example.com,b@example.com", "Two columns"),
         ("staff.csv", b'Email,Name\na@example.com,"A\nb@example.com,B\n', "quotation mark"),
         ("staff.csv", b"Name,Email\n" + b"A,a\n" * (MAX_RECORD_COUNT + 1), "at most"),
+        ("staff.csv", bytes(MAX_FILE_BYTES + 1), "larger than"),
         ("staff.xlsx", b"Name,Email", "XLSX workbook"),
         ("staff.xls", b"", "CSV or XLSX"),
     ],

@@ -1,11 +1,11 @@
 import json
 
 import pytest
-import websockets
 
 from sadu.auth.errors import WeakPasswordError
 from sadu.auth.password_policy import check_password_policy, generate_temporary_password
 from sadu.core.mail_queue import deliver_queued_mail
+from tests.support.clients import open_websocket
 
 OLD_PASSWORD = "old palm grove"
 NEW_PASSWORD = "new desert road"
@@ -103,7 +103,7 @@ async def test_temporary_password_allows_sign_out(new_employee):
 
 
 async def test_temporary_password_refuses_the_socket(new_employee, server_url):
-    async with websockets.connect(server_url.replace("http", "ws", 1) + "/ws", proxy=None) as socket:
+    async with open_websocket(server_url) as socket:
         await socket.send(json.dumps({"type": "auth", "accessToken": await new_employee.get_access_token()}))
 
         assert json.loads(await socket.recv())["code"] == "password_change_required"

@@ -1,8 +1,7 @@
-import asyncio
-
 import pytest
 
 from sadu.auth.password_reset import send_reset_code
+from tests.support.processes import wait_until
 
 NEW_PASSWORD = "new desert road"
 
@@ -28,10 +27,8 @@ def post_reset(anonymous):
 async def test_request_mails_a_code(anonymous, mailer, user):
     await anonymous.post("/auth/password/forgot", json={"username": "SARA@example.com"})
 
-    async with asyncio.timeout(10):
-        while not mailer.mails:  # noqa: ASYNC110
-            await asyncio.sleep(0.01)
-    assert mailer.mails[0].recipient == user.email
+    [mail] = await wait_until(lambda: mailer.mails)
+    assert mail.recipient == user.email
 
 
 async def test_new_password_signs_in(anonymous, code, post_reset):

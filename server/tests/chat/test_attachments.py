@@ -45,7 +45,8 @@ async def test_markup_is_not_served_as_a_page(sara, direct_id, name, mime):
 
     response = await sara.get(upload["url"])
 
-    assert response.headers["content-type"] == "application/octet-stream"
+    names = ("content-type", "x-content-type-options", "content-security-policy")
+    assert [response.headers[name] for name in names] == ["application/octet-stream", "nosniff", "sandbox"]
 
 
 @pytest.mark.parametrize("url_field", ["url", "thumbnailUrl"])

@@ -3,9 +3,9 @@
 import json
 
 import pytest
-import websockets
 
 from sadu.production.logs import format_exception
+from tests.support.clients import open_websocket
 
 
 async def test_request_is_logged_by_its_id_without_its_query_or_token(api_process, anonymous):
@@ -33,7 +33,7 @@ async def test_internal_route_is_not_public(anonymous, path):
 
 async def test_termination_finishes_requests_and_closes_sockets(api_process, anonymous, server_url):
     """The last test of the module, because it stops the server."""
-    websocket = await websockets.connect(f"{server_url.replace('http', 'ws')}/ws", proxy=None)
+    websocket = await open_websocket(server_url)
 
     async def send_body_across_termination():
         yield b'{"refreshToken":'

@@ -2,7 +2,6 @@ import asyncio
 import json
 
 import pytest
-import websockets
 from sqlalchemy import update
 
 from sadu.auth.logins import revoke_login
@@ -10,12 +9,11 @@ from sadu.auth.models import Login
 from sadu.core.events import ChangedEvent
 from sadu.realtime import connection, hub
 from sadu.realtime.socket import MAX_FRAME_BYTES
-from tests.support.clients import SocketClient
+from tests.support.clients import SocketClient, open_websocket
 
 
 async def open_socket(client, **auth_fields):
-    url = str(client.base_url).replace("http", "ws", 1) + "/ws"
-    socket = SocketClient(await websockets.connect(url, proxy=None))
+    socket = SocketClient(await open_websocket(client.base_url))
     client.sockets.append(socket)
     await socket.send("auth", **{"accessToken": await client.get_access_token(), **auth_fields})
     return socket

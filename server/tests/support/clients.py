@@ -16,6 +16,12 @@ class MarkerEvent(Schema):
     type: str = "marker"
 
 
+def open_websocket(server_url):
+    """An unauthenticated connection, for `await` or `async with`."""
+    socket_url = str(server_url).replace("http", "ws", 1).rstrip("/") + "/ws"
+    return websockets.connect(socket_url, proxy=None, close_timeout=0.1)
+
+
 class SocketClient:
     def __init__(self, connection):
         self.connection = connection
@@ -68,8 +74,7 @@ class UserClient(httpx.AsyncClient):
         request.headers.setdefault("Authorization", f"Bearer {await self.get_access_token()}")
 
     async def connect(self, server_url=None):
-        socket_url = str(server_url or self.base_url).replace("http", "ws", 1).rstrip("/") + "/ws"
-        socket = SocketClient(await websockets.connect(socket_url, proxy=None, close_timeout=0.1))
+        socket = SocketClient(await open_websocket(server_url or self.base_url))
         self.sockets.append(socket)
         await socket.send("auth", accessToken=await self.get_access_token())
         await socket.receive("ready")

@@ -9,15 +9,14 @@ from sadu.activity.models import Announcement
 from sadu.activity.schemas import AnnouncementBody, AnnouncementText
 from sadu.admin.context import CurrentContext
 from sadu.admin.forms import REQUIRED, FormError
-from sadu.admin.listing import TIME_AND_ID_ADAPTER, SortOrder, load_listing
+from sadu.admin.listing import SortOrder, load_listing
 from sadu.admin.staff import list_departments
 from sadu.admin.translation import Message
+from sadu.core.pagination import TIME_KEY_ADAPTER
 from sadu.core.schemas import Language, Title
 from sadu.users.models import Department, User
 
-NEWEST_FIRST = SortOrder(
-    [Announcement.published_at, Announcement.id], TIME_AND_ID_ADAPTER, is_descending=True
-)
+NEWEST_FIRST = SortOrder([Announcement.published_at, Announcement.id], TIME_KEY_ADAPTER, is_descending=True)
 
 router = APIRouter(prefix="/announcements")
 

@@ -3,7 +3,7 @@ from datetime import date, datetime, time, timedelta
 from typing import Annotated
 
 from fastapi import APIRouter, Response
-from pydantic import AwareDatetime, Field, TypeAdapter
+from pydantic import Field, TypeAdapter
 from sqlalchemy import Select, select
 
 from sadu.admin.audit_labels import ACTION_LABELS, describe_details, get_action_label
@@ -14,6 +14,7 @@ from sadu.admin.spreadsheets import Column, build_spreadsheet_response, load_exp
 from sadu.admin.translation import Message
 from sadu.audit.models import AuditEntry
 from sadu.audit.service import record_audit_entry
+from sadu.core.pagination import CursorTime
 from sadu.core.schemas import Title
 from sadu.projects.schemas import CalendarDate
 from sadu.users.models import User
@@ -21,7 +22,7 @@ from sadu.users.models import User
 EntryId = Annotated[int, Field(ge=0, lt=2**63)]
 
 NEWEST_FIRST = SortOrder(
-    [AuditEntry.created_at, AuditEntry.id], TypeAdapter(tuple[AwareDatetime, EntryId]), is_descending=True
+    [AuditEntry.created_at, AuditEntry.id], TypeAdapter(tuple[CursorTime, EntryId]), is_descending=True
 )
 EXPORT_COLUMNS = [
     Column(Message("Time"), 20),

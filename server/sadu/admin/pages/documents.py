@@ -6,10 +6,11 @@ from fastapi import APIRouter, Response
 from sqlalchemy import select
 
 from sadu.admin.context import CurrentContext
-from sadu.admin.listing import TIME_AND_ID_ADAPTER, AnySelect, ListQuery, SortOrder, load_listing
+from sadu.admin.listing import AnySelect, ListQuery, SortOrder, load_listing
 from sadu.admin.pages.people import load_picked_people
 from sadu.admin.staff import build_staff_search_condition
 from sadu.admin.translation import Message
+from sadu.core.pagination import TIME_KEY_ADAPTER
 from sadu.core.search import build_search_condition
 from sadu.documents import administration
 from sadu.documents.folders import list_lineage
@@ -18,8 +19,8 @@ from sadu.documents.routing import find_current_route
 from sadu.documents.schemas import RouteDefinition, StepReassignment
 from sadu.users.models import User
 
-OLDEST_ROUTE_FIRST = SortOrder([ApprovalRoute.created_at, ApprovalRoute.id], TIME_AND_ID_ADAPTER)
-LAST_DELETED_FIRST = SortOrder([Document.deleted_at, Document.id], TIME_AND_ID_ADAPTER, is_descending=True)
+OLDEST_ROUTE_FIRST = SortOrder([ApprovalRoute.created_at, ApprovalRoute.id], TIME_KEY_ADAPTER)
+LAST_DELETED_FIRST = SortOrder([Document.deleted_at, Document.id], TIME_KEY_ADAPTER, is_descending=True)
 
 router = APIRouter()
 
