@@ -1,22 +1,23 @@
 """Input past each limit is refused by name, while the operating system caps the server's memory."""
 
 import asyncio
+import json
 import sys
 import uuid
 
 import psutil
 import pytest
 from PIL import Image
+from websockets.frames import Frame, Opcode
 
 from sadu.auth.codes import CODE_ATTEMPTS, CODE_MAILS
 from sadu.auth.credentials import FAILURES_PER_ADDRESS, FAILURES_PER_LOGIN_NAME
 from sadu.auth.password_reset import ATTEMPTS_PER_LOGIN_NAME, CALLS_PER_ADDRESS, REQUESTS_PER_LOGIN_NAME
 from sadu.calls.rooms import MAX_PARTICIPANT_COUNT
 from sadu.core.storage import MAX_FILE_BYTES
-from sadu.realtime.connection import MAX_FRAMES_PER_WINDOW
 from tests.support.chat import create_direct_chat, request_send
 from tests.support.meetings import join_meeting, schedule_meeting
-from tests.support.processes import limit_resource
+from tests.support.processes import TIMEOUT_SECONDS, limit_resource
 from tests.support.uploads import MEBIBYTE, encode_image, encode_silence, upload_file, upload_stream
 
 pytestmark = pytest.mark.skipif(sys.platform != "linux", reason="Only Linux can limit a running process")
@@ -26,6 +27,7 @@ MEMORY_ALLOWANCE_BYTES = 80 * MEBIBYTE
 MEMBER_IDS = [str(uuid.UUID(int=index)) for index in range(20_000)]
 WRONG_SIGN_IN = {"username": "sara", "password": "wrong"}
 WRONG_RESET = {"username": "sara", "code": "123456", "newPassword": "new desert road"}
+PING_FRAME = Frame(Opcode.TEXT, b'{"type": "ping"}').serialize(mask=True)
 FRAME_BATCH_SIZE = 500
 
 
@@ -132,13 +134,15 @@ async def test_frame_past_the_limit_is_refused_by_its_header(sara):
 async def test_frames_past_the_rate_limit_are_refused(sara):
     socket = await sara.connect()
 
-    for _ in range(10 * MAX_FRAMES_PER_WINDOW // FRAME_BATCH_SIZE):
-        for _ in range(FRAME_BATCH_SIZE):
-            await socket.send("presence.subscribe", userIds=[])
-        if (reply := await socket.request("ping"))["type"] == "error":
-            break
+    # A batch is one write, so that a busy machine still passes the rate. Its replies fit the server's queue.
+    async with asyncio.timeout(TIMEOUT_SECONDS):
+        reply = {}
+        while reply.get("type") != "error":
+            socket.connection.transport.write(PING_FRAME * FRAME_BATCH_SIZE)
+            replies = [await socket.connection.recv() for _ in range(FRAME_BATCH_SIZE)]
+            reply = json.loads(replies[-1])
 
-    assert reply.get("message") == "A socket may send 5000 frames in 5 seconds"
+    assert reply["message"] == "A socket may send 5000 frames in 5 seconds"
 
 
 @pytest.mark.parametrize(
