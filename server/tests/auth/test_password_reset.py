@@ -1,7 +1,7 @@
 import pytest
 
 from sadu.auth.password_reset import send_reset_code
-from tests.support.processes import wait_until
+from tests.support.auth import wait_for_challenge
 
 NEW_PASSWORD = "new desert road"
 
@@ -24,11 +24,11 @@ def post_reset(anonymous):
     )
 
 
-async def test_request_mails_a_code(anonymous, mailer, user):
+async def test_request_mails_a_code(runtime, anonymous, mailer, user):
     await anonymous.post("/auth/password/forgot", json={"username": "SARA@example.com"})
 
-    [mail] = await wait_until(lambda: mailer.mails)
-    assert mail.recipient == user.email
+    await wait_for_challenge(runtime)
+    assert mailer.mails[0].recipient == user.email
 
 
 async def test_new_password_signs_in(anonymous, code, post_reset):

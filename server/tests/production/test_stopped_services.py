@@ -8,6 +8,7 @@ from sqlalchemy import update
 from sadu.core.mail import Mail
 from sadu.core.mail_queue import queue_mail
 from sadu.meetings.models import Meeting
+from tests.support.auth import wait_for_challenge
 from tests.support.documents import get_error, list_items, search_names, upload_document
 from tests.support.meetings import schedule_meeting
 from tests.support.processes import TIMEOUT_SECONDS, wait_until
@@ -15,7 +16,7 @@ from tests.support.processes import TIMEOUT_SECONDS, wait_until
 
 @pytest.mark.parametrize("path", ["/auth/login", "/auth/password/forgot"])
 async def test_request_for_a_code_is_refused_until_the_mail_server_returns(
-    anonymous, create_user, smtp_server, path
+    runtime, anonymous, create_user, smtp_server, path
 ):
     await create_user("sara", password="password", requires_one_time_code=True)
     body = {"username": "sara", "password": "password"}
@@ -25,7 +26,8 @@ async def test_request_for_a_code_is_refused_until_the_mail_server_returns(
 
     await anonymous.post(path, json=body)
 
-    [message] = await wait_until(lambda: smtp_server.messages)
+    await wait_for_challenge(runtime)
+    [message] = smtp_server.messages
     assert (get_error(refusal), message["Subject"]) == ((503, "mail_unavailable"), "Your Sadu code")
 
 
