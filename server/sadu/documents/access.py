@@ -88,13 +88,14 @@ def select_routed_document_ids(user: User) -> Select[uuid.UUID]:
     return select_routed_version_ids(user).with_only_columns(OwnRoute.document_id).where(OwnRoute.is_current)
 
 
-def build_live_condition(user: User) -> ColumnElement[bool]:
+def build_library_condition(user: User) -> ColumnElement[bool]:
+    """The documents of `user`'s organization that are not deleted, whatever the permissions."""
     return and_(Document.organization_id == user.organization_id, Document.deleted_at.is_(None))
 
 
 def build_read_condition(user: User) -> ColumnElement[bool]:
     """`user` may read a document's folder, or is an approver on its current route."""
-    return build_live_condition(user) & or_(
+    return build_library_condition(user) & or_(
         Document.folder_id.in_(select_folder_ids(user)), Document.id.in_(select_routed_document_ids(user))
     )
 
@@ -103,7 +104,7 @@ async def load_read_condition(transaction: Transaction, user: User) -> ColumnEle
     """`build_read_condition` for a search: the ids tell PostgreSQL how much of the library `user` sees."""
     folder_ids = build_id_array(await transaction.session.scalars(select_folder_ids(user)))
     routed_ids = build_id_array(await transaction.session.scalars(select_routed_document_ids(user)))
-    return build_live_condition(user) & or_(
+    return build_library_condition(user) & or_(
         Document.folder_id == any_(folder_ids), Document.id == any_(routed_ids)
     )
 

@@ -37,7 +37,7 @@ def select_pending_steps(administrator: User) -> Select[RoutingStep, ApprovalRou
         .join(ApprovalRoute, ApprovalRoute.id == RoutingStep.route_id)
         .join(Document, Document.id == ApprovalRoute.document_id)
         .join(User, User.id == RoutingStep.approver_id)
-        .where(Document.organization_id == administrator.organization_id, Document.deleted_at.is_(None))
+        .where(access.build_library_condition(administrator))
         .where(ApprovalRoute.state == "pending", RoutingStep.state == "pending")
     )
 

@@ -1,5 +1,3 @@
-from collections.abc import Sequence
-
 from sqlalchemy import ColumnElement, Index, SQLColumnExpression, and_, case, false, or_
 
 from sadu.core.search.terms import TRIGRAM_LENGTH, SearchTerm, parse_query
@@ -27,7 +25,7 @@ def build_search_condition(
         return false()
     # CASE runs the patterns only after the cheaper test. It also hides both from the index, for which the
     # patterns are too complex.
-    has_substrings = and_(*(build_substring_condition(column, term.substrings) for term in terms))
+    has_substrings = and_(*(build_substring_condition(column, term) for term in terms))
     has_words = and_(*(column.regexp_match(replace_lookarounds(term.pattern)) for term in terms))
     is_match = case((has_substrings, has_words), else_=false())
     return and_(build_candidate_condition(column, query), is_match) if use_index else is_match
@@ -39,24 +37,32 @@ def build_candidate_condition(column: SQLColumnExpression[str], query: str) -> C
     return and_(*(build_trigram_condition(column, term) for term in terms)) if terms else false()
 
 
-def build_substring_condition(
-    column: SQLColumnExpression[str], substrings: Sequence[str]
-) -> ColumnElement[bool]:
-    return or_(*(column.contains(substring, autoescape=True) for substring in substrings))
+def build_substring_condition(column: SQLColumnExpression[str], term: SearchTerm) -> ColumnElement[bool]:
+    return or_(*(column.contains(substring, autoescape=True) for substring in term.substrings))
 
 
 def build_trigram_condition(column: SQLColumnExpression[str], term: SearchTerm) -> ColumnElement[bool]:
-    conditions = []
-    for substring in term.substrings:
-        if len(substring) == TRIGRAM_LENGTH - 1 and term.preceding_characters:
-            # Two letters form a trigram with the character before them, and pg_trgm pads a word with spaces.
-            conditions.append(column.regexp_match(f"(?:^| |{term.preceding_characters}){substring}"))
-            # Slower, for a word after punctuation or an emoji. It has two of the substring's three padded
-            # trigrams, which is above the default pg_trgm.word_similarity_threshold.
-            conditions.append(column.bool_op("%>")(substring))
-        else:
-            conditions.append(column.contains(substring, autoescape=True))
-    return or_(*conditions)
+    return or_(
+        *(
+            build_bigram_condition(column, substring, term.preceding_characters)
+            if len(substring) == TRIGRAM_LENGTH - 1 and term.preceding_characters
+            else column.contains(substring, autoescape=True)
+            for substring in term.substrings
+        )
+    )
+
+
+def build_bigram_condition(
+    column: SQLColumnExpression[str], bigram: str, preceding_characters: str
+) -> ColumnElement[bool]:
+    """Two letters form a trigram with the character before them, and pg_trgm pads a word with spaces."""
+    # pg_trgm takes no trigram from a class as large as "any punctuation or emoji". `%>` finds such a word:
+    # it has two of the bigram's three padded trigrams, above the default pg_trgm.word_similarity_threshold.
+    # That operator is slow on long text, so it comes last.
+    return or_(
+        column.regexp_match(f"(?:^| |{preceding_characters}){bigram}"),
+        column.regexp_match(f"[^[:alnum:]]{bigram}") & column.bool_op("%>")(bigram),
+    )
 
 
 def replace_lookarounds(pattern: str) -> str:
