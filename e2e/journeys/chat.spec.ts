@@ -27,7 +27,7 @@ test('a new group appears for its members, who see typing and messages live', as
   await expect(getText(sara, '1 online')).toBeVisible();
 
   await omar.getByTestId('composer').fill('أهلًا');
-  await expect(getText(sara, 'Omar Haddad is typing…').last()).toBeVisible();
+  await expect(getText(sara, 'Omar is typing…').last()).toBeVisible();
   await getButton(omar, 'Send').click();
 
   await expect(getMessage(sara, 'أهلًا')).toBeVisible();
@@ -78,7 +78,7 @@ test('a swipe replies, and the peer sees the quote and a reaction', async ({ ope
   await sara.mouse.down();
   await sara.mouse.move(200, y + 12, { steps: 10 });
   await sara.mouse.up();
-  await expect(getText(sara, 'Replying to Omar Haddad')).toBeVisible();
+  await expect(getText(sara, 'Replying to Omar')).toBeVisible();
   await sendText(sara, 'Returned it');
   await pressMessage(omar, 'Returned it');
   await getButton(omar, 'React').click();

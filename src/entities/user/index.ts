@@ -1,2 +1,3 @@
 export { Avatar } from './Avatar';
+export { getFirstName } from './first-name';
 export { useColleagueSearch } from './queries';

@@ -11,6 +11,7 @@ import {
   useTypist,
   type LocalConversation,
 } from '@/entities/chat';
+import { getFirstName } from '@/entities/user';
 import { CallButtons } from '@/features/calling';
 import { useConversationMenu } from '@/features/conversation-preferences';
 import { useFormatters } from '@/shared/i18n';
@@ -41,7 +42,7 @@ function useSubtitle({ id, peer, memberIds, memberCount }: HeaderConversation): 
     online => memberIds.filter(memberId => memberId !== userId && online[memberId]).length,
   );
   if (typist) {
-    return peer ? t('chat.typing') : t('chat.userTyping', { name: typist.displayName });
+    return peer ? t('chat.typing') : t('chat.userTyping', { name: getFirstName(typist.displayName) });
   }
   if (peer) {
     return onlineCount > 0 ? t('chat.online') : peer.title;

@@ -13,6 +13,7 @@ import {
   useTypist,
   type LocalConversation,
 } from '@/entities/chat';
+import { getFirstName } from '@/entities/user';
 import { useConversationMenu } from '@/features/conversation-preferences';
 import { useFormatters } from '@/shared/i18n';
 import { useAppNavigation } from '@/shared/navigation';
@@ -21,13 +22,6 @@ import { Badge, Icon, Text, Touchable } from '@/shared/ui';
 
 type ConversationRowProps = { conversation: LocalConversation };
 type Preview = { prefix?: string; isDraft?: boolean; text: string; status?: keyof typeof STATUS_ICONS };
-
-/** Names such as عبد الله and Abu Bakr are two words. */
-const FIRST_NAME = /^((عبد|[أا]بو|[أا]م|abd|abdul|abu|umm) )?\S+/i;
-
-function getFirstName(displayName: string): string {
-  return FIRST_NAME.exec(displayName)?.[0] ?? displayName;
-}
 
 function usePreview(conversation: LocalConversation): Preview {
   const { t } = useTranslation();

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useAccount } from '@/entities/account';
 import { useChat, type MessageContent } from '@/entities/chat';
+import { getFirstName } from '@/entities/user';
 import {
   AttachButtons,
   AttachmentTray,
@@ -108,7 +109,7 @@ function DraftPrompt({ conversationId }: { conversationId: string }): ReactEleme
           label={
             replyTarget.senderId === userId
               ? t('chat.composer.replyingToSelf')
-              : t('chat.composer.replyingTo', { name: replyTarget.sender.displayName })
+              : t('chat.composer.replyingTo', { name: getFirstName(replyTarget.sender.displayName) })
           }
         />
       )}

@@ -47,8 +47,9 @@ export function MessageFooter({ message, isOwn, isStarred }: MessageFooterProps)
   return (
     <View style={styles.footer}>
       {isStarred && (
-        <View accessible role="img" aria-label={t('chat.starredMessage')}>
-          <Icon name="star" size={16} />
+        <View style={styles.star}>
+          <Icon name="star" size={16} color="textSecondary" />
+          <Text variant="secondary">{t('chat.starredMessage')}</Text>
         </View>
       )}
       {message.editedAt && <Text variant="secondary">{t('chat.edited')}</Text>}
@@ -59,6 +60,7 @@ export function MessageFooter({ message, isOwn, isStarred }: MessageFooterProps)
 
 const styles = StyleSheet.create({
   footer: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 10 },
+  star: { flexDirection: 'row', alignItems: 'center', gap: 4 },
   // The margins cancel the padding, so the row keeps its height when the status becomes a control.
   readers: {
     minWidth: TOUCH_TARGET,

@@ -133,7 +133,7 @@ export function TimelineList({
         viewabilityConfig={VIEWABILITY}
         testID="timeline"
       />
-      {stickyDay && !hasError && <StickyDayMarker day={stickyDay} />}
+      {stickyDay && !hasError && !following.isContentShort && <StickyDayMarker day={stickyDay} />}
       {isAtLatest && !following.isFollowing && !following.isContentShort && (
         <JumpToLatestButton conversationId={conversationId} onPress={following.followEnd} />
       )}
