@@ -27,7 +27,7 @@ const FITTED_TEXT = {
   align: 'center',
   numberOfLines: 1,
   adjustsFontSizeToFit: true,
-  maxFontSizeMultiplier: 1.3,
+  maxFontSizeMultiplier: 1.15,
 } as const;
 
 function listGridProjects(timesheet: TimesheetDetail, extraProjects: GridProject[]): GridProject[] {
@@ -111,7 +111,7 @@ export function WeekGrid({
       </View>
       {listGridProjects(timesheet, extraProjects).map(project => (
         <View key={project.id}>
-          <View style={styles.projectLine}>
+          <View style={[styles.projectLine, { paddingHorizontal: GUTTER - paddingHorizontal }]}>
             <Text variant="label" color="foreground" numberOfLines={2} style={styles.projectName}>
               {project.name}
             </Text>
@@ -142,7 +142,7 @@ const useStyles = createThemedStyles(colors => ({
   row: { flexDirection: 'row' },
   column: { flex: 1, padding: CELL_GAP },
   today: { borderRadius: RADIUS.chip, backgroundColor: colors.foreground },
-  projectLine: { flexDirection: 'row', alignItems: 'flex-end', gap: 8, paddingHorizontal: CELL_GAP },
+  projectLine: { flexDirection: 'row', alignItems: 'flex-end', gap: 8 },
   projectName: { flex: 1 },
   cell: { minHeight: TOUCH_TARGET, justifyContent: 'center', borderRadius: RADIUS.chip },
   filled: { backgroundColor: colors.fillStrong },

@@ -47,11 +47,14 @@ function TileLabel({ text, icon }: { text: string; icon?: IconName }): ReactElem
 
 export function ParticipantTile(props: ParticipantTileProps): ReactElement {
   const { user, name = user.displayName, videoTrack, isMuted, status = 'connected', isSpeaking } = props;
+  const { isMirrored, isCompact, children } = props;
   const { t } = useTranslation();
   const { joinParts } = useFormatters();
   const { VideoView } = useServices();
   const styles = useStyles();
   const statusText = status !== 'connected' && t(`meetings.call.${status}`);
+  // A compact tile has no space for both the avatar and the status.
+  const hasAvatar = !videoTrack && !(isCompact && statusText);
   const speakingIcon = isSpeaking ? 'volume-3' : undefined;
   const label = joinParts(
     name,
@@ -62,18 +65,20 @@ export function ParticipantTile(props: ParticipantTileProps): ReactElement {
   );
   return (
     <View style={[styles.tile, isSpeaking && styles.speaking]}>
-      <View accessible role="img" aria-label={label} style={styles.picture}>
-        {videoTrack ? (
-          <VideoView track={videoTrack} isMirrored={props.isMirrored} />
-        ) : (
-          <Avatar user={user} size={props.isCompact ? 44 : 72} />
-        )}
+      <View
+        accessible
+        role="img"
+        aria-label={label}
+        style={[styles.picture, isCompact && styles.compactPicture]}
+      >
+        {videoTrack && <VideoView track={videoTrack} isMirrored={isMirrored} />}
+        {hasAvatar && <Avatar user={user} size={isCompact ? 40 : 72} />}
         {statusText && <TileLabel text={statusText} />}
         <View style={styles.nameRow}>
           <TileLabel text={name} icon={isMuted ? 'mic-off' : speakingIcon} />
         </View>
       </View>
-      {props.children}
+      {children}
     </View>
   );
 }
@@ -114,6 +119,7 @@ const useStyles = createThemedStyles(colors => ({
   },
   speaking: { borderColor: colors.foreground },
   picture: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 8 },
+  compactPicture: { paddingBottom: 36 },
   nameRow: { position: 'absolute', start: 8, end: 8, bottom: 8, flexDirection: 'row' },
   // Opaque, so that a label keeps its contrast over video.
   labelBackdrop: {

@@ -26,6 +26,7 @@ import { SlotWarnings } from './SlotWarnings';
 
 const DURATIONS_MIN = [15, 30, 45, 60, 90, 120, 180, 240, 480];
 const REMINDERS_MIN = [5, 10, 15, 30, 60];
+const MAX_UNCOUNTED_INVITEES = 2;
 const MARK_DIRTY = { shouldDirty: true };
 
 export function MeetingFormScreen({ route, navigation }: ScreenProps<'MeetingForm'>): ReactElement {
@@ -62,6 +63,13 @@ export function MeetingFormScreen({ route, navigation }: ScreenProps<'MeetingFor
     }
   }, [pickedInvitees, setValue]);
 
+  /** A long list is truncated, so it starts with its count. */
+  function describeInvitees(): string {
+    const names = invitees.map(invitee => isolateText(invitee.displayName));
+    const isLongList = names.length > MAX_UNCOUNTED_INVITEES;
+    return joinParts(isLongList && t('meetings.people', { count: names.length }), ...names);
+  }
+
   function saveMeeting({ title, agenda }: MeetingFormValues): void {
     saving.mutate(
       { ...slot, title, agenda, reminderMin },
@@ -77,13 +85,14 @@ export function MeetingFormScreen({ route, navigation }: ScreenProps<'MeetingFor
   return (
     <Screen
       layout="form"
+      offlineMessage={t('common.offlineForm')}
       header={<ScreenHeader title={t(meeting ? 'meetings.form.editTitle' : 'meetings.form.newTitle')} />}
     >
       <FormField control={control} name="title" label={t('meetings.form.title')} />
       <SelectField
         label={t('meetings.form.invitees')}
         icon="user-plus"
-        text={joinParts(...invitees.map(invitee => isolateText(invitee.displayName))) || null}
+        text={describeInvitees() || null}
         placeholder={t('meetings.form.addInvitees')}
         onPress={() => navigation.navigate('MeetingInvitees', { invitees })}
       />

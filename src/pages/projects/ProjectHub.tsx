@@ -18,9 +18,7 @@ function ProjectCard({ project }: { project: ProjectSummary }): ReactElement {
       <Touchable onPress={() => navigation.navigate('Project', { projectId: project.id })}>
         <Card>
           <View style={styles.titles}>
-            <Text variant="title" numberOfLines={2}>
-              {project.name}
-            </Text>
+            <Text variant="title">{project.name}</Text>
             <Text variant="secondary">
               {joinParts(
                 t('projects.project.memberCount', { count: project.memberIds.length }),

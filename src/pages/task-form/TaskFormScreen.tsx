@@ -66,6 +66,7 @@ export function TaskFormScreen({ route, navigation }: ScreenProps<'TaskForm'>): 
   return (
     <Screen
       layout="form"
+      offlineMessage={t('common.offlineForm')}
       header={<ScreenHeader title={t(task ? 'projects.task.edit' : 'projects.task.add')} />}
     >
       <FormField control={control} name="title" label={t('projects.task.title')} autoFocus={!task} />

@@ -92,7 +92,11 @@ export function TimeEntryScreen({ route: { params }, navigation }: ScreenProps<'
   }
 
   return (
-    <Screen layout="form" header={<ScreenHeader title={getTitle(params)} />}>
+    <Screen
+      layout="form"
+      offlineMessage={t('common.offlineForm')}
+      header={<ScreenHeader title={getTitle(params)} />}
+    >
       {conflict && <Text color="textSecondary">{t(`projects.conflict.${conflict.reason}`)}</Text>}
       <View>
         <FormField

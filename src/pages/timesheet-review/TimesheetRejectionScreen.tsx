@@ -46,6 +46,7 @@ export function TimesheetRejectionScreen({
   return (
     <Screen
       layout="form"
+      offlineMessage={t('common.offlineForm')}
       header={<ScreenHeader title={t('projects.review.rejectTitle')} subtitle={ownerName} />}
     >
       <Text color="textSecondary">{t('projects.review.rejectMessage')}</Text>

@@ -33,11 +33,13 @@ export function MeetingRow({ meeting, occupantCount }: MeetingRowProps): ReactEl
             <Text variant="title" numberOfLines={2} style={styles.title}>
               {meeting.title}
             </Text>
+          </View>
+          <View style={styles.facts}>
+            <Text variant="secondary" style={styles.schedule}>
+              {formatters.joinParts(formatTimeRange(formatters, meeting), people)}
+            </Text>
             {occupantCount > 0 && <Chip label={t('meetings.inRoomCount', { total: occupantCount })} />}
           </View>
-          <Text variant="secondary">
-            {formatters.joinParts(formatTimeRange(formatters, meeting), people)}
-          </Text>
         </Touchable>
         <Button
           isCompact
@@ -76,6 +78,8 @@ const useStyles = createThemedStyles(colors => ({
   summary: { minHeight: TOUCH_TARGET, gap: 4 },
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: 8 },
   title: { flex: 1 },
+  facts: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8, rowGap: 4 },
+  schedule: { flexGrow: 1, flexShrink: 1 },
   times: {
     minWidth: 56,
     minHeight: 46,

@@ -6,7 +6,7 @@ import { useTimerControls } from '@/features/control-timer';
 import { useFormatters } from '@/shared/i18n';
 import { useNow } from '@/shared/lib';
 import { useAppNavigation } from '@/shared/navigation';
-import { createThemedStyles, RADIUS, TOUCH_TARGET } from '@/shared/theme';
+import { createThemedStyles, RADIUS, TOUCH_TARGET, useIsLargeText } from '@/shared/theme';
 import { Icon, Text, Touchable } from '@/shared/ui';
 import { useLongTimerWarning } from './use-long-timer-warning';
 
@@ -14,7 +14,7 @@ import { useLongTimerWarning } from './use-long-timer-warning';
 function ElapsedTime({ startedAt }: { startedAt: string }): ReactElement {
   const elapsedSeconds = Math.max(0, (useNow(1000) - Date.parse(startedAt)) / 1000);
   return (
-    <Text role="timer" variant="title" color="background" maxFontSizeMultiplier={1.4}>
+    <Text role="timer" variant="title" color="background" maxFontSizeMultiplier={1.3}>
       {useFormatters().formatSeconds(elapsedSeconds, { showsHours: true })}
     </Text>
   );
@@ -23,6 +23,7 @@ function ElapsedTime({ startedAt }: { startedAt: string }): ReactElement {
 export function TimerBar(): ReactElement | null {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const navigation = useAppNavigation();
   const { stop } = useTimerControls();
   const running = useRunningTimer();
@@ -40,10 +41,12 @@ export function TimerBar(): ReactElement | null {
         style={styles.summary}
       >
         <Icon name="clock" size={20} color="background" />
-        <Text color="background" numberOfLines={1} maxFontSizeMultiplier={1.4} style={styles.name}>
-          {running.projectName}
-        </Text>
-        <ElapsedTime key={running.id} startedAt={running.startedAt} />
+        <View style={isLargeText ? styles.twoLines : styles.oneLine}>
+          <Text color="background" numberOfLines={1} maxFontSizeMultiplier={1.3} style={styles.name}>
+            {running.projectName}
+          </Text>
+          <ElapsedTime key={running.id} startedAt={running.startedAt} />
+        </View>
       </Touchable>
       <Touchable aria-label={t('projects.timer.stop')} onPress={stop} style={styles.stopButton}>
         <Icon name="stop" color="background" />
@@ -68,6 +71,8 @@ const useStyles = createThemedStyles(colors => ({
     gap: 10,
     paddingStart: 12,
   },
-  name: { flex: 1 },
+  oneLine: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 10 },
+  twoLines: { flex: 1, paddingVertical: 2 },
+  name: { flexGrow: 1, flexShrink: 1 },
   stopButton: { width: 48, alignItems: 'center', justifyContent: 'center' },
 }));

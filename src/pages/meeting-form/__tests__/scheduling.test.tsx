@@ -1,5 +1,5 @@
 import { buildMeeting } from '@test/factories/meetings';
-import { buildProfile } from '@test/factories/users';
+import { buildColleague, buildProfile } from '@test/factories/users';
 import { createFakeServices } from '@test/fakes';
 import { getCurrentRoute, renderScreen } from '@test/render';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
@@ -73,6 +73,12 @@ describe('the form', () => {
     expect(await screen.findByText(/^Busy then: .Omar/)).toBeVisible();
     expect(screen.getByText('This is on the weekend.')).toBeVisible();
     expect(screen.getByText(/^Overlaps Friday prayer, at 12:0\d/)).toBeVisible();
+  });
+
+  it('counts the invitees when their names may not fit', async () => {
+    await renderForm({ invitees: ['omar', 'noura', 'layla'].map(id => buildColleague(id)) });
+
+    expect(await screen.findByRole('button', { name: /^Invitees: 3 people/ })).toBeVisible();
   });
 
   it('refuses a blank title beside its field', async () => {
