@@ -3,11 +3,19 @@ import {
   denyPermission,
   getControl,
   getTile,
+  joinWithoutMedia,
   openMeeting,
   scheduleMeeting,
 } from '../support/calls';
 import { captureScreen } from '../support/capture';
 import { expect, getButton, getText, test } from '../support/fixtures';
+import { LONG_ENGLISH_TITLE, LONG_PERSON_NAME } from '../support/long-names';
+
+const SHORT_SCREEN_HEIGHT = 568;
+
+function shortenScreen(page) {
+  return page.setViewportSize({ ...page.viewportSize(), height: SHORT_SCREEN_HEIGHT });
+}
 
 test('call', async ({ openApp }) => {
   const [sara, omar] = [await openApp('sara'), await openApp('omar')];
@@ -73,6 +81,38 @@ test('cancelled room', async ({ openApp, server }) => {
   await server.runJobs();
   await expect(getText(majed, 'Meeting cancelled')).toBeVisible();
   await captureScreen(majed, 'room-cancelled');
+});
+
+test('long names on a short screen', async ({ openApp, server }) => {
+  await server.renameUser('omar', LONG_PERSON_NAME);
+  const sara = await openApp('sara');
+  await callFromChat(sara, LONG_PERSON_NAME);
+  await shortenScreen(sara);
+  await expect(getText(sara, 'Ringing…')).toBeVisible();
+  await captureScreen(sara, 'calls-long-outgoing');
+});
+
+test('eight participants on a short screen', async ({ openApp, server }) => {
+  await server.renameUser('omar', LONG_PERSON_NAME);
+  const callers = await Promise.all(
+    ['omar', 'noura', 'layla', 'fahad', 'khalid', 'reem', 'majed'].map(server.signIn),
+  );
+  const profiles = await Promise.all(callers.map(callApi => callApi('GET', '/me')));
+  const meeting = await scheduleMeeting(await server.signIn('sara'), {
+    title: LONG_ENGLISH_TITLE,
+    startInMin: 5,
+    participantIds: profiles.map(profile => profile.id),
+  });
+  const sara = await openApp('sara');
+  await openMeeting(sara, LONG_ENGLISH_TITLE);
+  await getButton(sara, 'Join').click();
+  await shortenScreen(sara);
+  await Promise.all(callers.map(callApi => joinWithoutMedia(callApi, meeting.id)));
+  await expect(getButton(sara, 'Participants (8)')).toBeVisible();
+  await captureScreen(sara, 'room-eight');
+
+  await getButton(sara, 'Minimize').click();
+  await captureScreen(sara, 'room-long-minimized');
 });
 
 test('meeting room', async ({ openApp }) => {

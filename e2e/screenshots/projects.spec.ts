@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { capturePrompt, captureScreen } from '../support/capture';
 import { expect, getButton, getText, test } from '../support/fixtures';
+import { LONG_ARABIC_TITLE, LONG_ENGLISH_TITLE, LONG_PERSON_NAME, LONG_URL } from '../support/long-names';
+import { holdRequests } from '../support/requests';
 import { findProjectId, getTab, getWeekDay, openSegment } from '../support/projects';
 
 async function captureWhenVisible(page, text, name) {
@@ -155,17 +157,80 @@ test('project without tasks', async ({ openApp, server }) => {
   await captureWhenVisible(page, 'Add the first one', 'project-empty');
 });
 
+test('long names', async ({ openApp, server }) => {
+  const callApi = await server.signIn('layla');
+  const projectId = await findProjectId(callApi, 'Mobile Banking');
+  await server.renameProject(projectId, LONG_ENGLISH_TITLE);
+  await server.renameProject(await findProjectId(callApi, 'بوابة الموظفين'), LONG_ARABIC_TITLE);
+  await server.renameUser('sara', LONG_PERSON_NAME);
+  const { id: assigneeId } = await callApi('GET', '/me');
+  const task = { title: LONG_ARABIC_TITLE, description: LONG_URL, assigneeId, dueDate: getWeekDay(400) };
+  const { id: taskId } = await callApi('POST', `/projects/${projectId}/tasks`, task);
+  for (const dayIndex of [0, 1, 2, 3, 4]) {
+    const entry = { projectId, taskId, date: getWeekDay(dayIndex), minutes: 765, note: LONG_URL };
+    await callApi('POST', '/time-entries', entry);
+  }
+  const page = await openApp('layla');
+  await openSegment(page, 'Hub');
+  await getButton(page, `Start timer on ${LONG_ENGLISH_TITLE}`).click();
+  await captureWhenVisible(page, 'you lead', 'long-hub');
+  await getButton(page, new RegExp(`^${LONG_ENGLISH_TITLE}.*members`)).click();
+  await captureWhenVisible(page, 'Bill payment receipts', 'long-project');
+  await getButton(page, 'Back').click();
+
+  await getTab(page, 'My tasks').click();
+  await captureWhenVisible(page, LONG_ARABIC_TITLE, 'long-tasks');
+  await getButton(page, new RegExp(LONG_ARABIC_TITLE)).click();
+  await captureWhenVisible(page, '63:45', 'long-task');
+  await getButton(page, 'Add time').click();
+  await captureWhenVisible(page, 'Note', 'long-entry');
+  await getButton(page, 'Back').click();
+  await getButton(page, 'Back').click();
+
+  await getTab(page, 'Timesheet').click();
+  await captureWhenVisible(page, '12:45', 'long-timesheet');
+  await getButton(page, /Sunday.*12:45/).click();
+  await captureWhenVisible(page, LONG_URL, 'long-cell');
+  await closeSheet(page);
+  await getButton(page, /^Team timesheets/).click();
+  await captureWhenVisible(page, 'Not submitted', 'long-team');
+  await getButton(page, new RegExp(`^${LONG_PERSON_NAME}`))
+    .first()
+    .click();
+  await captureWhenVisible(page, 'On your projects', 'long-review');
+});
+
+test('timesheet loading and errors', async ({ openApp }) => {
+  const page = await openApp('layla');
+  const failRequests = await holdRequests(page, /\/timesheet$/);
+  await page.route(/\/team$|\/timesheets\//, route => route.abort());
+  await openSegment(page, 'Timesheet');
+  await captureScreen(page, 'projects-timesheet-loading');
+  failRequests();
+  await captureWhenVisible(page, "Couldn't load this", 'timesheet-error');
+  await getButton(page, /^Team timesheets/).click();
+  await captureWhenVisible(page, "Couldn't load this", 'team-error');
+  await getButton(page, /^Sara Alharbi/).click();
+  await captureWhenVisible(page, "Couldn't load this", 'review-error');
+});
+
+test('saving offline', async ({ openApp }) => {
+  const page = await openApp('reem');
+  await openSegment(page, 'My tasks');
+  await getButton(page, 'New task').click();
+  await page.getByLabel('Title').fill('Close the quarter');
+  await page.context().setOffline(true);
+  await getButton(page, 'Save').click();
+  await expect(page.getByRole('alert')).toBeVisible();
+  await captureScreen(page, 'projects-task-form-offline');
+});
+
 test('loading, error and empty', async ({ openApp }) => {
   const page = await openApp('majed');
-  let releaseRequests;
-  const release = new Promise(resolve => (releaseRequests = resolve));
-  await page.route('**/tasks', async route => {
-    await release;
-    await route.abort();
-  });
+  const failRequests = await holdRequests(page, '**/tasks');
   await openSegment(page, 'My tasks');
   await captureScreen(page, 'projects-loading');
-  releaseRequests();
+  failRequests();
   await captureWhenVisible(page, "Couldn't load this", 'error');
   await page.unroute('**/tasks');
   await getButton(page, 'Retry').click();

@@ -101,3 +101,8 @@ export async function scheduleMeeting(callApi, { title, startInMin, participantI
   const body = { title, startAt: getTime(startInMin), endAt: getTime(startInMin + 30), participantIds };
   return callApi('POST', '/meetings', body);
 }
+
+/** The participant sends no heartbeat, so the server removes it after 30 seconds. */
+export function joinWithoutMedia(callApi, meetingId) {
+  return callApi('POST', `/meetings/${meetingId}/join`, { isMuted: true, isCameraOn: false });
+}
