@@ -26,7 +26,12 @@ export const timerModule: AccountModule = {
     await timer.restore();
     const unsubscribers = [
       account.socket.subscribe('ready', () => timer.sync()),
-      account.socket.subscribe('changed', ({ topic }) => topic === 'timer' && timer.sync()),
+      account.socket.subscribe('changed', ({ topic }) => {
+        // A change to a project can be the deletion of the task that the timer runs on.
+        if (topic === 'timer' || (topic === 'projects' && timer.store.getState().running?.taskId)) {
+          void timer.sync();
+        }
+      }),
     ];
     return () => {
       unsubscribers.forEach(unsubscribe => unsubscribe());

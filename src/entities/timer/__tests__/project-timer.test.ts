@@ -90,6 +90,18 @@ it('takes over a timer that another device has started', async () => {
   await waitFor(() => expect(timer.store.getState().running).toEqual(REMOTE_RUN));
 });
 
+it('continues on the project when its task is deleted', async () => {
+  const services = createFakeServices();
+  serveTimer(services, { ...REMOTE_RUN, taskId: 'task', taskTitle: 'Review limits' });
+  const { timer } = await openTimer(services);
+  await waitFor(() => expect(timer.store.getState().running.taskId).toBe('task'));
+  serveTimer(services, REMOTE_RUN);
+
+  services.socketServer.emit({ type: 'changed', topic: 'projects' });
+
+  await waitFor(() => expect(timer.store.getState().running).toEqual(REMOTE_RUN));
+});
+
 it('does not revive a timer that was stopped while its start was in flight', async () => {
   const { timer, services } = await openTimer();
   services.api.on(
