@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ComponentProps, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { describeOutcome, useCallManager, type CallOutcome, type CallSubject } from '@/features/calling';
@@ -8,6 +8,20 @@ import { Button, EmptyState, Screen, Text } from '@/shared/ui';
 import { PeerPortrait } from './PeerPortrait';
 
 type OutcomeViewProps = { subject: CallSubject; outcome: CallOutcome };
+
+function getIllustration({ type }: CallOutcome): ComponentProps<typeof EmptyState>['illustration'] {
+  switch (type) {
+    case 'microphoneDenied':
+    case 'microphoneUnavailable':
+      return 'music-microphone-off';
+    case 'meetingCancelled':
+      return 'interface-essential-calendar-date';
+    case 'disconnected':
+      return 'interface-essential-wifi-signal';
+    default:
+      return 'interface-essential-alert-triangle-1';
+  }
+}
 
 export function OutcomeView({ subject, outcome }: OutcomeViewProps): ReactElement {
   const { t } = useTranslation();
@@ -29,11 +43,7 @@ export function OutcomeView({ subject, outcome }: OutcomeViewProps): ReactElemen
           </Text>
         </PeerPortrait>
       ) : (
-        <EmptyState
-          illustration={isMicrophoneProblem ? 'music-microphone-off' : 'interface-essential-alert-triangle-1'}
-          title={title}
-          message={message}
-        />
+        <EmptyState illustration={getIllustration(outcome)} title={title} message={message} />
       )}
       <View style={styles.actions}>
         {isDenied && <Button label={t('common.openSettings')} onPress={() => permissions.openSettings()} />}

@@ -42,7 +42,12 @@ export function TimerBar(): ReactElement | null {
       >
         <Icon name="clock" size={20} color="background" />
         <View style={isLargeText ? styles.twoLines : styles.oneLine}>
-          <Text color="background" numberOfLines={1} maxFontSizeMultiplier={1.3} style={styles.name}>
+          <Text
+            color="background"
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.3}
+            style={!isLargeText && styles.name}
+          >
             {running.projectName}
           </Text>
           <ElapsedTime key={running.id} startedAt={running.startedAt} />
@@ -73,6 +78,6 @@ const useStyles = createThemedStyles(colors => ({
   },
   oneLine: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 10 },
   twoLines: { flex: 1, paddingVertical: 2 },
-  name: { flexGrow: 1, flexShrink: 1 },
+  name: { flex: 1 },
   stopButton: { width: 48, alignItems: 'center', justifyContent: 'center' },
 }));
