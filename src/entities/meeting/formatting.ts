@@ -1,7 +1,7 @@
-import type { Formatters } from '@/shared/i18n';
+import { i18n, type Formatters } from '@/shared/i18n';
 
 type TimeRange = { startAt: string; endAt: string };
 
 export function formatTimeRange({ formatTime }: Formatters, { startAt, endAt }: TimeRange): string {
-  return `${formatTime(startAt)}–${formatTime(endAt)}`;
+  return i18n.t('meetings.timeRange', { start: formatTime(startAt), end: formatTime(endAt) });
 }

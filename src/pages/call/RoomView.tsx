@@ -80,7 +80,7 @@ export function RoomView({ session }: { session: CallSession }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  titles: { flex: 1 },
+  titles: { flex: 1, paddingEnd: 8 },
   grid: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: 8 },
   cell: { flexGrow: 1, minWidth: 0, padding: 4 },
   waiting: { paddingTop: 12, paddingHorizontal: 12 },

@@ -30,7 +30,7 @@ export function MeetingCard({
   const callManager = useCallManager();
   return (
     <Card>
-      <Text role="heading" variant="heading" align="content">
+      <Text role="heading" variant="heading">
         {meeting.title}
       </Text>
       <Text variant="display">{formatTimeRange(formatters, meeting)}</Text>
