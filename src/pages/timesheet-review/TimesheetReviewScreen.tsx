@@ -99,10 +99,11 @@ const styles = StyleSheet.create({
   decisions: {
     flexGrow: 1,
     flexDirection: 'row',
-    alignItems: 'flex-end',
+    flexWrap: 'wrap',
+    alignContent: 'flex-end',
     gap: 12,
     paddingHorizontal: GUTTER,
     paddingTop: 16,
   },
-  decision: { flex: 1 },
+  decision: { flexGrow: 1 },
 });
