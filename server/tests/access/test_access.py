@@ -26,7 +26,7 @@ def role(request):
 
 
 @pytest.fixture
-async def intruder(role, omar, administrator, create_organization, create_user, sign_in):
+async def unauthorized_client(role, omar, administrator, create_organization, create_user, sign_in):
     if role == "other organization":
         return await sign_in(
             await create_user(organization=await create_organization(), is_administrator=True)
@@ -116,27 +116,29 @@ async def test_disabled_user_cannot_open_a_socket(create_user, sign_in, server_u
         assert [json.loads(event)["code"] async for event in socket] == ["account_disabled"]
 
 
-async def test_routes_refuse_a_user_without_access(private_rows, intruder, role):
+async def test_routes_refuse_a_user_without_access(private_rows, unauthorized_client, role):
     routes = [route for route in ROUTES if route.scope in REFUSING_SCOPES[role]]
-    responses = await call_routes(intruder, routes, private_rows)
+    responses = await call_routes(unauthorized_client, routes, private_rows)
     assert [
         name for name, response in responses.items() if get_error_code(response) not in REFUSAL_CODES
     ] == []
 
 
-async def test_frames_refuse_a_user_without_access(private_rows, intruder, role):
+async def test_frames_refuse_a_user_without_access(private_rows, unauthorized_client, role):
     replies = await send_frames(
-        intruder, [frame for frame in FRAMES if frame.scope in REFUSING_SCOPES[role]], private_rows
+        unauthorized_client, [frame for frame in FRAMES if frame.scope in REFUSING_SCOPES[role]], private_rows
     )
     assert [name for name, reply in replies.items() if reply.get("code") not in REFUSAL_CODES] == []
 
 
-async def test_user_without_access_neither_sees_nor_changes_private_rows(private_rows, sara, intruder, role):
+async def test_user_without_access_neither_sees_nor_changes_private_rows(
+    private_rows, sara, unauthorized_client, role
+):
     scopes = {"own", *REFUSING_SCOPES[role]}
     expected_state = await read_private_state(sara, private_rows)
-    await send_frames(intruder, [frame for frame in FRAMES if frame.scope in scopes], private_rows)
+    await send_frames(unauthorized_client, [frame for frame in FRAMES if frame.scope in scopes], private_rows)
     responses = await call_routes(
-        intruder, [route for route in ROUTES if route.scope in scopes], private_rows
+        unauthorized_client, [route for route in ROUTES if route.scope in scopes], private_rows
     )
     assert [name for name, response in responses.items() if MARKER in response.text] == []
     assert await read_private_state(sara, private_rows) == expected_state

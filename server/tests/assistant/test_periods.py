@@ -7,7 +7,7 @@ from hypothesis import given, strategies
 from sadu.assistant.answers.date_ranges import UnclearPeriodError, resolve_period
 from sadu.assistant.understanding.compound_periods import extract_period
 from sadu.assistant.understanding.words import split_words
-from tests.support.assistant import ask, list_titles
+from tests.support.assistant import ask_question, list_titles
 from tests.support.chat import create_group, send_message
 from tests.support.projects import log_time
 
@@ -96,14 +96,16 @@ def test_any_combination_is_ordered_or_unclear(fragments, is_future):
 async def test_reply_to_the_question_of_which_period_keeps_the_intent(sara, banking):
     await log_time(sara, banking, 120, "2026-12-15")
 
-    turns = [await ask(sara, text) for text in ("how many hours did I log in Rajab", "14 to 16 December")]
+    turns = [
+        await ask_question(sara, text) for text in ("how many hours did I log in Rajab", "14 to 16 December")
+    ]
 
     assert turns[0]["summary"].startswith("Which period do you mean?")
     assert turns[1]["summary"].startswith("You logged 2 hours during 14 – 16 Dec 2026")
 
 
 async def test_past_tense_selects_the_last_such_month(sara):
-    turn = await ask(sara, "what meetings did I have in December")
+    turn = await ask_question(sara, "what meetings did I have in December")
 
     assert turn["summary"] == "You have no meetings in December 2026."
 
@@ -111,4 +113,4 @@ async def test_past_tense_selects_the_last_such_month(sara):
 async def test_month_of_a_message_search_is_not_a_search_word(sara, omar, layla):
     await send_message(omar, await create_group(omar, sara, layla), "The build is ready")
 
-    assert list_titles(await ask(sara, "messages from Omar in January")) == ["The build is ready"]
+    assert list_titles(await ask_question(sara, "messages from Omar in January")) == ["The build is ready"]

@@ -7,7 +7,14 @@ import pytest
 
 from sadu.assistant.understanding.interpretation import Intent
 from sadu.users.service import get_or_create_department
-from tests.support.assistant import add_missed_call, add_text_document, announce, ask, choose, start_timer
+from tests.support.assistant import (
+    add_missed_call,
+    add_text_document,
+    ask_question,
+    post_announcement,
+    select_choice,
+    start_timer,
+)
 from tests.support.chat import create_group, send_message
 from tests.support.meetings import schedule_meeting
 from tests.support.projects import create_task, log_time, submit_week
@@ -67,7 +74,7 @@ async def private_data(runtime, organization, sara, omar, layla, administrator, 
     async with runtime.begin() as transaction:
         department = await get_or_create_department(transaction, organization, "Legal")
         (await transaction.session.merge(sara.user)).department_id = department.id
-    await announce(administrator, "Zephyr announcement", "For Legal only.", department.id)
+    await post_announcement(administrator, "Zephyr announcement", "For Legal only.", department.id)
 
 
 def test_every_intent_that_reads_private_data_has_a_case():
@@ -78,41 +85,41 @@ def test_every_intent_that_reads_private_data_has_a_case():
 async def test_private_data_reaches_only_its_owner(sara, noura, outsider, private_data, intent):
     question, secret = CASES[intent]
 
-    turns = [await ask(client, question) for client in (sara, noura, outsider)]
+    turns = [await ask_question(client, question) for client in (sara, noura, outsider)]
 
     assert [turn["intent"] for turn in turns[:2]] == [intent, intent]
     assert [secret in serialize_answer(turn) for turn in turns] == [True, False, False]
 
 
 async def test_person_lookup_stays_inside_the_organization(sara, outsider):
-    assert "sara@" not in serialize_answer(await ask(outsider, "what is Sara's email"))
+    assert "sara@" not in serialize_answer(await ask_question(outsider, "what is Sara's email"))
 
 
 async def test_choice_of_an_invisible_project_reveals_nothing(noura, project_id):
-    turn = await ask(noura, "project progress")
+    turn = await ask_question(noura, "project progress")
 
-    answer = await choose(noura, turn, {"label": "That one", "projectId": project_id})
+    answer = await select_choice(noura, turn, {"label": "That one", "projectId": project_id})
 
     assert answer["answerText"] == "I found no project with that name among yours."
 
 
 async def test_choice_of_a_person_in_another_organization_reveals_nothing(sara, outsider):
-    turn = await ask(outsider, "who is Sara")
+    turn = await ask_question(outsider, "who is Sara")
 
-    answer = await choose(outsider, turn, {"label": "That one", "personId": sara.id})
+    answer = await select_choice(outsider, turn, {"label": "That one", "personId": sara.id})
 
     assert answer["sources"] == []
 
 
 async def test_follow_up_respects_a_removal_from_the_project(sara, omar, project_id, set_members):
-    await ask(omar, "tasks by status in Zephyr")
+    await ask_question(omar, "tasks by status in Zephyr")
     await set_members(project_id, leads=[sara])
 
-    assert "Zephyr" not in serialize_answer(await ask(omar, "as bars"))
+    assert "Zephyr" not in serialize_answer(await ask_question(omar, "as bars"))
 
 
 async def test_turn_of_another_user_cannot_be_clarified(sara, omar):
-    turn = await ask(sara, "my open tasks")
+    turn = await ask_question(sara, "my open tasks")
     clarification = {"turnId": turn["id"], "choice": {"label": "Tasks"}}
 
     response = await omar.post("/assistant", json={"question": "Tasks", "clarification": clarification})

@@ -4,7 +4,7 @@ from datetime import timedelta
 
 import pytest
 
-from tests.support.assistant import add_missed_call, announce, ask, get_series, list_titles
+from tests.support.assistant import add_missed_call, ask_question, get_series, list_titles, post_announcement
 from tests.support.chat import create_direct_chat, create_group, request_frame, send_message
 from tests.support.meetings import decline_meeting, schedule_meeting
 from tests.support.projects import create_task
@@ -34,18 +34,20 @@ async def tasks(sara, omar, layla, banking):
     ],
 )
 async def test_task_list_has_the_matching_tasks(sara, tasks, question, expected_titles):
-    assert list_titles(await ask(sara, question)) == expected_titles
+    assert list_titles(await ask_question(sara, question)) == expected_titles
 
 
 async def test_long_task_list_states_the_full_count(sara, banking):
     for index in range(8):
         await create_task(sara, banking, f"Task {index}", assigneeId=sara.id)
 
-    assert (await ask(sara, "my open tasks"))["summary"] == "You have 8 open tasks. Here are the first 6."
+    assert (await ask_question(sara, "my open tasks"))[
+        "summary"
+    ] == "You have 8 open tasks. Here are the first 6."
 
 
 async def test_tasks_by_status_counts_the_user_tasks(sara, tasks):
-    assert get_series(await ask(sara, "my tasks by status")) == [
+    assert get_series(await ask_question(sara, "my tasks by status")) == [
         ("To do", 2),
         ("In progress", 1),
         ("Done", 1),
@@ -53,23 +55,25 @@ async def test_tasks_by_status_counts_the_user_tasks(sara, tasks):
 
 
 async def test_tasks_by_status_counts_every_task_of_a_named_project(sara, tasks):
-    turn = await ask(sara, "tasks by status in Banking")
+    turn = await ask_question(sara, "tasks by status in Banking")
 
     assert get_series(turn) == [("To do", 3), ("In progress", 1), ("Done", 1)]
 
 
 async def test_project_progress_is_the_share_of_done_tasks(sara, tasks):
-    assert (await ask(sara, "how is Banking going"))[
+    assert (await ask_question(sara, "how is Banking going"))[
         "answerText"
     ] == "Banking is 20% complete. Tasks done: 1 of 5."
 
 
 async def test_project_members_are_listed_after_the_lead(sara, banking, data_center):
-    assert list_titles(await ask(sara, "who is on Banking")) == ["Layla", "Omar", "Sara"]
+    assert list_titles(await ask_question(sara, "who is on Banking")) == ["Layla", "Omar", "Sara"]
 
 
 async def test_project_members_answers_about_one_person(sara, banking, data_center):
-    assert (await ask(sara, "is Khalid a member of Banking"))["answerText"] == "Khalid is not on Banking."
+    assert (await ask_question(sara, "is Khalid a member of Banking"))[
+        "answerText"
+    ] == "Khalid is not on Banking."
 
 
 async def test_meetings_list_has_the_attended_meetings_of_the_day(sara, omar):
@@ -77,7 +81,7 @@ async def test_meetings_list_has_the_attended_meetings_of_the_day(sara, omar):
     await schedule_meeting(omar, sara, title="Just after midnight", start_min=15 * 60 + 30)
     await decline_meeting(sara, await schedule_meeting(omar, sara, title="Declined", start_min=25 * 60))
 
-    turn = await ask(sara, "what meetings do I have tomorrow")
+    turn = await ask_question(sara, "what meetings do I have tomorrow")
 
     assert turn["items"] == [{"title": "Just after midnight", "detail": "tomorrow 00:30 – 01:00"}]
 
@@ -86,7 +90,7 @@ async def test_meeting_next_counts_down_to_the_start(sara, omar):
     await schedule_meeting(omar, sara, title="Second", start_min=200)
     await schedule_meeting(omar, sara, title="First", start_min=90)
 
-    turn = await ask(sara, "when is my next meeting")
+    turn = await ask_question(sara, "when is my next meeting")
 
     assert turn["answerText"].startswith("Your next meeting is First, today 10:30, in 1 hour 30 minutes.")
 
@@ -95,14 +99,16 @@ async def test_meeting_next_narrows_to_a_named_person(sara, omar, noura):
     await schedule_meeting(omar, sara, title="With Omar")
     await schedule_meeting(noura, sara, title="With Noura", start_min=200)
 
-    assert list_titles(await ask(sara, "متى اجتماعي الجاي مع نورة")) == ["With Noura"]
+    assert list_titles(await ask_question(sara, "متى اجتماعي الجاي مع نورة")) == ["With Noura"]
 
 
 async def test_missed_calls_are_those_of_the_period(sara, omar, noura):
     await add_missed_call(omar, sara)
     await add_missed_call(noura, sara, age=timedelta(days=1))
 
-    assert (await ask(sara, "who called me today"))["items"] == [{"title": "Omar", "detail": "today 08:00"}]
+    assert (await ask_question(sara, "who called me today"))["items"] == [
+        {"title": "Omar", "detail": "today 08:00"}
+    ]
 
 
 async def test_message_search_finds_a_sender_message_on_the_topic(sara, omar, noura):
@@ -111,7 +117,7 @@ async def test_message_search_finds_a_sender_message_on_the_topic(sara, omar, no
     await send_message(omar, group_id, "Lunch at noon")
     await send_message(noura, group_id, "Which budget?")
 
-    turn = await ask(sara, "what did Omar say about the budget")
+    turn = await ask_question(sara, "what did Omar say about the budget")
 
     assert [(source["id"], source["sequence"]) for source in turn["sources"]] == [(message["id"], 1)]
 
@@ -122,7 +128,7 @@ async def test_message_search_lists_messages_with_every_word_before_newer_ones(s
         await send_message(omar, chat_id, text)
         clock.advance(seconds=1)
 
-    turn = await ask(sara, "find messages about the warehouse budget")
+    turn = await ask_question(sara, "find messages about the warehouse budget")
 
     assert list_titles(turn) == [
         "Warehouse budget again",
@@ -136,31 +142,31 @@ async def test_message_search_skips_a_deleted_message(sara, omar):
     message = await send_message(omar, await create_direct_chat(omar, sara), "The budget is approved")
     await request_frame(omar, "message.delete", messageId=message["id"])
 
-    assert (await ask(sara, "find messages about the budget"))["sources"] == []
+    assert (await ask_question(sara, "find messages about the budget"))["sources"] == []
 
 
 async def test_unread_summary_counts_messages_and_announcements(sara, omar, administrator):
     chat_id = await create_direct_chat(omar, sara)
     await send_message(omar, chat_id, "One")
     await send_message(omar, chat_id, "Two")
-    await announce(administrator, "New badges", "Collect yours.")
+    await post_announcement(administrator, "New badges", "Collect yours.")
 
-    turn = await ask(sara, "what did I miss")
+    turn = await ask_question(sara, "what did I miss")
 
     assert turn["summary"] == "Right now you have 2 unread messages and 1 unread announcement."
 
 
 async def test_announcements_are_listed_newest_first(sara, administrator, clock):
-    await announce(administrator, "Older", "Text")
+    await post_announcement(administrator, "Older", "Text")
     clock.advance(minutes=1)
-    await announce(administrator, "Newer", "Text")
+    await post_announcement(administrator, "Newer", "Text")
 
-    assert list_titles(await ask(sara, "any new announcements?")) == ["Newer", "Older"]
+    assert list_titles(await ask_question(sara, "any new announcements?")) == ["Newer", "Older"]
 
 
 async def test_person_lookup_gives_title_and_email(sara, create_user):
     await create_user("reem", display_name="ريم الدوسري", title="Accountant")
 
-    assert (await ask(sara, "who is Reem"))[
+    assert (await ask_question(sara, "who is Reem"))[
         "answerText"
     ] == "ريم الدوسري: Accountant\n• Email: reem@example.com"

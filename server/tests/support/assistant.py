@@ -9,14 +9,14 @@ from tests.support.documents import upload_document
 ISOLATES = str.maketrans("", "", "\u2068\u2069")
 
 
-async def ask(client, question, **fields):
+async def ask_question(client, question, **fields):
     """Return the turn, with the invisible direction marks removed from `answerText`."""
     turn = (await client.post("/assistant", json={"question": question, **fields})).raise_for_status().json()
     return turn | {"answerText": turn["answerText"].translate(ISOLATES)}
 
 
-async def choose(client, turn, choice):
-    return await ask(client, choice["label"], clarification={"turnId": turn["id"], "choice": choice})
+async def select_choice(client, turn, choice):
+    return await ask_question(client, choice["label"], clarification={"turnId": turn["id"], "choice": choice})
 
 
 async def list_questions(client):
@@ -37,7 +37,7 @@ async def add_text_document(client, folder_id, name, text):
     return document
 
 
-async def announce(author, title, body, department_id=None):
+async def post_announcement(author, title, body, department_id=None):
     async with author.runtime.begin() as transaction:
         texts = {"en": AnnouncementText(title=title, body=body)}
         return await publish_announcement(transaction, author.user, texts, department_id)
