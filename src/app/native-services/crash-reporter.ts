@@ -9,6 +9,7 @@ function redactError(error: unknown): Error {
   const messageLines = new Set(message.split('\n'));
   const frames = stack.split('\n').filter(line => STACK_FRAME.test(line) && !messageLines.has(line));
   const redactedError = new Error(name);
+  redactedError.name = name;
   redactedError.stack = [name, ...frames].join('\n');
   return redactedError;
 }
@@ -25,6 +26,8 @@ export const crashReporter: PlatformServices['crashReporter'] = {
     if (TurboModuleRegistry.get('NativeRNFBTurboCrashlytics')) {
       const { getCrashlytics, recordError } = await import('@react-native-firebase/crashlytics');
       recordError(getCrashlytics(), redactError(error));
+      // Loading Crashlytics installs its own global handler, which logs a thrown value that is no Error.
+      redactUncaughtErrors();
     }
   },
 };

@@ -56,3 +56,14 @@ it('passes an uncaught error on without its message', () => {
 
   expect(handleError).toHaveBeenCalledWith(expect.objectContaining({ message: 'TypeError' }), true);
 });
+
+it('redacts a thrown value before the handler that Crashlytics installs sees it', async () => {
+  const crashlyticsHandler = jest.fn();
+  jest.spyOn(ErrorUtils, 'getGlobalHandler').mockReturnValue(crashlyticsHandler);
+  const setGlobalHandler = jest.spyOn(ErrorUtils, 'setGlobalHandler').mockImplementation();
+  await captureReport(new Error());
+
+  setGlobalHandler.mock.lastCall[0](USER_TEXT, true);
+
+  expect(crashlyticsHandler).toHaveBeenCalledWith(expect.objectContaining({ message: 'Error' }), true);
+});
