@@ -5,7 +5,6 @@ import { I18nextProvider } from 'react-i18next';
 import { StatusBar, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
-import { Portal } from 'react-native-paper';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { AccountContext, type Account } from '@/entities/account';
 import { useDirection } from '@/shared/appearance';
@@ -13,7 +12,7 @@ import { i18n } from '@/shared/i18n';
 import { navigationRef } from '@/shared/navigation';
 import { ServicesContext, type Services } from '@/shared/services';
 import { useColors, useThemeName } from '@/shared/theme';
-import { PromptHost, ToastHost } from '@/shared/ui';
+import { OverlayHost, PromptHost, ToastHost } from '@/shared/ui';
 import { PendingTargetProvider } from './pending-target';
 
 export function RootProviders({
@@ -72,10 +71,10 @@ export function NavigationRoot({ children }: { children: ReactNode }): ReactElem
       theme={theme}
       documentTitle={{ enabled: false }}
     >
-      <Portal.Host>
+      <OverlayHost>
         {children}
         <PromptHost />
-      </Portal.Host>
+      </OverlayHost>
       <ToastHost />
     </NavigationContainer>
   );

@@ -1,11 +1,11 @@
 import { useFocusEffect, useIsFocused } from '@react-navigation/native';
 import { useCallback, useEffect, type ReactElement } from 'react';
 import { StatusBar } from 'react-native';
-import { Portal } from 'react-native-paper';
 import { useStore } from 'zustand';
 import { useCallManager, useCurrentCall, type CallSession } from '@/features/calling';
 import type { ScreenProps } from '@/shared/navigation';
 import { FixedThemeContext } from '@/shared/theme';
+import { OverlayHost } from '@/shared/ui';
 import { OutcomeView } from './OutcomeView';
 import { RingingView } from './RingingView';
 import { RoomView } from './RoomView';
@@ -44,7 +44,7 @@ export function CallScreen({ navigation }: ScreenProps<'Call'>): ReactElement {
     <FixedThemeContext value="dark">
       {isFocused && <StatusBar barStyle="light-content" />}
       {/* A host of its own keeps the participant sheet inside the dark theme. */}
-      <Portal.Host>{session && <SessionView session={session} />}</Portal.Host>
+      <OverlayHost>{session && <SessionView session={session} />}</OverlayHost>
     </FixedThemeContext>
   );
 }

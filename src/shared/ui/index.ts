@@ -21,6 +21,7 @@ export { Logo, WeaveBand } from './Logo';
 export { confirmAction, PromptHost, showMenu } from './overlays/prompts';
 export type { MenuAction } from './overlays/prompts';
 export { Overlay } from './overlays/Overlay';
+export { OverlayHost } from './overlays/OverlayHost';
 export { Sheet } from './overlays/Sheet';
 export { showToast, ToastHost } from './overlays/toast';
 export { ProgressBar } from './ProgressBar';

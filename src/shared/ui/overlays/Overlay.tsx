@@ -4,6 +4,7 @@ import { BackHandler, Keyboard, Pressable, StyleSheet, View } from 'react-native
 import { Portal } from 'react-native-paper';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useColors } from '@/shared/theme';
+import { useOverlayRegistration } from './OverlayHost';
 
 const FADE_IN = FadeIn.duration(180);
 
@@ -14,6 +15,7 @@ export function Overlay({ onClose, children }: OverlayProps): ReactElement {
   const { t } = useTranslation();
   const backgroundColor = useColors().scrim;
 
+  useOverlayRegistration();
   useEffect(() => Keyboard.dismiss(), []);
   useEffect(() => {
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
