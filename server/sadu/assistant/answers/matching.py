@@ -8,7 +8,8 @@ from functools import lru_cache
 from sqlalchemy import ColumnElement, SQLColumnExpression, and_, case, literal, or_, true
 
 from sadu.assistant.understanding.lexicon import find_synonyms, is_generic_word
-from sadu.core.search import build_candidate_condition, build_search_condition
+from sadu.core.search import build_search_condition
+from sadu.core.search.conditions import build_trigram_condition
 from sadu.core.search.terms import build_term
 
 GENERIC_WEIGHT = 0.3
@@ -34,7 +35,7 @@ class Term:
 
     def build_candidate_condition(self, column: SQLColumnExpression[str]) -> ColumnElement[bool]:
         """A cheaper, indexed condition that also accepts some text without the word."""
-        return or_(*(build_candidate_condition(column, word) for word in self.words))
+        return build_trigram_condition(column, [build_term(word) for word in self.words])
 
     def may_be_in(self, normalized_text: str) -> bool:
         """A test that is many times faster than the pattern, and also accepts some text without the word."""

@@ -1,3 +1,6 @@
+import re
+from collections.abc import Sequence
+
 from sqlalchemy import ColumnElement, Index, SQLColumnExpression, and_, case, false, or_
 
 from sadu.core.search.terms import TRIGRAM_LENGTH, SearchTerm, parse_query
@@ -34,22 +37,31 @@ def build_search_condition(
 def build_candidate_condition(column: SQLColumnExpression[str], query: str) -> ColumnElement[bool]:
     """The part of `build_search_condition` that the index serves. It also accepts some other text."""
     terms = parse_query(query)
-    return and_(*(build_trigram_condition(column, term) for term in terms)) if terms else false()
+    return and_(*(build_trigram_condition(column, [term]) for term in terms)) if terms else false()
 
 
 def build_substring_condition(column: SQLColumnExpression[str], term: SearchTerm) -> ColumnElement[bool]:
     return or_(*(column.contains(substring, autoescape=True) for substring in term.substrings))
 
 
-def build_trigram_condition(column: SQLColumnExpression[str], term: SearchTerm) -> ColumnElement[bool]:
-    return or_(
-        *(
-            build_bigram_condition(column, substring, term.preceding_characters)
-            if len(substring) == TRIGRAM_LENGTH - 1 and term.preceding_characters
-            else column.contains(substring, autoescape=True)
-            for substring in term.substrings
-        )
-    )
+def build_trigram_condition(
+    column: SQLColumnExpression[str], alternatives: Sequence[SearchTerm]
+) -> ColumnElement[bool]:
+    """The indexed condition that `column` has a substring of any of `alternatives`."""
+    substrings, conditions = set(), []
+    for term in alternatives:
+        for substring in term.substrings:
+            if len(substring) == TRIGRAM_LENGTH - 1 and term.preceding_characters:
+                conditions.append(build_bigram_condition(column, substring, term.preceding_characters))
+            else:
+                substrings.add(substring)
+    if len(substrings) == 1:
+        conditions.append(column.contains(substrings.pop(), autoescape=True))
+    elif substrings:
+        # One index scan intersects the patterns of several words. With OR, PostgreSQL scans for one word
+        # only, and chooses it without statistics when the text is longer than 1 KiB.
+        conditions.append(column.regexp_match("|".join(map(re.escape, sorted(substrings)))))
+    return or_(*conditions)
 
 
 def build_bigram_condition(
