@@ -138,6 +138,17 @@ async def test_message_search_lists_messages_with_every_word_before_newer_ones(s
     ]
 
 
+async def test_message_search_ranks_partial_matches_by_their_word_count(sara, omar, clock):
+    chat_id = await create_direct_chat(omar, sara)
+    for text in ("Warehouse roof budget", "Warehouse budget", "Warehouse"):
+        await send_message(omar, chat_id, text)
+        clock.advance(seconds=1)
+
+    turn = await ask(sara, "find messages about the warehouse roof insulation budget")
+
+    assert list_titles(turn) == ["Warehouse roof budget", "Warehouse budget"]
+
+
 async def test_message_search_skips_a_deleted_message(sara, omar):
     message = await send_message(omar, await create_direct_chat(omar, sara), "The budget is approved")
     await request_frame(omar, "message.delete", messageId=message["id"])

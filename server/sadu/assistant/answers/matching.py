@@ -92,8 +92,7 @@ def build_candidate_weight(column: SQLColumnExpression[str], terms: Sequence[Ter
 
 
 def build_match_condition(
-    column: SQLColumnExpression[str], terms: Sequence[Term], min_coverage: float
+    column: SQLColumnExpression[str], terms: Sequence[Term], min_coverage: float, *, use_index: bool = True
 ) -> ColumnElement[bool]:
-    """The first part lets PostgreSQL use the trigram index."""
-    has_any_term = or_(*(term.build_candidate_condition(column) for term in terms))
+    has_any_term = or_(*(term.build_candidate_condition(column) for term in terms)) if use_index else true()
     return and_(has_any_term, build_coverage(column, terms) >= min_coverage)

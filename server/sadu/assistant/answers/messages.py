@@ -1,12 +1,14 @@
 import uuid
+from collections.abc import Sequence
 from functools import partial
 
-from sqlalchemy import select
+from sqlalchemy import Select, select
 
 from sadu.assistant.answers.context import MAX_LISTED_ITEMS, AnswerContext, shorten_text
 from sadu.assistant.answers.date_ranges import DateRange
 from sadu.assistant.answers.matching import (
     LOOSE_COVERAGE,
+    Term,
     build_all_terms_condition,
     build_coverage,
     build_match_condition,
@@ -19,7 +21,21 @@ from sadu.attachments.models import Attachment
 from sadu.chat.models import Conversation, Message
 from sadu.chat.search import fetch_newest_rows, load_scope_condition
 from sadu.core.formatting import isolate_text
+from sadu.core.runtime import AnyRow, Transaction
 from sadu.users.models import User
+
+
+async def fetch_partial_matches(
+    transaction: Transaction, query: Select[uuid.UUID], terms: Sequence[Term], row_count: int
+) -> Sequence[AnyRow]:
+    build_condition = partial(build_match_condition, Message.search_text, terms, LOOSE_COVERAGE)
+    if len(terms) == 2:
+        # Every partial match has the same coverage, so the search can stop at the newest ones.
+        return await fetch_newest_rows(transaction, query, build_condition, transaction.now, row_count)
+    coverage = build_coverage(Message.search_text, terms)
+    return await transaction.fetch_rows(
+        query.where(build_condition()).order_by(coverage.desc(), Message.sent_at.desc()).limit(row_count)
+    )
 
 
 async def find_message_ids(context: AnswerContext, period: DateRange | None) -> list[uuid.UUID]:
@@ -35,15 +51,10 @@ async def find_message_ids(context: AnswerContext, period: DateRange | None) -> 
     terms = build_terms([word for word in context.search_words if not (period and is_calendar_name(word))])
     build_condition = partial(build_all_terms_condition, Message.search_text, terms)
     rows = await fetch_newest_rows(transaction, query, build_condition, transaction.now, MAX_LISTED_ITEMS)
-    message_ids = [row.id for row in rows]
-    if len(terms) > 1 and len(message_ids) < MAX_LISTED_ITEMS:
-        message_ids += await context.session.scalars(
-            query.where(Message.id.not_in(message_ids))
-            .where(build_match_condition(Message.search_text, terms, LOOSE_COVERAGE))
-            .order_by(build_coverage(Message.search_text, terms).desc(), Message.sent_at.desc())
-            .limit(MAX_LISTED_ITEMS - len(message_ids))
-        )
-    return message_ids
+    if len(terms) > 1 and len(rows) < MAX_LISTED_ITEMS:
+        query = query.where(Message.id.not_in([row.id for row in rows]))
+        rows += await fetch_partial_matches(transaction, query, terms, MAX_LISTED_ITEMS - len(rows))
+    return [row.id for row in rows]
 
 
 async def answer_message_search(context: AnswerContext) -> AssistantAnswer:
