@@ -156,6 +156,21 @@ it('keeps following the end when shrinking content pulls the offset back', async
   expect(screen.queryByRole('button', { name: 'Jump to latest' })).not.toBeOnTheScreen();
 });
 
+it.each([
+  ['shows the sticky day over a list that scrolls', 2000, 1],
+  ['hides the sticky day over a list that fits', 900, 0],
+])('%s', async (_behaviour, contentHeight, expectedCount) => {
+  const { message } = team.addMessage();
+  await renderConversation(services);
+  fireEvent(screen.getByTestId('timeline'), 'contentSizeChange', 400, contentHeight);
+
+  fireEvent(screen.getByTestId('timeline'), 'viewableItemsChanged', {
+    viewableItems: [{ item: { type: 'message', day: '2027-01-04', message } }],
+  });
+
+  expect(screen.queryAllByTestId('sticky-day', { includeHiddenElements: true })).toHaveLength(expectedCount);
+});
+
 it('explains a link that no app opens', async () => {
   jest.spyOn(Linking, 'openURL').mockRejectedValue(new Error('No activity found'));
   team.addMessage({ text: 'omar@example.com' });
