@@ -64,6 +64,6 @@ export function ApprovalBar({ document, route, isFileLoaded }: ApprovalBarProps)
 
 const useStyles = createThemedStyles(colors => ({
   bar: { borderTopWidth: 2, borderColor: colors.foreground, paddingTop: 2 },
-  buttons: { flexDirection: 'row', gap: 8, paddingHorizontal: GUTTER, paddingBottom: 12 },
-  button: { flex: 1 },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: 8, paddingHorizontal: GUTTER, paddingBottom: 12 },
+  button: { flexGrow: 1, minWidth: '40%' },
 }));

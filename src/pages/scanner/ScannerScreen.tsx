@@ -107,6 +107,6 @@ export function ScannerScreen({ navigation, route }: ScreenProps<'Scanner'>): Re
 
 const styles = StyleSheet.create({
   footer: { gap: 8, paddingHorizontal: GUTTER, paddingVertical: 12 },
-  buttons: { flexDirection: 'row', gap: 8 },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
   button: { flexGrow: 1, flexShrink: 1 },
 });
