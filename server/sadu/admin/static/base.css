@@ -32,7 +32,7 @@
   color-scheme: light dark;
   --background: light-dark(#faf7f0, #07140f);
   --foreground: light-dark(#0b3d2e, #bdf0d3);
-  --danger: light-dark(#c62828, #ff7b72);
+  --danger: light-dark(#b71c1c, #ff7b72);
   --text-secondary: color-mix(in srgb, var(--foreground) 76%, transparent);
   --fill-subtle: color-mix(in srgb, var(--foreground) 6%, transparent);
   --fill-strong: color-mix(in srgb, var(--foreground) 12%, transparent);
