@@ -19,6 +19,8 @@ function measureOverflow() {
  */
 export async function captureConsolePage(page, name) {
   const { project } = test.info();
+  // After a form submission, the content is visible before the stylesheets have loaded.
+  await page.waitForLoadState();
   const language = await page.locator('html').getAttribute('lang');
   await page.evaluate(() => document.fonts.ready);
   for (const [device, viewport, checkedTheme] of [
