@@ -144,7 +144,7 @@ async def test_message_search_ranks_partial_matches_by_their_word_count(sara, om
         await send_message(omar, chat_id, text)
         clock.advance(seconds=1)
 
-    turn = await ask(sara, "find messages about the warehouse roof insulation budget")
+    turn = await ask_question(sara, "find messages about the warehouse roof insulation budget")
 
     assert list_titles(turn) == ["Warehouse roof budget", "Warehouse budget"]
 
