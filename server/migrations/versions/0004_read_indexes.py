@@ -1,4 +1,4 @@
-"""Index the leads of a project, the routes in progress, and the subjects of the audit log."""
+"""Index the leads of a project, the routes in progress, and the actions and subjects of the audit log."""
 
 from alembic import op
 from sqlalchemy import text
@@ -18,6 +18,11 @@ def upgrade() -> None:
         postgresql_where=text("state = 'pending'"),
     )
     op.create_index(
+        "ix_audit_entries_organization_id_action_created_at",
+        "audit_entries",
+        ["organization_id", "action", "created_at"],
+    )
+    op.create_index(
         "ix_audit_entries_subject",
         "audit_entries",
         ["subject"],
@@ -28,5 +33,6 @@ def upgrade() -> None:
 
 def downgrade() -> None:
     op.drop_index("ix_audit_entries_subject")
+    op.drop_index("ix_audit_entries_organization_id_action_created_at")
     op.drop_index("ix_approval_routes_pending")
     op.drop_index("ix_project_members_leads")

@@ -43,17 +43,19 @@ class SortOrder:
         return [column.desc() if self.is_descending else column.asc() for column in self.columns]
 
 
-async def load_listing(context: AdministratorContext, query: AnySelect, order: SortOrder) -> Listing:
+async def load_listing(
+    context: AdministratorContext, query: AnySelect, order: SortOrder, page_size: int = PAGE_SIZE
+) -> Listing:
     """Load the page of `query` that the request's cursor names."""
     await force_custom_plans(context.transaction.session)
     if cursor := context.parse_query(ListQuery).cursor:
         sort_key, last_key = tuple_(*order.columns), decode_cursor(cursor, order.key_adapter)
         query = query.where(sort_key < last_key if order.is_descending else sort_key > last_key)
     result = await context.transaction.session.execute(
-        query.add_columns(*order.columns).order_by(*order.build_clauses()).limit(PAGE_SIZE + 1)
+        query.add_columns(*order.columns).order_by(*order.build_clauses()).limit(page_size + 1)
     )
     key_length = len(order.columns)
-    rows, next_cursor = split_page([tuple(row) for row in result], lambda row: row[-key_length:])
+    rows, next_cursor = split_page([tuple(row) for row in result], lambda row: row[-key_length:], page_size)
     return Listing([row[:-key_length] for row in rows], next_cursor)
 
 

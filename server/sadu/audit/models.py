@@ -13,6 +13,7 @@ class AuditEntry(Base):
     __tablename__ = "audit_entries"
     __table_args__ = (
         Index(None, "organization_id", "created_at", "id"),
+        Index(None, "organization_id", "action", "created_at"),
         Index(None, "actor_id", "created_at"),
         build_search_index("audit_entries", "subject"),
     )

@@ -42,9 +42,9 @@ def decode_cursor(cursor: str, key_adapter: TypeAdapter[Key]) -> Key:
 
 
 def split_page(
-    rows: Sequence[Row], get_sort_key: Callable[[Row], tuple[Any, ...]]
+    rows: Sequence[Row], get_sort_key: Callable[[Row], tuple[Any, ...]], page_size: int = PAGE_SIZE
 ) -> tuple[Sequence[Row], str | None]:
-    """Split the result of a keyset query with `LIMIT PAGE_SIZE + 1` into a page and its next cursor."""
-    if len(rows) <= PAGE_SIZE:
+    """Split the result of a keyset query with `LIMIT page_size + 1` into a page and its next cursor."""
+    if len(rows) <= page_size:
         return rows, None
-    return rows[:PAGE_SIZE], encode_cursor(get_sort_key(rows[PAGE_SIZE - 1]))
+    return rows[:page_size], encode_cursor(get_sort_key(rows[page_size - 1]))

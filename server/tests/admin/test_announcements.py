@@ -35,3 +35,10 @@ async def test_withdrawn_announcement_leaves_the_app(console, sara, list_rows):
     (announcement,) = await list_rows(Announcement)
     await console.submit(f"/announcements/{announcement.id}/withdraw")
     assert (await sara.get(f"/announcements/{announcement.id}")).status_code == 404
+
+
+async def test_eleventh_announcement_starts_a_second_page(console):
+    for _ in range(11):
+        await console.submit("/announcements/new", **ENGLISH)
+    response = await console.get("/announcements")
+    assert (response.text.count("<article"), "cursor=" in response.text) == (10, True)

@@ -16,6 +16,8 @@ from sadu.core.pagination import TIME_KEY_ADAPTER
 from sadu.core.schemas import Language, Title
 from sadu.users.models import Department, User
 
+# A read count costs one row per recipient.
+ANNOUNCEMENTS_PER_PAGE = 10
 NEWEST_FIRST = SortOrder([Announcement.published_at, Announcement.id], TIME_KEY_ADAPTER, is_descending=True)
 
 router = APIRouter(prefix="/announcements")
@@ -53,7 +55,7 @@ async def list_announcements(context: CurrentContext) -> Response:
         .outerjoin(Department, Department.id == Announcement.department_id)
         .where(Announcement.organization_id == context.organization.id)
     )
-    listing = await load_listing(context, query, NEWEST_FIRST)
+    listing = await load_listing(context, query, NEWEST_FIRST, ANNOUNCEMENTS_PER_PAGE)
     announcement_ids = [announcement.id for announcement, _, _ in listing.rows]
     read_counts = await publishing.count_announcement_reads(context.transaction, announcement_ids)
     return context.render("announcements/list.html", listing=listing, read_counts=read_counts)
