@@ -1,3 +1,6 @@
+import struct
+import sys
+
 import pytest
 
 from tests.support.uploads import encode_silence, read_stored_bytes, upload_file
@@ -5,6 +8,16 @@ from tests.support.uploads import encode_silence, read_stored_bytes, upload_file
 
 async def upload_voice_note(client, content, **fields):
     return await upload_file(client, content, "voice-note.m4a", "audio/mp4", kind="voice", **fields)
+
+
+def declare_packet_count(packet_count):
+    """A short MP4 whose stsz and stsc boxes declare `packet_count` packets of the first one's size."""
+    content = bytearray(encode_silence(1))
+    sizes_offset, chunks_offset = content.index(b"stsz"), content.index(b"stsc")
+    [packet_size] = struct.unpack_from(">I", content, sizes_offset + 16)
+    struct.pack_into(">II", content, sizes_offset + 8, packet_size, packet_count)
+    struct.pack_into(">I", content, chunks_offset + 16, packet_count)
+    return bytes(content)
 
 
 async def test_voice_note_keeps_its_bytes_and_levels(sara, runtime):
@@ -65,3 +78,20 @@ async def test_file_without_accepted_audio_is_refused(sara, content):
     response = await upload_voice_note(sara, content)
 
     assert response.json()["code"] == "invalid_request"
+
+
+async def test_playlist_is_refused_although_it_names_valid_audio(sara, tmp_path, monkeypatch):
+    (tmp_path / "other.m4a").write_bytes(encode_silence(2))
+    monkeypatch.chdir(tmp_path)
+
+    response = await upload_voice_note(sara, b"ffconcat version 1.0\nfile other.m4a\n")
+
+    assert response.json()["code"] == "invalid_request"
+
+
+@pytest.mark.skipif(sys.platform != "linux", reason="Only Linux limits the decoder's memory")
+@pytest.mark.parametrize(("packet_count", "expected_code"), [(1000, None), (20_000_000, "invalid_request")])
+async def test_header_is_refused_if_it_needs_too_much_memory(sara, packet_count, expected_code):
+    response = await upload_voice_note(sara, declare_packet_count(packet_count))
+
+    assert response.json().get("code") == expected_code
