@@ -185,6 +185,8 @@ def test_unknown_project_name_is_noticed(question, is_expected):
     [
         "hours of Zaid",
         "zaid tasks",
+        "kwame tasks",
+        "tasks for ahmed",
         "how many hours did kwame log last week",
         "Kwame's timesheet",
         "meetings with Kwame",
@@ -205,6 +207,8 @@ def test_unknown_person_name_is_noticed(question):
     [
         "hours of Omar",
         "urgent tasks",
+        "tasks for onboarding",
+        "billable hours",
         "hours for March",
         "tasks for Mobile Banking",
         "messages about Zaid",

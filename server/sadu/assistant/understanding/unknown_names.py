@@ -23,9 +23,11 @@ CAPITALIZED_NAME = re.compile(r"\b(?:[Ii]s|did|for|from|with) ([A-Z][a-z]+)|\b([
 # In these patterns, @ stands for a possible name.
 OWNER_OR_COUNTERPART = re.compile(
     r"\b(?:hours|tasks|timesheet) (?:\w+ )?(?:of|for|by|to) @|(?:^|hours |tasks )(?:did|does|has) @"
-    r"|\b(?:meet|calls? from) @"
+    r"|^@ (?:hours|tasks|timesheet)\b|\b(?:meet|calls? from) @"
     r"|\b(?:ساعات|مهام|تاسكات|لدي|ساعه (?:سجل|سجلت|عمل|عملت)) @(?: @| <period>)*$"
 )
+# The endings of adjectives and abstract nouns: "urgent tasks", "tasks for onboarding", "مهام عاجلة".
+ORDINARY_ENDING = re.compile(r"\w{2}(?:able|[cn]al|ed|[gm]ent|ing|ity|[st]ion)$|ه$")
 SENDER = re.compile(r"\b(?:from|did) @|\b(?:قال|قالت|كتب|كتبت|ارسل|رسايل|من) @")
 
 
@@ -47,8 +49,7 @@ def is_given_name(word: str) -> bool:
 
 
 def can_be_name(word: str) -> bool:
-    """An Arabic word with the feminine ending is more often an adjective: "مهام عاجلة"."""
-    return not word.endswith("ه") and not any(map(is_ordinary_word, list_word_forms(word)))
+    return not ORDINARY_ENDING.search(word) and not any(map(is_ordinary_word, list_word_forms(word)))
 
 
 def has_unknown_person_name(question: str, words: list[str], intent: Intent) -> bool:
