@@ -102,6 +102,12 @@ async def test_disabled_owner_is_refused(private_rows, sara, runtime):
     ] == []
 
 
+async def test_owner_with_an_ended_login_is_refused(private_rows, sara):
+    (await sara.post("/auth/logout")).raise_for_status()
+    responses = await call_routes(sara, PROTECTED_ROUTES, private_rows)
+    assert [name for name, response in responses.items() if get_error_code(response) != "login_revoked"] == []
+
+
 async def test_frame_before_authentication_closes_the_socket(private_rows, server_url):
     for frame in FRAMES:
         async with open_websocket(server_url) as socket:

@@ -58,13 +58,13 @@ async def test_mail_of_a_worker_that_is_killed_while_sending_is_sent_by_the_next
         queue_mail(transaction, Mail("sara@example.com", "Subject", "Body"))
     is_sending = asyncio.Event()
 
-    async def withhold_reply(*_arguments):
+    async def block_reply(*_arguments):
         is_sending.set()
         await asyncio.Future()
 
     async with run_command("scheduler"):
         with monkeypatch.context() as patch:
-            patch.setattr(smtp_server, "handle_DATA", withhold_reply)
+            patch.setattr(smtp_server, "handle_DATA", block_reply)
             async with run_command("worker"):
                 await asyncio.wait_for(is_sending.wait(), TIMEOUT_SECONDS)
         async with run_command("worker"):
