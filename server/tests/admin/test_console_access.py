@@ -7,6 +7,8 @@ from sadu.admin.console import PAGE_MODULES
 from sadu.admin.context import SESSION_COOKIE
 from sadu.admin.models import ConsoleSession
 from sadu.admin.sessions import delete_expired_sessions
+from sadu.auth.credentials import verify_sign_in_code
+from sadu.auth.password_change import set_password
 from sadu.openapi import build_openapi
 from tests.support.console import get_field_value, get_path, get_text
 
@@ -68,6 +70,20 @@ async def test_console_code_does_not_sign_in_to_the_app(browser, abdullah, maile
         "/auth/otp", json={"challengeId": challenge_id, "code": mailer.get_last_code()}
     )
     assert response.status_code == 401
+
+
+async def test_password_that_is_replaced_during_the_code_check_opens_nothing(
+    browser, abdullah, mailer, monkeypatch
+):
+    async def verify_code_and_replace_password(runtime, *arguments):
+        user = await verify_sign_in_code(runtime, *arguments)
+        async with runtime.begin() as transaction:
+            await set_password(transaction, await transaction.session.merge(abdullah), "new desert road")
+        return user
+
+    monkeypatch.setattr("sadu.admin.pages.sign_in.verify_sign_in_code", verify_code_and_replace_password)
+    await complete_sign_in(browser, mailer)
+    assert not await is_signed_in(browser)
 
 
 async def test_sign_in_replaces_the_cookie(browser, abdullah, mailer):

@@ -82,6 +82,7 @@ async def submit_code(
             context.runtime, form.challenge_id, CONSOLE_PURPOSE, form.code, client_address
         )
         check_console_access(user)
+        await logins.lock_credentials(transaction, user)
         response = context.redirect(form.destination)
         context.set_cookie(response, SESSION_COOKIE, await start_session(transaction, user, client_address))
         return response
