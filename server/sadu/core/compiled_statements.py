@@ -3,6 +3,7 @@
 SQLAlchemy's pool and result handling cost more CPU time than PostgreSQL needs for one of these statements.
 """
 
+import asyncio
 from collections.abc import Mapping, Sequence
 from functools import cached_property
 from typing import Any
@@ -15,6 +16,8 @@ from sqlalchemy.dialects.postgresql.asyncpg import PGDialect_asyncpg
 from sadu.core.database import DIRECT_POOL_SIZE, build_driver_url
 
 DIALECT = PGDialect_asyncpg()  # type: ignore[no-untyped-call]
+# Includes the wait for a free connection.
+TIMEOUT_SECONDS = 30
 
 # The values of a row, by column index.
 RowValues = Sequence[Any]
@@ -61,7 +64,8 @@ class DirectPool:
         self, statement: CompiledStatement, parameters: Mapping[str, object]
     ) -> Sequence[RowValues]:
         pool = await self.connections
-        rows: Sequence[RowValues] = await pool.fetch(statement.sql, *statement.list_arguments(parameters))
+        async with asyncio.timeout(TIMEOUT_SECONDS):
+            rows: Sequence[RowValues] = await pool.fetch(statement.sql, *statement.list_arguments(parameters))
         return rows
 
     async def close(self) -> None:

@@ -25,6 +25,7 @@ logger = structlog.get_logger()
 
 CONNECTION_ERRORS = (
     ConnectionError,
+    TimeoutError,
     RedisError,
     InterfaceError,
     OperationalError,

@@ -40,3 +40,10 @@ async def test_lost_connection_is_replaced(runtime):
     rows = await runtime.direct_pool.fetch_rows(SELECT_SUM, {"value": 1})
 
     assert rows[0][0] == 3
+
+
+async def test_statement_that_does_not_finish_times_out(runtime, monkeypatch):
+    monkeypatch.setattr("sadu.core.compiled_statements.TIMEOUT_SECONDS", 0.1)
+
+    with pytest.raises(TimeoutError):
+        await runtime.direct_pool.fetch_rows(CompiledStatement(select(func.pg_sleep(60))), {})
