@@ -34,6 +34,20 @@ test('a new group appears for its members, who see typing and messages live', as
   await expect(getMessage(omar, 'أهلًا')).toContainText('read by 1');
 });
 
+test('a link takes the taps on its whole line above the reader count', async ({ openApp }) => {
+  const sara = await openApp('sara');
+  const omar = await openApp('omar');
+  await openChat(sara, 'Mobile Banking');
+  await openChat(omar, 'Mobile Banking');
+
+  await sendText(sara, 'example.com');
+
+  const message = getMessage(sara, 'example.com');
+  const readers = await getButton(message, 'read by 1').boundingBox();
+  const link = await message.getByRole('link').boundingBox();
+  expect(readers.y).toBeGreaterThanOrEqual(link.y + link.height);
+});
+
 test('messages written offline arrive in order after a restart', async ({ openApp }) => {
   const sara = await openApp('sara');
   const omar = await openApp('omar');

@@ -56,6 +56,7 @@ test('group conversation', async ({ openApp }) => {
   await captureScreen(page, 'conversation-group');
 
   await pressMessage(page, 'review the build');
+  await expect(getButton(page, 'Reply')).toBeInViewport({ ratio: 1 });
   await captureScreen(page, 'conversation-actions');
   await getButton(page, 'React').click();
   await captureScreen(page, 'conversation-reactions');

@@ -16,4 +16,5 @@ export type { OutboxItem } from './model/outbox-store';
 export { useConversationMembers, useIsStarred, useStarMutation } from './queries';
 export { ConversationAvatar } from './ui/ConversationAvatar';
 export { getMessagePreview, STATUS_ICONS } from './ui/message-preview';
+export { hasLink } from './ui/message-tokens';
 export { MessageText } from './ui/MessageText';

@@ -19,3 +19,7 @@ export function splitMessageText(text: string): MessageToken[] {
     );
   });
 }
+
+export function hasLink(text: string): boolean {
+  return splitMessageText(text).some(({ type }) => type === 'link');
+}

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { getMessageStatus, useConversation, useConversationMembers } from '@/entities/chat';
+import { getMessageStatus, hasLink, useConversation, useConversationMembers } from '@/entities/chat';
 import type { Message } from '@/shared/api';
 import { TOUCH_TARGET } from '@/shared/theme';
 import { Icon, Text, Touchable } from '@/shared/ui';
@@ -9,9 +9,13 @@ import { useViewStore } from '../view-state';
 import { LINE_PADDING } from './LogLine';
 import { STATUS_HEIGHT, StatusLabel } from './StatusLabel';
 
-const READERS_TOP_PADDING = TOUCH_TARGET - STATUS_HEIGHT - LINE_PADDING;
+/** The height that the readers' target needs beyond the status and the line's bottom padding. */
+const MISSING_HEIGHT = TOUCH_TARGET - STATUS_HEIGHT - LINE_PADDING;
 
-function ReaderCount({ message }: { message: Message }): ReactElement {
+/** `overlapsBody` extends the target over the last line of text. Otherwise the receipt is taller. */
+type ReaderCountProps = { message: Message; overlapsBody: boolean };
+
+function ReaderCount({ message, overlapsBody }: ReaderCountProps): ReactElement {
   const { t } = useTranslation();
   const viewStore = useViewStore();
   const count = useConversationMembers(
@@ -21,7 +25,10 @@ function ReaderCount({ message }: { message: Message }): ReactElement {
         .length,
   ).data;
   return (
-    <Touchable onPress={() => viewStore.setState({ readersTarget: message })} style={styles.readers}>
+    <Touchable
+      onPress={() => viewStore.setState({ readersTarget: message })}
+      style={[styles.readers, overlapsBody ? styles.overlapping : styles.centered]}
+    >
       <StatusLabel status="read" label={count ? t('chat.readBy', { count }) : undefined} />
     </Touchable>
   );
@@ -33,7 +40,18 @@ function Receipt({ message }: { message: Message }): ReactElement {
       ? ([getMessageStatus(conversation, message.sequence), conversation.type === 'group'] as const)
       : (['sent', false] as const),
   );
-  return isGroup && status === 'read' ? <ReaderCount message={message} /> : <StatusLabel status={status} />;
+  if (!isGroup) {
+    return <StatusLabel status={status} />;
+  }
+  // Over a link or an attachment, the target would take their taps.
+  const overlapsBody = Boolean(message.text && !hasLink(message.text));
+  return status === 'read' ? (
+    <ReaderCount message={message} overlapsBody={overlapsBody} />
+  ) : (
+    <View style={!overlapsBody && styles.padded}>
+      <StatusLabel status={status} />
+    </View>
+  );
 }
 
 type MessageFooterProps = { message: Message; isOwn: boolean; isStarred: boolean };
@@ -62,11 +80,8 @@ const styles = StyleSheet.create({
   footer: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 10 },
   star: { flexDirection: 'row', alignItems: 'center', gap: 4 },
   // The margins cancel the padding, so the row keeps its height when the status becomes a control.
-  readers: {
-    minWidth: TOUCH_TARGET,
-    paddingTop: READERS_TOP_PADDING,
-    marginTop: -READERS_TOP_PADDING,
-    paddingBottom: LINE_PADDING,
-    marginBottom: -LINE_PADDING,
-  },
+  readers: { minWidth: TOUCH_TARGET, paddingBottom: LINE_PADDING, marginBottom: -LINE_PADDING },
+  overlapping: { paddingTop: MISSING_HEIGHT, marginTop: -MISSING_HEIGHT },
+  centered: { paddingTop: MISSING_HEIGHT / 2, paddingBottom: MISSING_HEIGHT / 2 + LINE_PADDING },
+  padded: { paddingVertical: MISSING_HEIGHT / 2 },
 });
