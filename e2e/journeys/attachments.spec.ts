@@ -132,6 +132,17 @@ test('an unfinished upload resumes after a restart', async ({ openApp }) => {
   await expect(getMessage(await openChatWithSara(openApp), 'minutes.pdf')).toBeVisible();
 });
 
+test('a damaged photo can be discarded but not retried', async ({ openApp }) => {
+  const sara = await openChatWithOmar(openApp);
+
+  await sendFiles(sara, 'Photo library', [
+    { ...(await drawPhoto(sara)), buffer: Buffer.from('not a photo') },
+  ]);
+
+  await expect(getButton(sara, 'Discard')).toBeVisible();
+  await expect(getButton(sara, 'Retry')).toHaveCount(0);
+});
+
 test('a failed upload is sent on Retry', async ({ openApp }) => {
   const sara = await openChatWithOmar(openApp);
   await sara.route('**/attachments', route => route.abort());

@@ -63,7 +63,7 @@ test('refused attachments', async ({ openApp }) => {
   await sendFiles(page, 'Photo library', [
     { ...(await drawPhoto(page)), buffer: Buffer.from('not a photo') },
   ]);
-  await expect(getButton(page, 'Retry')).toBeVisible();
+  await expect(getButton(page, 'Discard')).toBeVisible();
   await captureScreen(page, 'media-upload-failed');
 
   await denyMediaPermissions(page);

@@ -11,12 +11,16 @@ import { LogLine } from './LogLine';
 import { Quote } from './Quote';
 import { StatusLabel } from './StatusLabel';
 
+/** These refuse the file itself, so a retry cannot succeed. */
+const FILE_ERROR_CODES = ['file_too_large', 'image_invalid', 'image_too_large', 'voice_note_too_long'];
+
 type OutboxRowProps = { item: OutboxItem; showsSender: boolean };
 
 export const OutboxRow = memo(function OutboxRowContent({ item, showsSender }: OutboxRowProps): ReactElement {
   const { t } = useTranslation();
   const { outbox } = useChat();
   const progress = useStore(outbox.uploadProgress, progressById => progressById[item.id]);
+  const canRetry = !FILE_ERROR_CODES.includes(item.errorCode ?? '');
   const isUploading = item.status === 'sending' && !item.attachmentId;
 
   async function discardMessage(): Promise<void> {
@@ -52,13 +56,15 @@ export const OutboxRow = memo(function OutboxRowContent({ item, showsSender }: O
       )}
       {item.status === 'failed' && (
         <View style={styles.actions}>
-          <Button
-            isCompact
-            variant="danger"
-            icon="reload"
-            label={t('common.retry')}
-            onPress={() => outbox.retryItem(item.id)}
-          />
+          {canRetry && (
+            <Button
+              isCompact
+              variant="danger"
+              icon="reload"
+              label={t('common.retry')}
+              onPress={() => outbox.retryItem(item.id)}
+            />
+          )}
           <IconButton
             variant="outline"
             icon="trash"
