@@ -81,7 +81,9 @@ export function ActivityScreen({ route, navigation }: TabProps<'Activity'>): Rea
         style={styles.segments}
       />
       {!isPending && <NotificationPermissionNotice />}
-      {!isPending && unreadNotifications > 0 && <UnreadSummary unreadCount={unreadNotifications} />}
+      {!isPending && items.length > 0 && unreadNotifications > 0 && (
+        <UnreadSummary unreadCount={unreadNotifications} />
+      )}
     </>
   );
   const emptyKey = isPending ? 'noActions' : 'noNotifications';

@@ -2,6 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { settingsModule, useSettingsStore } from '@/entities/settings';
 import { useDeviceStore } from '@/shared/lib';
 import { createFakeServices } from '@test/fakes';
+import { Refusal } from '@test/fakes/api';
 import { getCurrentRoute, renderScreen } from '@test/render';
 import { ActivityScreen } from '../ActivityScreen';
 
@@ -142,4 +143,19 @@ it('offers no inline approval for a task', async () => {
   await renderActivity({ type: 'action', kind: 'task_assignment', refType: 'task', read: true });
 
   expect(screen.queryByRole('button', { name: 'Approve' })).toBeNull();
+});
+
+it('does not offer to mark notifications read when they have failed to load', async () => {
+  const services = createFakeServices();
+  services.api
+    .on('GET /activity', () => {
+      throw new Refusal(403, 'forbidden');
+    })
+    .on('GET /activity/counts', { unreadNotifications: 3, openActions: 2, unreadAnnouncements: 0 })
+    .on('GET /announcements', { items: [], nextCursor: null });
+
+  await renderScreen(ActivityScreen, { services, modules: [settingsModule] });
+  await screen.findByText('Pending (2)');
+
+  expect(screen.queryByRole('button', { name: 'Mark all read' })).not.toBeOnTheScreen();
 });
