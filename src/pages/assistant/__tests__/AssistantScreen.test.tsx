@@ -1,7 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import axios, { AxiosError } from 'axios';
 import { G } from 'react-native-svg';
-import { getChat } from '@/entities/chat';
+import { chatModule, getChat } from '@/entities/chat';
 import { useDeviceStore } from '@/shared/lib';
 import { createFakeServices } from '@test/fakes';
 import { getCurrentRoute, renderScreen } from '@test/render';
@@ -248,7 +248,7 @@ describe('charts', () => {
   });
 
   it('queues the picture with its title for the chosen chat', async () => {
-    const { account } = await renderAssistant([buildTurn({ chart: CHART })]);
+    const { account } = await renderAssistant([buildTurn({ chart: CHART })], { modules: [chatModule] });
     await act(async () => getChat(account).sync.receiveSnapshot(GROUP));
 
     pressButton('Send to chat');
