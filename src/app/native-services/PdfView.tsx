@@ -1,8 +1,8 @@
 import { useRef, type ReactElement } from 'react';
-import { Linking } from 'react-native';
 import Pdf from 'react-native-pdf';
 import type { PdfViewProps } from '@/shared/services';
 import { createThemedStyles } from '@/shared/theme';
+import { openLink } from '@/shared/ui';
 
 const FIT_WIDTH = 0;
 const MAX_PINCH_ZOOM = 6;
@@ -28,7 +28,7 @@ export function PdfView({ uri, initialPageNumber, zoom, onPageChange, onError }:
       onLoadComplete={pageCount => reportPage(visiblePageNumber.current, pageCount)}
       onPageChanged={reportPage}
       onError={onError}
-      onPressLink={url => WEB_LINK.test(url) && Linking.openURL(url)}
+      onPressLink={url => WEB_LINK.test(url) && openLink(url)}
       style={useStyles().view}
     />
   );

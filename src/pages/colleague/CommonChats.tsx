@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getConversationTitle, useConversations } from '@/entities/chat';
 import { useAppNavigation } from '@/shared/navigation';
-import { ListRow, SectionLabel, Tile } from '@/shared/ui';
+import { Icon, ListRow, SectionLabel, Tile } from '@/shared/ui';
 
 export function CommonChats({ colleagueId }: { colleagueId: string }): ReactElement | null {
   const { t } = useTranslation();
@@ -12,6 +12,7 @@ export function CommonChats({ colleagueId }: { colleagueId: string }): ReactElem
   if (conversations.length === 0) {
     return null;
   }
+  const chevron = <Icon name="chevron-right" color="textSecondary" />;
   return (
     <>
       <SectionLabel>{t('media.colleague.together')}</SectionLabel>
@@ -19,6 +20,7 @@ export function CommonChats({ colleagueId }: { colleagueId: string }): ReactElem
         <ListRow
           leading={<Tile icon="image" />}
           title={t('media.shared.title')}
+          trailing={chevron}
           onPress={() => navigation.push('SharedMedia', { conversationId: directChat.id })}
         />
       )}
@@ -30,6 +32,7 @@ export function CommonChats({ colleagueId }: { colleagueId: string }): ReactElem
             leading={<Tile icon="users" />}
             title={getConversationTitle(group)}
             subtitle={t('chat.memberCount', { count: group.memberCount })}
+            trailing={chevron}
             onPress={() => navigation.popTo('Conversation', { conversationId: group.id })}
           />
         ))}

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking } from 'react-native';
-import { Icon, ListRow, Screen, ScreenHeader, SectionLabel } from '@/shared/ui';
+import { Icon, ListRow, openLink, Screen, ScreenHeader, SectionLabel } from '@/shared/ui';
 import packages from './packages.gen.json';
 
 type Work = { name: string; license: string; copyright: string };
@@ -23,7 +22,7 @@ function renderWork({ name, license, copyright }: Work): ReactElement {
       title={name}
       subtitle={copyright ? `${license} · ${copyright}` : license}
       trailing={<Icon name="external-link" size={20} color="textSecondary" />}
-      onPress={() => Linking.openURL(`https://spdx.org/licenses/${license}.html`)}
+      onPress={() => openLink(`https://spdx.org/licenses/${license}.html`)}
     />
   );
 }

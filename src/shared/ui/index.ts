@@ -18,6 +18,7 @@ export { Icon, Illustration } from './icons/Icon';
 export type { IconName } from './icons/Icon';
 export { ListRow, SectionLabel, SwitchRow } from './ListRow';
 export { Logo, WeaveBand } from './Logo';
+export { openLink } from './open-link';
 export { confirmAction, PromptHost, showMenu } from './overlays/prompts';
 export type { MenuAction } from './overlays/prompts';
 export { Overlay } from './overlays/Overlay';

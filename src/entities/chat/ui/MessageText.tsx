@@ -1,9 +1,8 @@
 import { useMemo, type ReactElement, type ReactNode } from 'react';
-import { Linking, Text as Span } from 'react-native';
-import { i18n } from '@/shared/i18n';
+import { Text as Span } from 'react-native';
 import { getTextDirection, isolateText } from '@/shared/lib';
 import { createThemedStyles } from '@/shared/theme';
-import { showToast, Text } from '@/shared/ui';
+import { openLink, Text } from '@/shared/ui';
 import { splitMessageText, type MessageToken } from './message-tokens';
 
 const RIGHT_TO_LEFT_MARK = '\u200f';
@@ -13,10 +12,6 @@ type MessageTextProps = {
   /** A link takes the touch from its row, so it needs the row's handler. */
   onLongPress?: () => void;
 };
-
-function openLink(url: string): void {
-  Linking.openURL(url).catch(() => showToast(i18n.t('chat.linkFailed'), 'error'));
-}
 
 /** A message's text, with links and mentions, in its own direction. */
 export function MessageText({ text, onLongPress }: MessageTextProps): ReactElement {

@@ -50,7 +50,10 @@ const useStyles = createThemedStyles(colors => ({
     marginHorizontal: GUTTER,
     paddingHorizontal: 14,
     paddingVertical: 10,
-    borderRadius: RADIUS.control,
+    borderRadius: RADIUS.card,
+    // Separates the toast from a selected control beneath it, which has the same fill.
+    borderWidth: 2,
+    borderColor: colors.background,
     backgroundColor: colors.foreground,
   },
   error: { backgroundColor: colors.badge },
