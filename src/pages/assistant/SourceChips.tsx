@@ -15,7 +15,7 @@ const SOURCE_ICONS: Record<AssistantSource['type'], IconName> = {
   message: 'message-text',
   person: 'user',
   project: 'briefcase',
-  task: 'checkbox-on',
+  task: 'checklist',
   timesheet: 'clock',
   week: 'clock',
 };
