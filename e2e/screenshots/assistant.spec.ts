@@ -1,8 +1,9 @@
 import { ar } from '../../src/shared/i18n/ar';
 import { en } from '../../src/shared/i18n/en';
-import { askQuestion, openAssistant, submitQuestion } from '../support/assistant';
+import { askQuestion, getLastTurn, openAssistant, submitQuestion } from '../support/assistant';
 import { capturePrompt, captureScreen } from '../support/capture';
 import { expect, getButton, getText, test } from '../support/fixtures';
+import { listStrings } from '../support/screen-checks';
 
 const TRANSLATIONS = { ar, en };
 const LONG_PROJECT_NAME = 'Core Banking Modernization and Regulatory Reporting Programme, Phase Two';
@@ -19,30 +20,49 @@ const QUESTIONS_BY_STATE = {
   'out-of-scope': { en: 'Tell me a joke', ar: 'قل لي نكتة' },
 };
 
-/** An answer keeps the language of its question, so each language starts from an empty history. */
-async function askOnlyQuestion(page, language, questions) {
+/** Clears the history first. `language` is the interface's. */
+async function askOnlyQuestion(page, language, question) {
   const { clear, emptyMessage } = TRANSLATIONS[language].assistant;
   if (await getButton(page, clear.action).isVisible()) {
     await getButton(page, clear.action).click();
     await getButton(page, clear.confirm).click();
   }
   await expect(getText(page, emptyMessage)).toBeVisible();
-  await askQuestion(page, questions[language]);
+  await askQuestion(page, question);
 }
 
 test('answers', async ({ openApp }) => {
   const page = await openAssistant(openApp, 'sara');
   for (const [state, questions] of Object.entries(QUESTIONS_BY_STATE)) {
-    await captureScreen(page, `assistant-${state}`, language => askOnlyQuestion(page, language, questions));
+    await captureScreen(page, `assistant-${state}`, language =>
+      askOnlyQuestion(page, language, questions[language]),
+    );
   }
 });
+
+for (const answerLanguage of ['ar', 'en']) {
+  test(`answers in ${answerLanguage} under both interface languages`, async ({ openApp, server }) => {
+    const callApi = await server.signIn('sara');
+    const page = await openAssistant(openApp, 'sara');
+    for (const state of ['bar', 'line', 'pie', 'summary', 'passage']) {
+      await askOnlyQuestion(page, 'en', QUESTIONS_BY_STATE[state][answerLanguage]);
+      const { items: turns } = await callApi('GET', '/assistant/turns');
+      await captureScreen(
+        page,
+        `assistant-asked-in-${answerLanguage}-${state}`,
+        () => expect(getLastTurn(page)).toBeVisible(),
+        listStrings(turns),
+      );
+    }
+  });
+}
 
 test('long names and the chat picker', async ({ openApp, server }) => {
   const callApi = await server.signIn('sara');
   const { items: projects } = await callApi('GET', '/projects');
   await server.renameProject(projects.find(({ name }) => name === 'Mobile Banking').id, LONG_PROJECT_NAME);
   const page = await openAssistant(openApp, 'sara');
-  const askForChart = language => askOnlyQuestion(page, language, QUESTIONS_BY_STATE.bar);
+  const askForChart = language => askOnlyQuestion(page, language, QUESTIONS_BY_STATE.bar[language]);
   await captureScreen(page, 'assistant-long-names', askForChart);
   await captureScreen(page, 'assistant-chat-picker', async language => {
     const { send, sendNote } = TRANSLATIONS[language].assistant.chart;

@@ -61,3 +61,13 @@ test('the screen check accepts text that scrolling reveals', async ({ page }) =>
   await page.setContent('<div style="overflow: auto; height: 8px"><div dir="auto">Save</div></div>');
   expect(await listLayoutFaults(page, 'en')).toEqual([]);
 });
+
+test('the screen check accepts only the listed content in the other language', async ({ page }) => {
+  await page.setContent('<div dir="auto">إلغاء</div><div dir="auto">حفظ</div>');
+  expect(await listLayoutFaults(page, 'en', ['إلغاء'])).toEqual(['untranslated: حفظ']);
+});
+
+test('the screen check reports listed content that is clipped', async ({ page }) => {
+  await page.setContent('<div style="overflow: hidden; height: 8px"><div dir="auto">إلغاء</div></div>');
+  expect(await listLayoutFaults(page, 'en', ['إلغاء'])).toEqual(['clipped: إلغاء']);
+});

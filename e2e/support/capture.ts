@@ -29,8 +29,9 @@ async function setAppearance(page, appearance) {
  * Checks the current screen, saves it in both languages and themes, and leaves it in English and light.
  * The `screens` project saves nothing, and runs axe on one theme per language instead.
  * `prepare(language)` runs once per language, for a state that does not follow a switch, such as an open menu.
+ * `contentTexts` lists the strings that the server sent in one language, such as an answer of the assistant.
  */
-export async function captureScreen(page, name, prepare) {
+export async function captureScreen(page, name, prepare, contentTexts) {
   for (const [language, theme, otherTheme] of [
     ['ar', 'dark', 'light'],
     ['en', 'light', 'dark'],
@@ -40,7 +41,7 @@ export async function captureScreen(page, name, prepare) {
       await prepare(language);
       await page.waitForTimeout(SETTLE_DELAY_MS);
     }
-    expect.soft(await listLayoutFaults(page, language), `${name}.${language}`).toEqual([]);
+    expect.soft(await listLayoutFaults(page, language, contentTexts), `${name}.${language}`).toEqual([]);
     if (test.info().project.name === 'screens') {
       expect.soft(await listSeriousViolations(page), `${name}.${language}`).toEqual([]);
     } else {
