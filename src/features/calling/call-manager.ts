@@ -153,3 +153,8 @@ export function useCallManager(): CallManager {
 export function useCurrentCall(): ManagerState {
   return useStore(useCallManager().store);
 }
+
+/** Whether this device has a session in the room of `meetingId`. */
+export function useIsInMeeting(meetingId: string): boolean {
+  return useStore(useCallManager().store, ({ session }) => session?.state.subject.id === meetingId);
+}

@@ -1,4 +1,4 @@
-export { callingModule, useCallManager, useCurrentCall } from './call-manager';
+export { callingModule, useCallManager, useCurrentCall, useIsInMeeting } from './call-manager';
 export type { CallOutcome, CallSession, CallSubject } from './call-session';
 export { CallButtons } from './CallButtons';
 export { CallStatus } from './CallStatus';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { formatTimeRange, type MeetingStatus } from '@/entities/meeting';
-import { useCallManager } from '@/features/calling';
+import { useCallManager, useIsInMeeting } from '@/features/calling';
 import type { MeetingDetails } from '@/shared/api';
 import { useFormatters } from '@/shared/i18n';
 import { Button, Card, Chip, Icon, Text, type IconName } from '@/shared/ui';
@@ -28,6 +28,7 @@ export function MeetingCard({
   const { t } = useTranslation();
   const formatters = useFormatters();
   const callManager = useCallManager();
+  const isInMeeting = useIsInMeeting(meeting.id);
   return (
     <Card>
       <Text role="heading" variant="heading">
@@ -44,19 +45,21 @@ export function MeetingCard({
           <Fact icon="alarm-clock" text={t('meetings.detail.reminder', { count: meeting.reminderMin })} />
           <View style={[styles.row, styles.joinButtons]}>
             <Button
-              label={t('meetings.join')}
+              label={t(isInMeeting ? 'meetings.returnToRoom' : 'meetings.join')}
               isDisabled={status === 'upcoming'}
               onPress={() => callManager.joinMeeting(meeting, 'audio')}
               style={styles.button}
             />
-            <Button
-              variant="outline"
-              icon="video"
-              label={t('meetings.joinWithVideo')}
-              isDisabled={status === 'upcoming'}
-              onPress={() => callManager.joinMeeting(meeting, 'video')}
-              style={styles.button}
-            />
+            {!isInMeeting && (
+              <Button
+                variant="outline"
+                icon="video"
+                label={t('meetings.joinWithVideo')}
+                isDisabled={status === 'upcoming'}
+                onPress={() => callManager.joinMeeting(meeting, 'video')}
+                style={styles.button}
+              />
+            )}
           </View>
           {status === 'upcoming' && (
             <Text variant="secondary" align="center">

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useAccount } from '@/entities/account';
 import { formatTimeRange, getResponse, useMeetingStatus } from '@/entities/meeting';
-import { useCallManager } from '@/features/calling';
+import { useCallManager, useIsInMeeting } from '@/features/calling';
 import type { MeetingDetails } from '@/shared/api';
 import { useFormatters } from '@/shared/i18n';
 import { useAppNavigation } from '@/shared/navigation';
@@ -19,6 +19,7 @@ export function MeetingRow({ meeting, occupantCount }: MeetingRowProps): ReactEl
   const styles = useStyles();
   const navigation = useAppNavigation();
   const callManager = useCallManager();
+  const isInMeeting = useIsInMeeting(meeting.id);
   const response = getResponse(meeting, useAccount().userId);
   const status = useMeetingStatus(meeting, occupantCount);
   const openMeeting = (): void => navigation.navigate('Meeting', { meetingId: meeting.id });
@@ -43,7 +44,7 @@ export function MeetingRow({ meeting, occupantCount }: MeetingRowProps): ReactEl
         </Touchable>
         <Button
           isCompact
-          label={t('meetings.join')}
+          label={t(isInMeeting ? 'meetings.returnToRoom' : 'meetings.join')}
           onPress={() => callManager.joinMeeting(meeting, 'audio')}
         />
       </Card>

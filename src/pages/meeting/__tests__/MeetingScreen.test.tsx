@@ -1,4 +1,4 @@
-import { buildMeeting } from '@test/factories/meetings';
+import { buildMeeting, buildRoomSession } from '@test/factories/meetings';
 import { buildColleague, buildProfile } from '@test/factories/users';
 import { createFakeServices } from '@test/fakes';
 import { renderScreen } from '@test/render';
@@ -6,6 +6,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { useMeetingReminders } from '@/entities/meeting';
 import { notificationModule } from '@/entities/notification';
 import { settingsModule } from '@/entities/settings';
+import { callingModule } from '@/features/calling';
 import { MINUTE_MS } from '@/shared/lib';
 import { MeetingScreen } from '../MeetingScreen';
 
@@ -19,6 +20,7 @@ describe('the detail screen', () => {
     services.api.on('GET /meetings/review', meeting).on('GET /meeting-rooms', { items: rooms });
     await renderScreen(MeetingScreen, {
       services,
+      modules: [callingModule],
       params: { meetingId: 'review' },
       profile: buildProfile(username),
     });
@@ -40,6 +42,16 @@ describe('the detail screen', () => {
     await renderMeeting(buildMeeting({ startMs: Date.now() - 40 * MINUTE_MS }), { rooms });
 
     expect(await findJoinButton()).toBeEnabled();
+  });
+
+  it('offers only a return to the room once joined', async () => {
+    const { api } = await renderMeeting(buildMeeting({ startMs: Date.now() }));
+    api.on('POST /meetings/review/join', buildRoomSession());
+
+    fireEvent.press(await findJoinButton());
+
+    expect(await screen.findByRole('button', { name: 'Return to the room' })).toBeEnabled();
+    expect(screen.queryByRole('button', { name: 'With video' })).toBeNull();
   });
 
   it('offers no edit after the end, which the server would refuse', async () => {
