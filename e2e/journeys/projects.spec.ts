@@ -110,7 +110,7 @@ test('a week rejected from Activity returns to its owner with the comment', asyn
   await getButton(lead, 'Reject').click();
   await lead.getByLabel('What needs to change').fill('Thursday was a holiday');
   await getButton(lead, 'Reject week').click();
-  await expect(getText(lead, /^Returned$/)).toBeVisible();
+  await expect(getText(lead, /^Rejected$/)).toBeVisible();
 
   const member = await openApp('omar');
   await member.getByTestId('tab-Activity').click();
