@@ -62,7 +62,7 @@ async def answer_project_progress(context: AnswerContext) -> AssistantAnswer:
         done, total = writer.format_number(top.done_task_count), writer.format_number(top.task_count)
         summary = writer.choose_text(
             f"{name} is {percent} complete. Tasks done: {done} of {total}.",
-            f"نسبة الإنجاز في {name} {percent}. المهام المكتملة: {done} من {total}.",
+            f"نسبة الإنجاز في {name} {percent}. المهام المنجزة: {done} من {total}.",
         )
     else:
         count = writer.format_count(len(projects), PROJECTS)

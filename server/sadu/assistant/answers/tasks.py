@@ -39,7 +39,7 @@ OVERDUE_TASKS = Noun(
 STATUS_PHRASES: dict[TaskStatus, Phrase] = {
     "todo": Phrase("To do", "لم تبدأ"),
     "in_progress": Phrase("In progress", "قيد التنفيذ"),
-    "done": Phrase("Done", "مكتملة"),
+    "done": Phrase("Done", "منجزة"),
 }
 
 
