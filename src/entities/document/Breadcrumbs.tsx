@@ -21,7 +21,7 @@ export function Breadcrumbs({ folders }: { folders: FolderLink[] }): ReactElemen
       {folders.map(folder => (
         <Fragment key={folder.id}>
           <Icon name="chevron-right" size={16} color="textSecondary" />
-          <Chip label={folder.name} onPress={() => openFolder(folder.id)} />
+          <Chip label={folder.name} onPress={() => openFolder(folder.id, folder.name)} />
         </Fragment>
       ))}
     </View>

@@ -31,7 +31,7 @@ export function FolderRow({
           </View>
         )
       }
-      onPress={() => openFolder(folder.id)}
+      onPress={() => openFolder(folder.id, folder.name)}
       onLongPress={onLongPress}
     />
   );

@@ -31,7 +31,7 @@ type Entry = LibraryFolder | LibraryDocument;
 
 export function FolderScreen({ navigation, route }: ScreenProps<'Folder'>): ReactElement {
   const { t } = useTranslation();
-  const { folderId } = route.params;
+  const { folderId, folderName } = route.params;
   const folderQuery = useFolder(folderId);
   const folder = folderQuery.error && !isTransientError(folderQuery.error) ? undefined : folderQuery.data;
   const subfolders = useSubfolders(folderId);
@@ -75,7 +75,7 @@ export function FolderScreen({ navigation, route }: ScreenProps<'Folder'>): Reac
 
   const header = (
     <ScreenHeader
-      title={folder?.name ?? t('documents.library.folders')}
+      title={folder?.name ?? folderName ?? t('documents.library.folders')}
       subtitle={folder?.canWrite === false ? t('documents.library.readOnly') : undefined}
       actions={
         folder?.canManage && (

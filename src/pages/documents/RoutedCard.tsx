@@ -16,21 +16,21 @@ export function RoutedCard({ document }: { document: LibraryDocument }): ReactEl
   return (
     route && (
       <Card style={styles.card}>
-        <View style={styles.heading}>
-          <View style={styles.name}>
-            <Icon name={getDocumentIcon(document.mime)} />
-            <Text variant="title" numberOfLines={2} style={styles.title}>
-              {getDocumentTitle(document.name)}
-            </Text>
-          </View>
+        <View style={styles.titleRow}>
+          <Icon name={getDocumentIcon(document.mime)} />
+          <Text variant="title" numberOfLines={2} style={styles.title}>
+            {getDocumentTitle(document.name)}
+          </Text>
+        </View>
+        <View style={styles.facts}>
+          <Text variant="secondary" style={styles.sender}>
+            {joinParts(
+              t('documents.library.from', { name: route.submitter.displayName }),
+              formatRecentTime(route.createdAt),
+            )}
+          </Text>
           <Chip label={t('documents.route.step', { order: route.activeOrder, total: route.stepCount })} />
         </View>
-        <Text variant="secondary">
-          {joinParts(
-            t('documents.library.from', { name: route.submitter.displayName }),
-            formatRecentTime(route.createdAt),
-          )}
-        </Text>
         <Button
           isCompact
           label={t('documents.library.review')}
@@ -43,13 +43,8 @@ export function RoutedCard({ document }: { document: LibraryDocument }): ReactEl
 
 const styles = StyleSheet.create({
   card: { marginHorizontal: GUTTER, marginTop: 4, marginBottom: 6 },
-  heading: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: 8,
-  },
-  name: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: 8 },
-  title: { flexShrink: 1 },
+  titleRow: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+  title: { flex: 1 },
+  facts: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8, rowGap: 4 },
+  sender: { flexGrow: 1, flexShrink: 1 },
 });

@@ -41,7 +41,13 @@ function SearchResultRow({
           )}
         </View>
         {excerpt ? (
-          <HighlightedText variant="secondary" numberOfLines={2} text={excerpt} ranges={excerptMatches} />
+          <HighlightedText
+            variant="secondary"
+            align="content"
+            numberOfLines={2}
+            text={excerpt}
+            ranges={excerptMatches}
+          />
         ) : (
           <Text variant="secondary">{describeFile(document)}</Text>
         )}

@@ -69,6 +69,14 @@ describe('Documents tab', () => {
 });
 
 describe('folder', () => {
+  it('keeps the name of its row as the title when it fails to load', async () => {
+    const services = createLibraryServices();
+    services.api.refuse('GET /folders/finance', 403, 'forbidden');
+    await renderScreen(FolderScreen, { services, params: { folderId: 'finance', folderName: 'Finance' } });
+
+    expect(await screen.findByRole('heading', { name: 'Finance' })).toBeOnTheScreen();
+  });
+
   it('lets a reader add nothing', async () => {
     await renderFolder(createLibraryServices(buildFolder('finance', { canWrite: false })));
 

@@ -11,7 +11,8 @@ export type DocumentsRoutes = {
     target: { documentId: string; documentName: string; version: number; sha256: string };
   };
   DocumentList: { list: 'routed' | 'sent' | 'recent' };
-  Folder: { folderId: string };
+  /** `folderName` is the title until the folder has loaded. */
+  Folder: { folderId: string; folderName?: string };
   /** `newFolder` names a folder to create inside the folder `id`. */
   NameLibraryItem: { kind: 'document' | 'folder' | 'newFolder'; id: string; name: string };
   MoveLibraryItem: { kind: 'document' | 'folder' | 'upload'; id: string; name: string; folderId?: string };
