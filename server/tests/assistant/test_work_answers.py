@@ -66,6 +66,14 @@ async def test_project_progress_is_the_share_of_done_tasks(sara, tasks):
     ] == "Banking is 20% complete. Tasks done: 1 of 5."
 
 
+async def test_project_progress_is_rounded_down(sara, banking, tasks):
+    await create_task(sara, banking, "Sixth")
+
+    turn = await ask_question(sara, "how is Banking going")
+
+    assert turn["answerText"] == "Banking is 16% complete. Tasks done: 1 of 6."
+
+
 async def test_project_members_are_listed_after_the_lead(sara, banking, data_center):
     assert list_titles(await ask_question(sara, "who is on Banking")) == ["Layla", "Omar", "Sara"]
 

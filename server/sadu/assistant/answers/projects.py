@@ -31,6 +31,11 @@ def ask_for_project(summary: str, projects: Sequence[Project | ProjectSummary]) 
     return AssistantAnswer(summary=summary, choices=choices[:MAX_LISTED_ITEMS])
 
 
+def get_done_percent(project: ProjectSummary) -> int:
+    """Rounded down as in the app, so that 100 means that every task is done."""
+    return 100 * project.done_task_count // max(1, project.task_count)
+
+
 def build_progress_chart(context: AnswerContext, projects: list[ProjectSummary]) -> AssistantChart:
     writer = context.writer
     return AssistantChart(
@@ -41,8 +46,8 @@ def build_progress_chart(context: AnswerContext, projects: list[ProjectSummary])
         series=[
             AssistantChartPoint(
                 label=project.name,
-                value=round(project.progress * 100),
-                value_text=writer.format_percent(project.progress),
+                value=get_done_percent(project),
+                value_text=writer.format_percent(get_done_percent(project)),
             )
             for project in projects
         ],
@@ -57,7 +62,7 @@ async def answer_project_progress(context: AnswerContext) -> AssistantAnswer:
         return answer_no_projects(context)
     projects.sort(key=lambda project: project.progress, reverse=True)
     top = projects[0]
-    name, percent = isolate_text(top.name), writer.format_percent(top.progress)
+    name, percent = isolate_text(top.name), writer.format_percent(get_done_percent(top))
     if len(projects) == 1:
         done, total = writer.format_number(top.done_task_count), writer.format_number(top.task_count)
         summary = writer.choose_text(

@@ -49,8 +49,8 @@ class Writer:
     def format_number(self, value: int | str) -> str:
         return localize_digits(value, self.language)
 
-    def format_percent(self, fraction: float) -> str:
-        return self.format_number(round(fraction * 100)) + self.choose_text("%", "٪")
+    def format_percent(self, percent: int) -> str:
+        return self.format_number(percent) + self.choose_text("%", "٪")
 
     def format_count(self, count: int, noun: Noun) -> str:
         if self.language == "en":
