@@ -71,7 +71,7 @@ export function TimesheetNotices({ day }: { day: string }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  card: { marginHorizontal: GUTTER, marginTop: 12 },
+  card: { marginHorizontal: GUTTER, marginTop: 12, marginBottom: 8 },
   cardTitle: { flexDirection: 'row', alignItems: 'center', gap: 8 },
   cardTitleText: { flex: 1 },
 });

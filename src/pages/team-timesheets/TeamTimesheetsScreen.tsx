@@ -120,7 +120,7 @@ export function TeamTimesheetsScreen({ route, navigation }: ScreenProps<'TeamTim
         }
         empty={
           <EmptyState
-            illustration="multiple-user"
+            illustration="search-user"
             title={t('projects.team.emptyTitle')}
             message={t('projects.team.emptyMessage')}
           />

@@ -54,6 +54,7 @@ export function TimesheetRejectionScreen({
       {mutation.error && <ErrorMessage message={translateError(mutation.error)} />}
       <Button
         variant="danger"
+        icon="close"
         label={t('projects.review.rejectTitle')}
         isBusy={mutation.isPending}
         onPress={handleSubmit(body => mutation.mutate(body, { onSuccess: closeForm }))}

@@ -56,6 +56,7 @@ function Review({ timesheetId, timesheet }: ReviewProps): ReactElement {
           />
           <Button
             variant="danger"
+            icon="close"
             label={t('projects.review.reject')}
             isDisabled={approval.isPending}
             onPress={() => navigation.navigate('TimesheetRejection', { timesheetId, ownerName })}
