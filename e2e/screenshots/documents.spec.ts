@@ -1,4 +1,4 @@
-import { capturePrompt, captureScreen } from '../support/capture';
+import { capturePrompt, captureScreen, waitForToastToClose } from '../support/capture';
 import { chooseFiles, fillScanForm, openDocumentsTab, openRow, scanThreePages } from '../support/documents';
 import { expect, getButton, getText, test } from '../support/fixtures';
 
@@ -204,6 +204,7 @@ test('writer', async ({ openApp }) => {
     mimeType: 'application/pdf',
     buffer: Buffer.from('damaged'),
   });
+  await waitForToastToClose(page, 'Saved');
   await captureWith(page, "Can't show this file", 'viewer-unreadable');
   await captureDeleteDialog(page);
 });

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { capturePrompt, captureScreen } from '../support/capture';
+import { capturePrompt, captureScreen, waitForToastToClose } from '../support/capture';
 import { expect, getButton, getText, test } from '../support/fixtures';
 import { LONG_ARABIC_TITLE, LONG_ENGLISH_TITLE, LONG_PERSON_NAME, LONG_URL } from '../support/long-names';
 import { holdRequests } from '../support/requests';
@@ -8,12 +8,6 @@ import { findProjectId, getTab, getWeekDay, openSegment } from '../support/proje
 async function captureWhenVisible(page, text, name) {
   await expect(getText(page, text).first()).toBeVisible();
   await captureScreen(page, `projects-${name}`);
-}
-
-/** A toast keeps its language, so it would be English in the Arabic screenshots. */
-async function waitForToastToClose(page, text) {
-  await expect(getText(page, text)).toBeVisible();
-  await expect(getText(page, text)).toBeHidden();
 }
 
 async function closeSheet(page) {

@@ -1,4 +1,5 @@
 import { expect, test } from '@playwright/test';
+import { getText } from './fixtures';
 import { listLayoutFaults, listSeriousViolations } from './screen-checks';
 
 // SCREEN_WIDTH=320 or TEXT_SCALE=1.4 captures a variant into its own directory.
@@ -62,4 +63,10 @@ export async function capturePrompt(page, name, trigger, clickOptions) {
     }
     await element.click(clickOptions);
   });
+}
+
+/** A toast keeps its language, so it would be English in the Arabic screenshots. */
+export async function waitForToastToClose(page, text) {
+  await expect(getText(page, text)).toBeVisible();
+  await expect(getText(page, text)).toBeHidden();
 }
