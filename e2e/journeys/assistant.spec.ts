@@ -56,7 +56,7 @@ test('a source chip opens the quoted document', async ({ openApp }) => {
   const page = await openAssistant(openApp, 'sara');
   await expect(await askQuestion(page, 'Can I work from home?')).toContainText('2 days a week');
 
-  await getButton(page, 'Leave Policy.pdf, p. 2').click();
+  await getButton(page, 'Leave Policy, p. 2').click();
 
   await expect(page.getByRole('heading', { name: 'Leave Policy' })).toBeVisible();
   await expect(getText(page, 'Page 2 of 2')).toBeVisible();

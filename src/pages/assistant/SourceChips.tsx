@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { openTarget } from '@/entities/activity';
+import { getDocumentTitle } from '@/entities/document';
 import type { AssistantSource } from '@/shared/api';
 import { useAppNavigation } from '@/shared/navigation';
 import { Chip, Text, type IconName } from '@/shared/ui';
@@ -51,6 +52,12 @@ type SourceChipsProps = { sources: AssistantSource[]; layout: ContentLayout };
 export function SourceChips({ sources, layout }: SourceChipsProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+
+  function getLabel({ type, title, page }: AssistantSource): string {
+    const name = type === 'document' ? getDocumentTitle(title) : title;
+    return page ? t('assistant.sourcePage', { title: name, page }) : name;
+  }
+
   return (
     <View>
       <Text variant="label" align={layout.align} style={styles.label}>
@@ -61,11 +68,7 @@ export function SourceChips({ sources, layout }: SourceChipsProps): ReactElement
           <Chip
             key={source.id}
             icon={SOURCE_ICONS[source.type]}
-            label={
-              source.page
-                ? t('assistant.sourcePage', { title: source.title, page: source.page })
-                : source.title
-            }
+            label={getLabel(source)}
             onPress={() => openSource(navigation, source)}
           />
         ))}
