@@ -4,7 +4,7 @@ import { expect, getButton, getText, test } from '../support/fixtures';
 
 const installClock = page => page.clock.install();
 
-async function spendInBackground(page, duration) {
+async function simulateBackgroundPeriod(page, duration) {
   await setForeground(page, false);
   await page.clock.fastForward(duration);
   await setForeground(page, true);
@@ -17,7 +17,7 @@ test(
     const page = await openApp('sara', { prepare: installClock });
     await enableAppLock(page);
 
-    await spendInBackground(page, '06:00');
+    await simulateBackgroundPeriod(page, '06:00');
 
     await expect(getText(page, 'Sadu is locked')).toBeVisible();
     await expect(page.getByRole('tab')).toHaveCount(0);
@@ -37,7 +37,7 @@ test('keeps typed text through the lock', async ({ openApp }) => {
   await getButton(page, 'Announcements').click();
   await page.getByLabel('Search announcements').fill('insurance');
 
-  await spendInBackground(page, '06:00');
+  await simulateBackgroundPeriod(page, '06:00');
   await answerSystemPrompt(page, true);
 
   await expect(page.getByRole('textbox', { name: 'Search announcements' })).toHaveValue('insurance');
@@ -74,7 +74,7 @@ test('an open conversation sends no read receipt while locked', async ({ openApp
   await openChat(sara, 'Omar Haddad');
   const omar = await openApp('omar');
   await openChat(omar, 'Sara Alharbi');
-  await spendInBackground(sara, '06:00');
+  await simulateBackgroundPeriod(sara, '06:00');
   sentFrames.length = 0;
 
   await sendText(omar, 'Are you there?');

@@ -53,7 +53,7 @@ function emitAppState(state) {
   return act(async () => listener(state));
 }
 
-async function spendInBackground(durationMs) {
+async function simulateBackgroundPeriod(durationMs) {
   await emitAppState('background');
   deviceSecurity.getUptimeMs.mockReturnValue(durationMs);
   await emitAppState('active');
@@ -72,7 +72,7 @@ describe('locking', () => {
     await services.plainStorage.removeItem('settings');
     await startUnlockedApp();
 
-    await spendInBackground(60 * MINUTE_MS);
+    await simulateBackgroundPeriod(60 * MINUTE_MS);
 
     expect(isLockShown()).toBe(false);
   });
@@ -83,7 +83,7 @@ describe('locking', () => {
   ])('after %i ms in the background, is shown: %s', async (durationMs, expected) => {
     await startUnlockedApp();
 
-    await spendInBackground(durationMs);
+    await simulateBackgroundPeriod(durationMs);
 
     expect(isLockShown()).toBe(expected);
   });
@@ -102,7 +102,7 @@ describe('locking', () => {
   it('is not lifted by a short trip to the background', async () => {
     await startLockedApp();
 
-    await spendInBackground(1000);
+    await simulateBackgroundPeriod(1000);
 
     expect(isLockShown()).toBe(true);
   });
@@ -158,7 +158,7 @@ describe('locking', () => {
     const input = screen.getByLabelText('Draft');
     deviceSecurity.authenticate.mockResolvedValue(false);
 
-    await spendInBackground(6 * MINUTE_MS);
+    await simulateBackgroundPeriod(6 * MINUTE_MS);
     await screen.findByText("We couldn't confirm it's you.");
     await enterPasscode(true);
 
@@ -225,7 +225,7 @@ describe('unlocking', () => {
     await enterPasscode(true);
     deviceSecurity.authenticate.mockResolvedValue(false);
 
-    await spendInBackground(6 * MINUTE_MS);
+    await simulateBackgroundPeriod(6 * MINUTE_MS);
     await screen.findByText("We couldn't confirm it's you.");
 
     expect(screen.queryByRole('button', { name: 'Sign out' })).toBeNull();

@@ -31,21 +31,21 @@ function getListeners() {
 }
 
 /** The first half is silent and the second is at full scale. */
-async function speak(seconds) {
+async function emitAudioLevels(seconds) {
   await act(async () => {
     getListeners().onLevel(-160, seconds * 500);
     getListeners().onLevel(0, seconds * 1000);
   });
 }
 
-async function holdAndSpeak(seconds, language) {
+async function recordWhileHeld(seconds, language) {
   await renderButton(language);
   await fireTouch('responderGrant');
-  await speak(seconds);
+  await emitAudioLevels(seconds);
 }
 
 it('sends the duration and the real levels on release', async () => {
-  await holdAndSpeak(10);
+  await recordWhileHeld(10);
 
   await fireTouch('responderRelease');
 
@@ -57,7 +57,7 @@ it.each([
   ['en', 50],
   ['ar', 350],
 ])('discards on a slide towards the start side in %s', async (language, pageX) => {
-  await holdAndSpeak(3, language);
+  await recordWhileHeld(3, language);
 
   await fireTouch('responderMove', pageX);
   await fireTouch('responderRelease');
@@ -70,7 +70,7 @@ it('records without holding after a tap', async () => {
   await renderButton();
   await fireTouch('responderGrant');
   await fireTouch('responderRelease');
-  await speak(4);
+  await emitAudioLevels(4);
 
   await pressButton('Send voice note');
 
@@ -90,7 +90,7 @@ it.each([
   ['a call in the app', () => useDeviceStore.setState({ isInCall: true })],
   ['backgrounding', () => useDeviceStore.setState({ isForeground: false })],
 ])('offers a recording that %s interrupted', async (_cause, interrupt) => {
-  await holdAndSpeak(7);
+  await recordWhileHeld(7);
   await act(async () => interrupt());
   await fireTouch('responderRelease');
   expect(onRecorded).not.toHaveBeenCalled();
@@ -101,7 +101,7 @@ it.each([
 });
 
 it('keeps a recording when the user leaves the screen', async () => {
-  await holdAndSpeak(7);
+  await recordWhileHeld(7);
 
   await act(async () => navigationRef.goBack());
   await act(async () => navigationRef.navigate('Subject'));
@@ -110,7 +110,7 @@ it('keeps a recording when the user leaves the screen', async () => {
 });
 
 it('deletes an interrupted recording on Discard', async () => {
-  await holdAndSpeak(7);
+  await recordWhileHeld(7);
   await act(async () => getListeners().onInterruption());
 
   await pressButton('Discard voice note');
@@ -131,7 +131,7 @@ it('shares an interrupted recording between two screens of a conversation', asyn
   );
   const [recordButton] = screen.getAllByRole('button', { name: 'Record a voice note' });
   await act(async () => fireEvent(recordButton, 'accessibilityAction'));
-  await speak(3);
+  await emitAudioLevels(3);
 
   await act(async () => getListeners().onInterruption());
 
@@ -139,7 +139,7 @@ it('shares an interrupted recording between two screens of a conversation', asyn
 });
 
 it('stops at five minutes', async () => {
-  await holdAndSpeak(300.6);
+  await recordWhileHeld(300.6);
 
   expect(services.audioRecorder.stop).toHaveBeenCalledTimes(1);
   expect(screen.getByText('5:00')).toBeOnTheScreen();
