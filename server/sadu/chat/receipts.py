@@ -94,8 +94,7 @@ covered = (
         Message.sequence <= locked.c.delivered,
         is_newly_read | (Message.sequence > locked.c.previous_delivered),
     )
-    # The order selects the sequence index. Without it, a plan that was cached while the table was small
-    # may use another index, and read the whole conversation for each receipt.
+    # The order favours the sequence index. Any other index reads the whole conversation for each receipt.
     .order_by(Message.sequence)
     .correlate(locked)
     .lateral("covered")
