@@ -125,6 +125,7 @@ test('an unfinished upload resumes after a restart', async ({ openApp }) => {
   await sara.route('**/attachments', () => {});
   await sendFiles(sara, 'File', [buildFile('minutes.pdf')]);
   await expect(getButton(sara, 'Cancel upload')).toBeVisible();
+  await waitForSavedText(sara, '"status":"sending"');
 
   await sara.unroute('**/attachments');
   await sara.reload();
