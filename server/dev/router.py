@@ -1,5 +1,6 @@
 """Routes with which browser tests control the dev server. The production entry point has none of them."""
 
+import itertools
 import secrets
 import uuid
 from datetime import timedelta
@@ -18,11 +19,13 @@ from sadu.users.models import User
 
 def create_dev_router(clock: AdjustableClock, mailer: ConsoleMailer) -> APIRouter:
     router = APIRouter(prefix="/dev")
+    # Consecutive, so that no two copies of one run collide. The random start separates runs on one database.
+    copy_numbers = itertools.count(secrets.randbelow(0xF000))
 
     @router.post("/organizations")
     async def create_sample_organization(runtime: CurrentRuntime) -> dict[str, str]:
         """Load a private copy of the sample organization, whose usernames end in `suffix`."""
-        suffix = f".{secrets.token_hex(2)}"
+        suffix = f".{next(copy_numbers):04x}"
         await load_sample_organization(runtime.settings, clock.now(), suffix)
         return {"suffix": suffix}
 
